@@ -1,0 +1,42 @@
+// Hermes has no Intl.PluralRules, without which i18next applies English plural rules everywhere.
+import 'intl-pluralrules';
+
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { resolveLanguage, type Language } from './languages';
+import { en } from './locales/en';
+import { ja } from './locales/ja';
+import { ko } from './locales/ko';
+import { zh } from './locales/zh';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export const NAMESPACES = Object.keys(en) as (keyof typeof en)[];
+
+export function getDeviceLanguage(): Language {
+  return resolveLanguage(getLocales().map((locale) => locale.languageCode));
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { ko, en, ja, zh },
+  lng: getDeviceLanguage(),
+  fallbackLng: 'ko',
+  ns: NAMESPACES,
+  defaultNS: 'common',
+  initAsync: false,
+  // React Native renders text, not markup.
+  interpolation: { escapeValue: false },
+});
+
+export function getLanguage(): Language {
+  return resolveLanguage([i18n.language]);
+}
