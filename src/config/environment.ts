@@ -7,7 +7,11 @@ const environmentSchema = z.object({
     .transform((url) => url.replace(/\/$/, '')),
 });
 
-/** The build's settings, from `extra` in app.config.ts. */
-export const environment = environmentSchema.parse(Constants.expoConfig?.extra);
+/** Validates and returns the build's settings, from `extra` in app.config.ts. */
+export function readEnvironment(): z.infer<typeof environmentSchema> {
+  return environmentSchema.parse(Constants.expoConfig?.extra);
+}
 
-export const APP_VERSION = Constants.expoConfig?.version ?? '';
+export function getAppVersion(): string {
+  return Constants.expoConfig?.version ?? '';
+}

@@ -1,0 +1,8 @@
+/** The localStorage keys of the dev entry. Playwright sets them before the app starts. */
+export const STORAGE_KEYS = {
+  apiUrl: 'dev.apiUrl',
+  session: 'dev.session',
+  isToolbarHidden: 'dev.isToolbarHidden',
+  notificationPermission: 'dev.notificationPermission',
+  deviceEvents: 'dev.deviceEvents',
+};

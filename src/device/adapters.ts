@@ -1,0 +1,24 @@
+import type { CrashReporter } from './crashReporter';
+import type { DateTimePicker } from './dateTimePicker';
+import type { FileParts } from './fileParts';
+import type { LocalNotifications } from './localNotifications';
+import type { MediaExporter } from './mediaExporter';
+import type { NotificationPermission } from './notificationPermission';
+import type { PushNotifications } from './pushNotifications';
+import type { SystemSettings } from './systemSettings';
+import type { TokenStorage } from './tokenStorage';
+import type { UploadFileStore } from './uploadFileStore';
+
+/** The phone's facilities. The entry point passes an implementation to `registerApp`. */
+export interface Adapters {
+  crashReporter: CrashReporter;
+  dateTimePicker: DateTimePicker;
+  fileParts: FileParts;
+  localNotifications: LocalNotifications;
+  mediaExporter: MediaExporter;
+  notificationPermission: NotificationPermission;
+  pushNotifications: PushNotifications;
+  systemSettings: SystemSettings;
+  tokenStorage: TokenStorage;
+  uploadFileStore: UploadFileStore;
+}

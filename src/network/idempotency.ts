@@ -1,0 +1,5 @@
+export type IdempotencyHeaders = { 'Idempotency-Key': string };
+
+export function createIdempotencyHeaders(idempotencyKey: string): IdempotencyHeaders {
+  return { 'Idempotency-Key': idempotencyKey };
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import { parseTypedNumber } from '@/domain/typedInput';
+import { i18n } from '@/i18n';
+
+/** A text field that holds a number as people type it, checked by `numberSchema`. */
+export function typedNumber(numberSchema: z.ZodNumber = z.number()) {
+  return z
+    .string()
+    .trim()
+    .min(1)
+    .transform(parseTypedNumber)
+    .pipe(z.number({ error: () => i18n.t('validation.number') }))
+    .pipe(numberSchema);
+}
+
+/** Like `typedNumber`, but an empty field is null. */
+export function optionalTypedNumber(numberSchema: z.ZodNumber = z.number()) {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(typedNumber(numberSchema).nullable());
+}
