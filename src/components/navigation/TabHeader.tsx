@@ -1,0 +1,34 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Row, Stack, Text } from '@/components/ui';
+import { sizes, spacing } from '@/design';
+
+interface TabHeaderProps extends PropsWithChildren {
+  title: string;
+  /** A small line above the title, such as today's date. */
+  overline?: string;
+}
+
+/** The large header of a tab. `children` are the controls at its end. */
+export function TabHeader({ title, overline, children }: TabHeaderProps) {
+  return (
+    <Row gap="xs" style={styles.header}>
+      <Stack gap="none" flex>
+        {overline ? <Text variant="caption">{overline}</Text> : null}
+        <Text variant="title" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+      </Stack>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget + 2 * spacing.sm,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: spacing.sm,
+  },
+});

@@ -1,0 +1,4 @@
+export * from './MainTabBar';
+export * from './NavigationHeader';
+export * from './TabHeader';
+export * from './useGoBack';

@@ -1,0 +1,96 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { opacity, radius, shadows, sizes, spacing, useTheme, type ColorName } from '@/design';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const BUTTON_VARIANTS = {
+  primary: { background: 'primary', border: 'primary', content: 'onPrimary' },
+  secondary: { background: 'surface', border: 'border', content: 'text' },
+  tinted: { background: 'primaryTint', border: 'primaryTint', content: 'primary' },
+  accent: { background: 'accent', border: 'accent', content: 'onAccent' },
+  danger: { background: 'danger', border: 'danger', content: 'onDanger' },
+  dangerTinted: { background: 'dangerTint', border: 'dangerTint', content: 'danger' },
+  plain: { background: 'transparent', border: 'transparent', content: 'primary' },
+} as const satisfies Record<string, Record<string, ColorName>>;
+
+export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
+  label: string;
+  onPress: () => unknown;
+  variant?: keyof typeof BUTTON_VARIANTS;
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  loading?: boolean;
+  /** Takes an equal share of a `Row`. */
+  flex?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  loading = false,
+  disabled,
+  flex,
+  style,
+  ...props
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { background, border, content } = BUTTON_VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={loading}
+      {...props}
+      disabled={disabled || loading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        styles[size],
+        { backgroundColor: colors[background], borderColor: colors[border] },
+        flex && styles.flex,
+        disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {loading ? (
+        <ActivityIndicator color={colors[content]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} color={content} />
+      )}
+      <Text variant={size === 'small' ? 'bodyStrong' : 'button'} color={content} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Pass to a screen's `floatingAction`. */
+export function FloatingActionButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {
+  return <Button variant="accent" style={styles.floating} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderWidth: sizes.hairline,
+  },
+  regular: {
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.control,
+  },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radius.chip },
+  flex: { flex: 1 },
+  disabled: { opacity: opacity.disabled },
+  floating: { borderRadius: radius.full, boxShadow: shadows.floating },
+});

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, type ColorName } from '@/design';
+
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string | null;
+  titleColor?: ColorName;
+  subtitleLineCount?: number;
+  leading?: ReactNode;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  trailing?: ReactNode;
+}
+
+/** The parts of a row without its container, for use inside a `Row` or a `SelectableCard`. */
+export function RowContent(props: RowContentProps) {
+  return (
+    <>
+      {props.leading}
+      <Stack gap="none" flex>
+        <Text variant="bodyStrong" color={props.titleColor}>
+          {props.title}
+        </Text>
+        {props.subtitle ? (
+          <Text variant="caption" numberOfLines={props.subtitleLineCount}>
+            {props.subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {props.value ? (
+        <Text color="textSecondary" align="right" style={styles.value}>
+          {props.value}
+        </Text>
+      ) : null}
+      {props.trailing}
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?: () => void;
+  /** A control at the end of the row, outside the area that `onPress` covers. */
+  action?: ReactNode;
+  'aria-label'?: string;
+}
+
+export function ListRow({ onPress, action, 'aria-label': label, ...content }: ListRowProps) {
+  const hasChevron = onPress && content.trailing === undefined && !action;
+  return (
+    <Row>
+      {onPress ? (
+        <Touchable aria-label={label} onPress={() => onPress()} style={styles.row}>
+          <RowContent {...content} />
+          {hasChevron && (
+            <Icon name="chevron-forward" size={sizes.iconSmall} color="textSecondary" />
+          )}
+        </Touchable>
+      ) : (
+        <View style={styles.row}>
+          <RowContent {...content} />
+        </View>
+      )}
+      {action}
+    </Row>
+  );
+}
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  color?: ColorName;
+}
+
+/** A label and its value on one line, as in an itemized estimate. */
+export function DetailRow({ label, value, color }: DetailRowProps) {
+  return (
+    <Row justify="space-between" align="flex-start" gap="lg">
+      <Text color={color ?? 'textSecondary'}>{label}</Text>
+      <Text color={color} align="right">
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.control,
+    paddingVertical: spacing.md,
+  },
+  value: { maxWidth: '50%' },
+});

@@ -1,0 +1,133 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, durationsMs, radius, sizes, spacing } from '@/design';
+
+import { confirmDiscard } from './confirmation';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { useAndroidBack } from './useAndroidBack';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: durationsMs.regular };
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps extends PropsWithChildren {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  /** Stays under the title while the content scrolls, such as a search field. */
+  header?: ReactNode;
+  /** Buttons after the content. */
+  footer?: ReactNode;
+  /** Takes the full height instead of fitting the content. */
+  fullHeight?: boolean;
+  /** Asks before closing. */
+  isDirty?: boolean;
+  /** Set to false when the content has vertical gestures of its own. */
+  isContentDraggable?: boolean;
+}
+
+/** Children mount when the sheet opens, in a portal outside the screen's React context. */
+export function Sheet({ visible, ...props }: SheetProps) {
+  return visible ? <PresentedSheet {...props} /> : null;
+}
+
+function DismissingBackdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior="close" />;
+}
+
+function StaticBackdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior={0} />;
+}
+
+const BACKDROP_PROPS = { appearsOnIndex: 0, disappearsOnIndex: -1, accessible: false };
+
+function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
+  const { onClose, title, header, footer, fullHeight, isDirty, children } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  async function requestClose() {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+  useAndroidBack(requestClose);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The modal also reports the dismissal that follows an unmount, when the ref is null.
+      onDismiss={() => modalRef.current && onClose()}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.lg}
+      snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enableDynamicSizing={!fullHeight}
+      enablePanDownToClose={!isDirty}
+      enableContentPanningGesture={props.isContentDraggable}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={isDirty ? StaticBackdrop : DismissingBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <IsInSheetContext value>
+        <BottomSheetScrollView
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={[0]}
+        >
+          <View style={styles.header}>
+            <Row>
+              <Text variant="heading" role="heading" flex>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                variant="plain"
+                label={t('actions.close')}
+                onPress={requestClose}
+              />
+            </Row>
+            {header}
+          </View>
+          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+            {children}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </BottomSheetScrollView>
+      </IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: { backgroundColor: colors.background, borderRadius: radius.sheet },
+  handle: { width: sizes.touchTarget, backgroundColor: colors.border },
+  header: {
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: spacing.xs,
+    backgroundColor: colors.background,
+  },
+  content: { gap: spacing.lg, paddingHorizontal: sizes.gutter, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,22 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { confirmDiscard } from './confirmation';
+
+/**
+ * Asks before the screen is left while `isDirty` is true.
+ * Returns a function that turns the guard off: call it after a save, before navigating.
+ */
+export function useDiscardGuard(isDirty: boolean): () => void {
+  const navigation = useNavigation();
+  const isReleasedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isReleasedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  return function releaseGuard() {
+    isReleasedRef.current = true;
+  };
+}

@@ -1,0 +1,6 @@
+export * from './fonts';
+export * from './haptics';
+export * from './theme';
+export * from './toast';
+export * from './tokens';
+export * from './typography';
