@@ -4,4 +4,5 @@ import { recordDeviceEvent } from '../deviceEvents';
 
 export const fakeSystemSettings: SystemSettings = {
   open: async () => recordDeviceEvent('settings'),
+  setTheme: () => undefined,
 };

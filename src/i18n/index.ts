@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { resolveLanguage, type Language } from './languages';
@@ -24,7 +24,7 @@ export function getDeviceLanguage(): Language {
   return resolveLanguage(getLocales().map((locale) => locale.languageCode));
 }
 
-export const i18n = createInstance();
+export const i18n = i18next;
 
 void i18n.use(initReactI18next).init({
   resources: { ko, en, ja, zh },
