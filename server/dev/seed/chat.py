@@ -1,0 +1,5 @@
+from dev.seed.accounts import DemoAccounts
+
+
+def seed_chat(accounts: DemoAccounts) -> None:
+    pass

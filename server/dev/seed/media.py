@@ -1,0 +1,5 @@
+from dev.seed.accounts import DemoAccounts
+
+
+def seed_media(accounts: DemoAccounts) -> None:
+    pass

@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("care_logs", __name__)

@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("care_records", __name__)

@@ -1,0 +1,49 @@
+"""Interfaces to everything outside the process, and access to the running app's instances."""
+
+from concurrent.futures import Executor
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Literal, Protocol, cast
+
+from flask import current_app
+
+from sallang.core.push import PushSender
+from sallang.core.settings import Settings
+
+
+class DeliveryError(Exception):
+    """The mail server or a gateway did not accept a message."""
+
+
+class Clock(Protocol):
+    def get_current_time(self) -> datetime: ...
+
+
+class MailSender(Protocol):
+    def send(self, recipient: str, subject: str, text: str) -> None: ...
+
+
+class SmsSender(Protocol):
+    def send(self, phone_number: str, text: str) -> None: ...
+
+
+@dataclass(frozen=True)
+class Adapters:
+    clock: Clock
+    mail_sender: MailSender
+    sms_sender: SmsSender | None
+    push_sender: PushSender
+    image_executor: Executor
+    task_broker_url: str
+    rate_limit_storage_url: str
+    socket_message_queue_url: str | None
+    socket_async_mode: Literal["gevent", "threading"]
+    socket_origins: tuple[str, ...]
+
+
+def get_adapters() -> Adapters:
+    return cast(Adapters, current_app.extensions["adapters"])
+
+
+def get_settings() -> Settings:
+    return cast(Settings, current_app.extensions["settings"])

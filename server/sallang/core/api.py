@@ -1,0 +1,133 @@
+"""Turns a typed view function into a documented, validated and transactional endpoint."""
+
+from collections.abc import Callable
+from functools import partial, wraps
+from typing import Any, cast, get_type_hints
+from uuid import UUID
+
+import spectree
+from flask import Flask, Response, current_app, request
+from pydantic.alias_generators import to_camel
+from werkzeug.local import LocalProxy
+
+from sallang.core.idempotency import run_idempotently
+from sallang.core.request_parsing import StrictFlaskPlugin
+from sallang.core.schemas import ErrorResponse
+from sallang.core.transactions import (
+    Callback,
+    commit_transaction,
+    roll_back_transaction,
+    run_callbacks,
+)
+
+MAX_JSON_BODY_BYTES = 64 * 1024
+ERROR_DESCRIPTIONS = {
+    401: "Invalid token",
+    403: "Forbidden",
+    404: "Not found",
+    409: "State conflict",
+    413: "Body too large",
+    422: "Invalid input",
+    429: "Rate limit exceeded",
+    503: "Temporarily unavailable",
+}
+
+View = Callable[..., Any]
+
+api = spectree.SpecTree(
+    backend=StrictFlaskPlugin,
+    title="Sallang API",
+    version="1.0.0",
+    mode="strict",
+    page_templates={},
+    naming_strategy=lambda model: model.__name__,
+    nested_naming_strategy=lambda _parent_name, child_name: child_name,
+    validation_error_model=ErrorResponse,
+    security_schemes=[{"name": "bearer", "data": {"type": "http", "scheme": "bearer"}}],
+)
+
+
+def run_callbacks_after_response(response: Response, callbacks: list[Callback]) -> None:
+    app = cast("LocalProxy[Flask]", current_app)._get_current_object()
+
+    @response.call_on_close
+    def run_in_app_context() -> None:
+        with app.app_context():
+            run_callbacks(callbacks)
+
+
+def add_validation(view: View, status: int, is_authenticated: bool) -> View:
+    """Derive the OpenAPI operation from the view's name and its type annotations."""
+    response_schema = get_type_hints(view)["return"]
+    has_content = response_schema is not type(None)
+    responses: dict[str, Any] = {
+        f"HTTP_{code}": (ErrorResponse, description)
+        for code, description in ERROR_DESCRIPTIONS.items()
+    }
+    responses[f"HTTP_{status if has_content else 204}"] = response_schema if has_content else None
+
+    @wraps(view)
+    def add_status(**arguments: Any) -> tuple[object, int]:
+        result = view(**arguments)
+        return (result, status) if has_content else ("", 204)
+
+    decorate = api.validate(
+        resp=spectree.Response(**responses),
+        operation_id=to_camel(view.__name__),
+        tags=[view.__module__.split(".")[1]],
+        security={"bearer": []} if is_authenticated else None,
+    )
+    return cast(View, decorate(add_status))
+
+
+def define_endpoint(
+    authenticate: Callable[[], UUID] | None,
+    *,
+    status: int = 200,
+    max_body_bytes: int = MAX_JSON_BODY_BYTES,
+    stores_response: bool = True,
+) -> Callable[[View], View]:
+    """Wrap a view whose `query`, `json` or `form` parameter and return type are schemas.
+
+    A view that returns `None` answers 204. `authenticate` returns the caller's user id.
+    `stores_response=False` ignores `Idempotency-Key`, for a POST that writes nothing.
+    """
+
+    def decorate(view: View) -> View:
+        validated_view = add_validation(view, status, authenticate is not None)
+        is_upload = "form" in get_type_hints(view)
+
+        def dispatch_request(path_arguments: dict[str, Any]) -> Response:
+            # A slow client must not hold a database connection while it sends its body.
+            if not is_upload and request.method != "GET":
+                request.get_data()
+            user_id = authenticate() if authenticate else None
+            if is_upload:
+                commit_transaction()
+            run_route = partial(validated_view, **path_arguments)
+            key = request.headers.get("Idempotency-Key")
+            if user_id and key and stores_response and request.method != "GET":
+                return run_idempotently(user_id, key, run_route)
+            return cast(Response, run_route())
+
+        @wraps(validated_view)
+        def handle_request(**path_arguments: Any) -> Response:
+            request.max_content_length = max_body_bytes
+            try:
+                response = dispatch_request(path_arguments)
+                # Reads commit too: psycopg discards its prepared statements on a rollback.
+                callbacks = commit_transaction()
+            except BaseException:
+                roll_back_transaction()
+                raise
+            if callbacks:
+                run_callbacks_after_response(response, callbacks)
+            response.headers["Cache-Control"] = "no-store"
+            return response
+
+        return handle_request
+
+    return decorate
+
+
+public_endpoint = partial(define_endpoint, None)

@@ -1,0 +1,86 @@
+"""The SQLAlchemy extension, the model base class and shared column types."""
+
+import enum
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from pathlib import Path
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+import psycopg
+from flask import Flask
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from sallang.core.clock import get_current_time
+from sallang.core.errors import ApiError
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+ENGINE_OPTIONS = {
+    "pool_size": 10,
+    "max_overflow": 5,
+    "pool_timeout": 10,
+    "pool_use_lifo": True,
+    # Bound values hold personal data, which must not reach the logs through exceptions.
+    "hide_parameters": True,
+    "connect_args": {
+        "connect_timeout": 5,
+        "tcp_user_timeout": 10_000,
+        "options": "-c timezone=UTC -c statement_timeout=10s -c jit=off",
+    },
+}
+
+UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+
+
+def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Model(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        enum.StrEnum: Enum(
+            enum.StrEnum, native_enum=False, length=32, values_callable=list_enum_values
+        ),
+    }
+
+
+db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+
+
+def init_database(app: Flask, database_url: str) -> None:
+    app.config.update(
+        SQLALCHEMY_DATABASE_URI=database_url, SQLALCHEMY_ENGINE_OPTIONS=ENGINE_OPTIONS
+    )
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+
+
+@contextmanager
+def translate_constraint_violation(constraint_name: str, api_error: ApiError) -> Iterator[None]:
+    """Flush the block's changes, and raise `api_error` if they violate `constraint_name`."""
+    try:
+        yield
+        db.session.flush()
+    except IntegrityError as error:
+        cause = error.orig
+        if isinstance(cause, psycopg.Error) and cause.diag.constraint_name == constraint_name:
+            raise api_error from error
+        raise

@@ -1,0 +1,99 @@
+"""Stores the response to a write under its `Idempotency-Key`, and replays it for a retry.
+
+The key is inserted last, in the write's own transaction. A retry therefore runs the route again,
+fails either on a rule or on the key's primary key, is rolled back and receives the stored response.
+A first attempt costs one statement and holds no lock while the route runs.
+"""
+
+import hashlib
+from collections.abc import Callable
+from datetime import timedelta
+from uuid import UUID
+
+from flask import Response, request
+from sqlalchemy import ForeignKey, delete, insert
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm.exc import StaleDataError
+
+from sallang.core.clock import get_current_time
+from sallang.core.database import CreationTime, Model, db
+from sallang.core.errors import ApiError, InvalidInputError
+from sallang.core.tasks import define_task
+from sallang.core.transactions import roll_back_transaction
+
+MAX_KEY_LENGTH = 128
+RETENTION = timedelta(days=30)
+
+
+class IdempotencyRecord(Model):
+    __tablename__ = "idempotency_records"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    key: Mapped[str] = mapped_column(primary_key=True)
+    request_digest: Mapped[bytes]
+    response_status: Mapped[int]
+    response_body: Mapped[str]
+    created_at: Mapped[CreationTime] = mapped_column(index=True)
+
+
+INSERT_RECORD = insert(Model.metadata.tables[IdempotencyRecord.__tablename__])
+
+
+def calculate_request_digest() -> bytes:
+    digest = hashlib.sha256(f"{request.method} {request.full_path}".encode())
+    if request.mimetype != "multipart/form-data":
+        digest.update(request.get_data())
+        return digest.digest()
+    # The multipart boundary differs between attempts, so hash the parts instead of the body.
+    digest.update(repr(sorted(request.form.lists())).encode())
+    for file in request.files.values():
+        while chunk := file.stream.read(1024 * 1024):
+            digest.update(chunk)
+        file.stream.seek(0)
+    return digest.digest()
+
+
+def replay_response(record: IdempotencyRecord, request_digest: bytes) -> Response:
+    if record.request_digest != request_digest:
+        raise InvalidInputError(
+            "idempotency_key_reused", f"Idempotency-Key {record.key} belongs to another request"
+        )
+    return Response(record.response_body, record.response_status, mimetype="application/json")
+
+
+def run_idempotently(user_id: UUID, key: str, run_route: Callable[[], Response]) -> Response:
+    if len(key) > MAX_KEY_LENGTH or not key.isprintable():
+        raise InvalidInputError(
+            "invalid_idempotency_key",
+            f"Idempotency-Key must be at most {MAX_KEY_LENGTH} printable characters",
+        )
+    request_digest = calculate_request_digest()
+    try:
+        response = run_route()
+        db.session.flush()
+        db.session.execute(
+            INSERT_RECORD,
+            {
+                "user_id": user_id,
+                "key": key,
+                "request_digest": request_digest,
+                "response_status": response.status_code,
+                "response_body": response.get_data(as_text=True),
+            },
+        )
+    except (ApiError, IntegrityError, StaleDataError):
+        roll_back_transaction()
+        record = db.session.get(IdempotencyRecord, (user_id, key))
+        if record is None:
+            raise
+        return replay_response(record, request_digest)
+    return response
+
+
+@define_task(schedule=timedelta(hours=1))
+def delete_expired_idempotency_records() -> None:
+    cutoff = get_current_time() - RETENTION
+    db.session.execute(delete(IdempotencyRecord).where(IdempotencyRecord.created_at < cutoff))

@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("dog_profiles", __name__)

@@ -1,0 +1,8 @@
+"""Create the family tables."""
+
+revision = "0008"
+down_revision = "0007"
+
+
+def upgrade() -> None:
+    pass

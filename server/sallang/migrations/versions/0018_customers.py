@@ -1,0 +1,8 @@
+"""Create the customers tables."""
+
+revision = "0018"
+down_revision = "0017"
+
+
+def upgrade() -> None:
+    pass
