@@ -73,7 +73,7 @@ const PICTURES = {
     <Circle r={25} fill={coral} /><Path d="M0-12V2m0 11v.1" stroke={white} strokeWidth={7} {...LINE} />
   </> },
   offline: { expression: 'asleep', object: <>
-    <G transform="scale(0.8)"><Cloud /></G>
+    <G transform="scale(0.8)"><Cloud color={darkStone} /></G>
     <Path d="M-20-22L20 22" stroke={coral} strokeWidth={5} {...LINE} />
   </> },
   lock: { expression: 'worried', appearance: WHITE_DOG, object: <>

@@ -27,9 +27,9 @@ export function Moon() {
   );
 }
 
-export function Cloud() {
+export function Cloud({ color = palette.white }: { color?: string }) {
   return (
-    <G fill={palette.white}>
+    <G fill={color}>
       <Rect x={-42} y={-2} width={84} height={22} rx={11} />
       <Circle cx={-14} cy={-2} r={17} />
       <Circle cx={11} cy={-1} r={13} />

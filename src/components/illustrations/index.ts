@@ -1,4 +1,5 @@
 export * from './Bone';
+export * from './decorations';
 export * from './Dog';
 export * from './DogFace';
 export * from './DogParts';
