@@ -14,10 +14,12 @@ from flask import Flask
 from flask_cors import CORS
 
 from dev.app import create_app_with_fakes
+from dev.database_reset import capture_database_state
 from dev.database_setup import set_up_database
 from dev.databases import create_database_if_missing, create_temporary_database, get_database_name
 from dev.routes import blueprint
 from dev.settings import SERVER_DIRECTORY, DevSettings
+from sallang.core.database import db
 from sallang.core.sockets import socketio
 from sallang.core.tasks import QUEUE_NAMES, celery_app
 
@@ -71,6 +73,8 @@ def run_server() -> None:
         add_dev_routes(app, preview_origins)
         with app.app_context():
             set_up_database(has_demo_data=not arguments.no_demo_data)
+            if arguments.temporary:
+                app.extensions["restore_database_state"] = capture_database_state(db.engine)
         start_background_jobs(stack)
         logging.basicConfig(format="%(message)s", level=logging.WARNING, force=True)
         logging.getLogger("werkzeug").setLevel(logging.WARNING)

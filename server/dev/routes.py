@@ -34,6 +34,16 @@ def list_outbox_messages() -> Response:
     return jsonify(items=[asdict(message) for message in current_app.extensions["outbox"].messages])
 
 
+@blueprint.post("/reset")
+def reset_state() -> Response:
+    """Restore the rows that a `--temporary` server started with, and empty the outbox."""
+    if "restore_database_state" not in current_app.extensions:
+        raise ForbiddenError("forbidden", "only a server started with --temporary can be reset")
+    current_app.extensions["restore_database_state"]()
+    current_app.extensions["outbox"].messages.clear()
+    return Response(status=204)
+
+
 @blueprint.get("/clock")
 def get_clock() -> Response:
     return jsonify(now=get_current_time().isoformat())

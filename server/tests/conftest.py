@@ -7,9 +7,10 @@ from functools import partial
 import pytest
 from flask_migrate import upgrade
 from hypothesis import HealthCheck, settings
-from sqlalchemy import event, insert, select, text
+from sqlalchemy import event
 
 from dev.app import create_app_with_fakes
+from dev.database_reset import capture_database_state
 from dev.databases import create_temporary_database
 from dev.factories import insert_dog, insert_dog_member, insert_user
 from dev.settings import DevSettings
@@ -57,19 +58,10 @@ def engine(migrated_app):
 @pytest.fixture(scope="session")
 def reset_state(migrated_app, engine):
     """Return a function that restores the database, files, clock and outbox of a new install."""
-    tables = db.metadata.sorted_tables
-    with engine.connect() as connection:
-        reference_rows = {
-            table: connection.execute(select(table)).mappings().all() for table in tables
-        }
-    delete_all_rows = text("; ".join(f'DELETE FROM "{table.name}"' for table in reversed(tables)))
+    restore_database_state = capture_database_state(engine)
 
     def reset():
-        with engine.begin() as connection:
-            connection.execute(delete_all_rows)
-            for table, rows in reference_rows.items():
-                if rows:
-                    connection.execute(insert(table), rows)
+        restore_database_state()
         media_directory = migrated_app.extensions["settings"].media_directory
         shutil.rmtree(media_directory)
         media_directory.mkdir()

@@ -1,0 +1,26 @@
+"""Returns a throw-away database to the state of a new installation."""
+
+from collections.abc import Callable
+
+from sqlalchemy import Engine, insert, select, text
+
+from sallang.core.database import db
+
+
+def capture_database_state(engine: Engine) -> Callable[[], None]:
+    """Copy every row into memory, and return a function that restores exactly those rows."""
+    tables = db.metadata.sorted_tables
+    with engine.connect() as connection:
+        rows_by_table = {
+            table: connection.execute(select(table)).mappings().all() for table in tables
+        }
+    delete_all_rows = text("; ".join(f'DELETE FROM "{table.name}"' for table in reversed(tables)))
+
+    def restore_database_state() -> None:
+        with engine.begin() as connection:
+            connection.execute(delete_all_rows)
+            for table, rows in rows_by_table.items():
+                if rows:
+                    connection.execute(insert(table), rows)
+
+    return restore_database_state
