@@ -1,16 +1,81 @@
-"""Files on the server's disk and their signed URLs."""
+"""Files on the server's disk and their signed URLs. Each storage key names one directory."""
+
+import logging
+import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from enum import StrEnum
+from functools import cache
+from pathlib import Path
 
 from itsdangerous import Signer
 
 from sallang.core.adapters import get_settings
 from sallang.core.clock import get_current_time
+from sallang.core.errors import ServiceUnavailableError
 
+logger = logging.getLogger(__name__)
+
+# A URL stays the same for one interval, so that caches work, and is valid for one more.
 URL_INTERVAL_SEC = 3600
 
 
-def build_thumbnail_url(storage_key: str) -> str:
+class FileVariant(StrEnum):
+    """The files that are served. For a video, `DISPLAY` and `THUMBNAIL` hold its poster."""
+
+    DISPLAY = "display.jpg"
+    THUMBNAIL = "thumbnail.webp"
+    VIDEO = "video.mp4"
+
+
+def get_file_directory(storage_key: str) -> Path:
+    return get_settings().media_directory.absolute() / storage_key[:2] / storage_key
+
+
+@contextmanager
+def open_file_directory(storage_key: str) -> Iterator[Path]:
+    """Yield the key's directory for writing. A full or read-only disk is reported as 503."""
+    directory = get_file_directory(storage_key)
+    try:
+        directory.mkdir(parents=True, exist_ok=True)
+        yield directory
+    except OSError as error:
+        logger.error("cannot write to %s", directory, exc_info=error)
+        raise ServiceUnavailableError(
+            "storage_unavailable", "MEDIA_DIRECTORY is not writable"
+        ) from error
+
+
+def delete_file_directory(storage_key: str) -> None:
+    with suppress(FileNotFoundError, NotADirectoryError):
+        shutil.rmtree(get_file_directory(storage_key))
+
+
+@cache
+def get_signer(secret_key: str) -> Signer:
+    return Signer(secret_key, salt="files")
+
+
+def build_file_path(storage_key: str, variant: str, expires_at: int) -> str:
+    return f"/files/{storage_key}/{variant}?expires={expires_at}"
+
+
+def build_file_url(storage_key: str, variant: FileVariant) -> str:
     settings = get_settings()
     expires_at = (int(get_current_time().timestamp()) // URL_INTERVAL_SEC + 2) * URL_INTERVAL_SEC
-    path = f"/files/{storage_key}/thumbnail?expires={expires_at}"
-    signature = Signer(settings.secret_key.get_secret_value(), salt="files").get_signature(path)
+    path = build_file_path(storage_key, variant, expires_at)
+    signature = get_signer(settings.secret_key.get_secret_value()).get_signature(path)
     return f"{settings.public_url}{path}&signature={signature.decode()}"
+
+
+def build_display_url(storage_key: str) -> str:
+    return build_file_url(storage_key, FileVariant.DISPLAY)
+
+
+def build_thumbnail_url(storage_key: str) -> str:
+    return build_file_url(storage_key, FileVariant.THUMBNAIL)
+
+
+def is_signature_valid(storage_key: str, variant: str, expires_at: int, signature: str) -> bool:
+    signer = get_signer(get_settings().secret_key.get_secret_value())
+    return signer.verify_signature(build_file_path(storage_key, variant, expires_at), signature)

@@ -1,0 +1,54 @@
+"""Deletes stored files that no row refers to."""
+
+from collections.abc import Iterable
+from datetime import timedelta
+from typing import Any
+
+from sqlalchemy import ColumnElement, delete, exists, or_, select
+
+from sallang.core.clock import get_current_time
+from sallang.core.database import db
+from sallang.core.storage import delete_file_directory
+from sallang.core.tasks import define_task, enqueue_after_commit
+from sallang.images.models import StoredFile
+
+UNATTACHED_RETENTION = timedelta(hours=24)
+
+
+def list_referencing_columns() -> list[ColumnElement[Any]]:
+    return [
+        foreign_key.parent
+        for table in db.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.target_fullname == f"{StoredFile.__tablename__}.key"
+    ]
+
+
+@define_task(schedule=timedelta(hours=1))
+def delete_unreferenced_files(keys: list[str] | None = None) -> None:
+    """Check `keys`, or every file. The rows go last, so an interrupted run is repeated."""
+    is_attachment_pending = ~or_(
+        StoredFile.was_attached,
+        StoredFile.uploader_id.is_(None),
+        StoredFile.created_at < get_current_time() - UNATTACHED_RETENTION,
+    )
+    unreferenced_keys = (
+        select(StoredFile.key)
+        .where(~is_attachment_pending)
+        .where(
+            *(~exists().where(column == StoredFile.key) for column in list_referencing_columns())
+        )
+        .with_for_update(skip_locked=True)
+    )
+    if keys is not None:
+        unreferenced_keys = unreferenced_keys.where(StoredFile.key.in_(keys))
+    statement = delete(StoredFile).where(StoredFile.key.in_(unreferenced_keys))
+    for key in db.session.scalars(statement.returning(StoredFile.key)):
+        delete_file_directory(key)
+
+
+def enqueue_file_cleanup(keys: Iterable[str | None] | None = None) -> None:
+    """Call after deleting or replacing references. Omit `keys` after a cascading delete."""
+    known_keys = None if keys is None else [key for key in keys if key]
+    if known_keys != []:
+        enqueue_after_commit(delete_unreferenced_files, known_keys)
