@@ -55,9 +55,15 @@ def build_playroom_hours(venue: Any) -> WeeklyHours:
     )
 
 
+def build_special_hours(special_date: Any) -> TimeRange | None:
+    if special_date.opens_at is None:
+        return None
+    return TimeRange(special_date.opens_at, special_date.closes_at)
+
+
 def build_date_override(service: Service, row: Any) -> DateOverride:
     return DateOverride(
-        hours=None if row.opens_at is None else TimeRange(row.opens_at, row.closes_at),
+        hours=build_special_hours(row),
         is_closed=service in row.closed_services,
         peak_surcharge_krw=row.peak_surcharge_krw if service in row.peak_services else 0,
         accepts_vouchers=row.accepts_vouchers,

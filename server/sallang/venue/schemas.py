@@ -3,6 +3,8 @@ import re
 from typing import Annotated
 from uuid import UUID
 
+import phonenumbers
+from phonenumbers import PhoneNumberFormat
 from pydantic import (
     AfterValidator,
     Field,
@@ -15,6 +17,7 @@ from pydantic_core import PydanticCustomError
 
 from sallang.core.pagination import Page
 from sallang.core.schemas import (
+    CalendarDate,
     PhoneNumber,
     RequestSchema,
     ResponseSchema,
@@ -74,9 +77,26 @@ class WeeklyHoursResponse(ResponseSchema):
     weekend: TimeRangeResponse
 
 
+class PhoneContact(ResponseSchema):
+    """`number` is in E.164 form. `displayNumber` omits the country code of a Korean number."""
+
+    number: str
+    display_number: str
+
+
+def build_phone_contact(number: str | None) -> PhoneContact | None:
+    if number is None:
+        return None
+    parsed_number = phonenumbers.parse(number)
+    is_korean = parsed_number.country_code == phonenumbers.country_code_for_region("KR")
+    number_format = PhoneNumberFormat.NATIONAL if is_korean else PhoneNumberFormat.INTERNATIONAL
+    display_number = phonenumbers.format_number(parsed_number, number_format)
+    return PhoneContact(number=number, display_number=display_number)
+
+
 class VenueContacts(ResponseSchema):
-    general_phone: str | None
-    grooming_phone: str | None
+    general_phone: PhoneContact | None
+    grooming_phone: PhoneContact | None
 
 
 class SpecialDateResponse(ResponseSchema):
@@ -156,7 +176,14 @@ class CapacityUpdate(RequestSchema):
     grooming_duration_min: int = Field(ge=TIME_GRID_MIN, le=480, multiple_of=TIME_GRID_MIN)
 
 
+class SpecialDateQuery(RequestSchema):
+    date: CalendarDate
+
+
 class SpecialDateRequest(RequestSchema):
+    """Replaces the date's settings. Existing bookings keep their times and estimates."""
+
+    date: CalendarDate
     name: Annotated[str, StringConstraints(max_length=40)] = ""
     hours: TimeRangeRequest | None = None
     closed_services: ServiceList = Field(default_factory=list)

@@ -1,0 +1,61 @@
+"""Announcements, of which at most one is pinned to Home."""
+
+from uuid import UUID
+
+from sqlalchemy import select, update
+
+from sallang.core.database import db
+from sallang.core.errors import NotFoundError
+from sallang.core.pagination import PageQuery, Paginator
+from sallang.venue.models import VENUE_INFO_ID, Announcement, VenueInfo
+from sallang.venue.schemas import AnnouncementPage, AnnouncementRequest, AnnouncementResponse
+
+SELECT_PINNED_ANNOUNCEMENT = select(*Announcement.__table__.columns).where(Announcement.is_pinned)
+ANNOUNCEMENT_PAGINATOR = Paginator(
+    select(*Announcement.__table__.columns), Announcement.created_at, Announcement.id
+)
+
+
+def find_pinned_announcement() -> AnnouncementResponse | None:
+    row = db.session.execute(SELECT_PINNED_ANNOUNCEMENT).first()
+    return AnnouncementResponse.model_validate(row) if row else None
+
+
+def list_announcements(query: PageQuery) -> AnnouncementPage:
+    rows, next_cursor = ANNOUNCEMENT_PAGINATOR.fetch_page(query)
+    return AnnouncementPage(items=rows, next_cursor=next_cursor)
+
+
+def lock_announcements() -> None:
+    """Serialize writes on the venue's row, because pinning changes two announcements."""
+    db.session.get_one(VenueInfo, VENUE_INFO_ID, with_for_update=True)
+
+
+def get_locked_announcement(announcement_id: UUID) -> Announcement:
+    lock_announcements()
+    announcement = db.session.get(Announcement, announcement_id)
+    if announcement is None:
+        raise NotFoundError("announcement", announcement_id)
+    return announcement
+
+
+def save_announcement(announcement: Announcement, request: AnnouncementRequest) -> Announcement:
+    if request.is_pinned:
+        db.session.execute(
+            update(Announcement).where(Announcement.is_pinned).values(is_pinned=False)
+        )
+    announcement.title = request.title
+    announcement.body = request.body
+    announcement.is_pinned = request.is_pinned
+    db.session.add(announcement)
+    db.session.flush()
+    return announcement
+
+
+def create_announcement(request: AnnouncementRequest) -> Announcement:
+    lock_announcements()
+    return save_announcement(Announcement(), request)
+
+
+def delete_announcement(announcement_id: UUID) -> None:
+    db.session.delete(get_locked_announcement(announcement_id))
