@@ -1,4 +1,5 @@
 export * from './Bone';
+export * from './CareObjects';
 export * from './decorations';
 export * from './Dog';
 export * from './DogFace';
