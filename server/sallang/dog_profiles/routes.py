@@ -1,3 +1,46 @@
+from uuid import UUID
+
 from flask import Blueprint
 
+from sallang.core.api import public_endpoint
+from sallang.dog_profiles import queries, service
+from sallang.dog_profiles.schemas import BreedPage, DogCreate, DogPage, DogResponse, DogUpdate
+from sallang.dogs.breeds import BREED_BY_CODE
+from sallang.dogs.edit_access import lock_editable_dog
+from sallang.users.access import get_current_user, user_endpoint
+
 blueprint = Blueprint("dog_profiles", __name__)
+
+
+@blueprint.get("/breeds")
+@public_endpoint()
+def list_breeds() -> BreedPage:
+    return BreedPage(items=list(BREED_BY_CODE.values()))
+
+
+@blueprint.get("/dogs")
+@user_endpoint()
+def list_dogs() -> DogPage:
+    return DogPage(items=queries.list_user_dogs(get_current_user().id))
+
+
+@blueprint.post("/dogs")
+@user_endpoint(status=201)
+def create_dog(json: DogCreate) -> DogResponse:
+    user = get_current_user()
+    dog = service.create_dog(user, json)
+    return queries.get_dog_profile(user, dog.id)
+
+
+@blueprint.get("/dogs/<uuid:dog_id>")
+@user_endpoint()
+def get_dog(dog_id: UUID) -> DogResponse:
+    return queries.get_dog_profile(get_current_user(), dog_id)
+
+
+@blueprint.patch("/dogs/<uuid:dog_id>")
+@user_endpoint()
+def update_dog(dog_id: UUID, json: DogUpdate) -> DogResponse:
+    user = get_current_user()
+    service.update_dog(user, lock_editable_dog(user, dog_id), json)
+    return queries.get_dog_profile(user, dog_id)

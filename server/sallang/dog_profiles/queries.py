@@ -1,0 +1,61 @@
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, select
+
+from sallang.core.database import db
+from sallang.core.errors import NotFoundError
+from sallang.dog_profiles.schemas import DogResponse
+from sallang.dogs.edit_access import can_edit_dog
+from sallang.dogs.models import Dog, DogMember, DogMemberRole
+from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, build_dog_summary
+from sallang.images.models import StoredFile
+from sallang.images.schemas import STORED_IMAGE_COLUMNS, build_stored_image
+from sallang.users.access import CurrentUser
+
+IS_USER_MEMBERSHIP = and_(DogMember.dog_id == Dog.id, DogMember.user_id == bindparam("user_id"))
+SELECT_PROFILES = (
+    select(
+        *DOG_SUMMARY_COLUMNS,
+        *STORED_IMAGE_COLUMNS,
+        Dog.birth_date,
+        Dog.sex,
+        Dog.neutered,
+        Dog.allows_visitor_posts,
+        DogMember.role,
+    )
+    .outerjoin_from(Dog, StoredFile, StoredFile.key == Dog.photo_key)
+    .where(~Dog.is_virtual)
+)
+SELECT_USER_PROFILES = SELECT_PROFILES.join(DogMember, IS_USER_MEMBERSHIP).order_by(
+    DogMember.role != DogMemberRole.OWNER, Dog.created_at, Dog.id
+)
+SELECT_PROFILE = SELECT_PROFILES.outerjoin(DogMember, IS_USER_MEMBERSHIP).where(
+    Dog.id == bindparam("dog_id")
+)
+
+
+def build_dog_response(row: Any, can_edit: bool) -> DogResponse:
+    return DogResponse(
+        **dict(build_dog_summary(row)),
+        birth_date=row.birth_date,
+        sex=row.sex,
+        neutered=row.neutered,
+        photo=build_stored_image(row) if row.key else None,
+        allows_visitor_posts=row.allows_visitor_posts,
+        role=row.role,
+        can_edit=can_edit,
+    )
+
+
+def list_user_dogs(user_id: UUID) -> list[DogResponse]:
+    """List the user's real dogs, their own before those that were shared with them."""
+    rows = db.session.execute(SELECT_USER_PROFILES, {"user_id": user_id})
+    return [build_dog_response(row, row.role == DogMemberRole.OWNER) for row in rows]
+
+
+def get_dog_profile(user: CurrentUser, dog_id: UUID) -> DogResponse:
+    row = db.session.execute(SELECT_PROFILE, {"user_id": user.id, "dog_id": dog_id}).first()
+    if row is None or (row.role is None and not user.is_staff):
+        raise NotFoundError("dog", dog_id)
+    return build_dog_response(row, can_edit_dog(user, dog_id, row.role))
