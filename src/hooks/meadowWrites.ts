@@ -1,0 +1,3 @@
+import type { WriteDefinition } from '@/services/writeQueue';
+
+export const meadowWriteDefinitions: WriteDefinition[] = [];
