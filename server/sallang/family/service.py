@@ -1,0 +1,155 @@
+"""Creates, revokes and redeems invites."""
+
+import secrets
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from flask import request
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from sallang.core.clock import get_current_time
+from sallang.core.database import db
+from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
+from sallang.core.rate_limits import enforce_rate_limit
+from sallang.core.transactions import transaction
+from sallang.dogs.access import get_owned_dog
+from sallang.dogs.models import Dog, DogMember, DogMemberRole
+from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, build_dog_summary
+from sallang.family.models import Invite, InviteAttempt, InviteDog
+from sallang.family.schemas import AcceptedInvite, FamilyInvite
+from sallang.notifications.recipients import DOG_OWNER
+from sallang.notifications.service import notify_users
+from sallang.notifications.types import NotificationType
+from sallang.users.access import CurrentUser
+from sallang.users.models import User
+
+# Omits the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V.
+CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY"
+CODE_LENGTH = 6
+INVITE_LIFETIME = timedelta(hours=48)
+MAX_FAILED_ATTEMPTS = 10
+ATTEMPT_WINDOW = timedelta(hours=1)
+
+INSERT_INVITE = insert(Invite).on_conflict_do_nothing(index_elements=["code"]).returning(Invite)
+
+
+@dataclass(frozen=True)
+class RedeemedInvite:
+    dog_ids: list[UUID]
+    # Set for an owner invite. The caller then transfers this customer's dogs and records.
+    customer_id: UUID | None
+
+
+def insert_invite(created_by_id: UUID, customer_id: UUID | None = None) -> Invite:
+    values = {
+        "created_by_id": created_by_id,
+        "customer_id": customer_id,
+        "expires_at": get_current_time() + INVITE_LIFETIME,
+    }
+    while True:
+        code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
+        if invite := db.session.scalar(INSERT_INVITE, values | {"code": code}):
+            return invite
+
+
+def create_family_invite(user: CurrentUser, dog_ids: list[UUID]) -> FamilyInvite:
+    dogs = [get_owned_dog(user, dog_id) for dog_id in dict.fromkeys(dog_ids)]
+    if any(dog.is_virtual for dog in dogs):
+        raise InvalidInputError("virtual_dog", "dogIds includes a virtual dog", field="dogIds")
+    invite = insert_invite(user.id)
+    db.session.add_all(InviteDog(invite_id=invite.id, dog_id=dog.id) for dog in dogs)
+    dog_names = [dog.name for dog in dogs]
+    return FamilyInvite(
+        id=invite.id, code=invite.code, expires_at=invite.expires_at, dog_names=dog_names
+    )
+
+
+def create_owner_invite(customer_id: UUID, created_by_id: UUID) -> Invite:
+    """Replace the customer's earlier invite, if any."""
+    db.session.execute(delete(Invite).where(Invite.customer_id == customer_id))
+    return insert_invite(created_by_id, customer_id)
+
+
+def revoke_invite(user_id: UUID, invite_id: UUID) -> None:
+    invite = db.session.get(Invite, invite_id, with_for_update=True)
+    if invite is None or invite.created_by_id != user_id:
+        raise NotFoundError("invite", invite_id)
+    if invite.used_by_id:
+        raise ConflictError("invite_used", f"invite {invite_id} has been used")
+    db.session.delete(invite)
+
+
+def find_invite_id(user_id: UUID, code: str) -> UUID | None:
+    """Look up `code` and record a miss. The lock serializes one user's concurrent guesses."""
+    db.session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    window_start = get_current_time() - ATTEMPT_WINDOW
+    attempt_times = db.session.scalars(
+        select(InviteAttempt.created_at).where(
+            InviteAttempt.user_id == user_id, InviteAttempt.created_at > window_start
+        )
+    ).all()
+    if len(attempt_times) >= MAX_FAILED_ATTEMPTS:
+        retry_after_sec = int((min(attempt_times) - window_start).total_seconds()) + 1
+        raise RateLimitError(f"{MAX_FAILED_ATTEMPTS} wrong codes per hour", retry_after_sec)
+    invite_id = db.session.scalar(select(Invite.id).where(Invite.code == code))
+    if invite_id is None:
+        db.session.add(InviteAttempt(user_id=user_id))
+    return invite_id
+
+
+def create_invalid_code_error() -> InvalidInputError:
+    return InvalidInputError("invalid_invite_code", "code matches no invite", field="code")
+
+
+def lock_usable_invite(user_id: UUID, code: str) -> Invite:
+    enforce_rate_limit("redeem_invite", "200/hour", request.remote_addr)
+    # A failed attempt is committed although the request is refused.
+    with transaction():
+        invite_id = find_invite_id(user_id, code)
+    invite = invite_id and db.session.get(Invite, invite_id, with_for_update=True)
+    if invite is None:
+        raise create_invalid_code_error()
+    if invite.used_by_id:
+        raise ConflictError("invite_used", f"invite {invite.id} has been used")
+    if invite.expires_at <= get_current_time():
+        raise ConflictError("invite_expired", f"invite {invite.id} expired at {invite.expires_at}")
+    return invite
+
+
+def add_family_member(user_id: UUID, invite_id: UUID) -> list[UUID]:
+    dog_ids = db.session.scalars(select(InviteDog.dog_id).filter_by(invite_id=invite_id)).all()
+    if not dog_ids:  # Every invited dog has since been deleted.
+        raise create_invalid_code_error()
+    rows = [
+        {"dog_id": dog_id, "user_id": user_id, "role": DogMemberRole.FAMILY} for dog_id in dog_ids
+    ]
+    statement = insert(DogMember).on_conflict_do_nothing().returning(DogMember.dog_id)
+    joined_dog_ids = list(db.session.scalars(statement, rows))
+    if not joined_dog_ids:
+        raise ConflictError("already_member", f"user {user_id} is a member of every invited dog")
+    notify_users(
+        DOG_OWNER, NotificationType.FAMILY_JOINED, dog_id=joined_dog_ids[0], actor_id=user_id
+    )
+    return joined_dog_ids
+
+
+def redeem_invite(user: CurrentUser, code: str) -> RedeemedInvite:
+    invite = lock_usable_invite(user.id, code)
+    invite.used_by_id = user.id
+    db.session.flush()
+    if invite.customer_id is None:
+        return RedeemedInvite(add_family_member(user.id, invite.id), None)
+    dog_ids = db.session.scalars(select(DogMember.dog_id).filter_by(user_id=invite.customer_id))
+    return RedeemedInvite(list(dog_ids), invite.customer_id)
+
+
+def build_accepted_invite(invite: RedeemedInvite) -> AcceptedInvite:
+    rows = db.session.execute(
+        select(*DOG_SUMMARY_COLUMNS).where(Dog.id.in_(invite.dog_ids)).order_by(Dog.created_at)
+    )
+    return AcceptedInvite(
+        role=DogMemberRole.OWNER if invite.customer_id else DogMemberRole.FAMILY,
+        dogs=[build_dog_summary(row) for row in rows],
+    )
