@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 const errorBodySchema = z.object({
   code: z.string(),
-  message: z.string(),
   details: z.record(z.string(), z.unknown()).nullish(),
 });
 
@@ -20,9 +19,9 @@ export class ApiError extends Error {
     /** The HTTP status; null when the server did not respond. */
     readonly status: number | null,
     readonly details: Record<string, unknown> = {},
-    message = `API request failed with code ${code} and status ${status}`,
   ) {
-    super(message);
+    // The server's message is left out: it can quote user data, and this one reaches crash reports.
+    super(`API request failed with code ${code} and status ${status}`);
   }
 }
 
@@ -34,7 +33,7 @@ export function toApiError({ code, response }: AxiosError): ApiError {
   if (code === 'ETIMEDOUT') return new ApiError('timeout', null);
   if (!response || UNREACHABLE_STATUSES.includes(response.status)) return createOfflineError();
   const body = errorBodySchema.safeParse(response.data).data;
-  return new ApiError(body?.code ?? 'unknown', response.status, body?.details ?? {}, body?.message);
+  return new ApiError(body?.code ?? 'unknown', response.status, body?.details ?? {});
 }
 
 export function hasErrorCode(error: unknown, ...codes: string[]): error is ApiError {

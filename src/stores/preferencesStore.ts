@@ -12,18 +12,14 @@ export interface Preferences {
   /** Null follows the phone's language. */
   language: Language | null;
   theme: ThemePreference;
-  isCrashReportingEnabled: boolean;
 }
 
 export const usePreferencesStore = create<Preferences>()(
-  persist(
-    (): Preferences => ({ language: null, theme: 'system', isCrashReportingEnabled: false }),
-    {
-      name: 'preferences',
-      storage: createJSONStorage(() => AsyncStorage),
-      skipHydration: true,
-    },
-  ),
+  persist((): Preferences => ({ language: null, theme: 'system' }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
 );
 
 export function updatePreferences(changes: Partial<Preferences>): void {

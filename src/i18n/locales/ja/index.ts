@@ -10,6 +10,7 @@ import diary from './diary.json';
 import dogs from './dogs.json';
 import family from './family.json';
 import home from './home.json';
+import legal from './legal.json';
 import meadow from './meadow.json';
 import media from './media.json';
 import notifications from './notifications.json';
@@ -33,6 +34,7 @@ export const ja = {
   dogs,
   family,
   home,
+  legal,
   meadow,
   media,
   notifications,

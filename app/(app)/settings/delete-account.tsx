@@ -1,0 +1,5 @@
+import { AccountDeletion } from '@/components/settings/AccountDeletion';
+
+export default function AccountDeletionRoute() {
+  return <AccountDeletion />;
+}

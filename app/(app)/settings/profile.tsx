@@ -1,0 +1,5 @@
+import { ProfileForm } from '@/components/settings/ProfileForm';
+
+export default function ProfileRoute() {
+  return <ProfileForm />;
+}

@@ -1,0 +1,5 @@
+import { UnavailableScreen } from '@/components/root/UnavailableScreen';
+
+export default function NotFoundRoute() {
+  return <UnavailableScreen />;
+}
