@@ -4,7 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
-const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.sallang';
+const APPLICATION_ID = 'kr.sallang.app';
 const ANDROID_SERVICE_FILE = './google-services.json';
 const IOS_SERVICE_FILE = './GoogleService-Info.plist';
 

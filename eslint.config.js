@@ -27,7 +27,7 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', 'app/**', 'src/**'],
-    ignores: ['**/*.test.*'],
+    ignores: ['**/*.test.*', 'src/testing/**'],
     rules: {
       'import/no-restricted-paths': [
         'error',
@@ -42,13 +42,18 @@ module.exports = defineConfig([
             },
             {
               target: ['index.ts', 'app', 'src'],
-              from: ['dev', 'e2e', 'tests'],
+              from: ['dev', 'e2e', 'tests', 'src/testing'],
               message: 'Production code must not import development or test code.',
             },
           ],
         },
       ],
     },
+  },
+  // Jest's mock factories cannot use imports.
+  {
+    files: ['src/testing/**', '**/*.test.*'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -7,5 +7,5 @@ module.exports = {
   version,
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../assets/icon.png' },
 };

@@ -1,0 +1,4 @@
+export * from './builders';
+export * from './mockApi';
+export * from './render';
+export * from './testAdapters';
