@@ -1,0 +1,138 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    column,
+    func,
+    literal_column,
+    text,
+)
+from sqlalchemy.dialects.postgresql import JSONB, ExcludeConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sallang.core.database import CreationTime, Model, UuidPrimaryKey
+from sallang.venue.models import Service
+
+
+class BookingStatus(StrEnum):
+    REQUESTED = "requested"
+    CONFIRMED = "confirmed"
+    CHECKED_IN = "checked_in"
+    COMPLETED = "completed"
+    CANCELLED = "cancelled"
+    REJECTED = "rejected"
+
+
+class BookingEventType(StrEnum):
+    REQUESTED = "requested"
+    CONFIRMED = "confirmed"
+    REJECTED = "rejected"
+    EXPIRED = "expired"
+    CANCELLED = "cancelled"
+    CHECKED_IN = "checked_in"
+    CHECKED_OUT = "checked_out"
+    CHECK_IN_UNDONE = "check_in_undone"
+    CHECK_OUT_UNDONE = "check_out_undone"
+    RESCHEDULED = "rescheduled"
+
+
+OPEN_STATUSES = (BookingStatus.REQUESTED, BookingStatus.CONFIRMED)
+# An active booking holds capacity.
+ACTIVE_STATUSES = (*OPEN_STATUSES, BookingStatus.CHECKED_IN)
+
+ACTIVE_PREDICATE = "status IN ('requested', 'confirmed', 'checked_in')"
+PERIOD_EXPRESSION = func.tstzrange(column("start_at"), column("end_at"))
+
+
+def define_overlap_constraint(name: str, service_predicate: str) -> ExcludeConstraint:
+    return ExcludeConstraint(
+        ("dog_id", "="),
+        (PERIOD_EXPRESSION, "&&"),
+        name=name,
+        where=text(f"{ACTIVE_PREDICATE} AND {service_predicate}"),
+    )
+
+
+class Booking(Model):
+    __tablename__ = "bookings"
+    __table_args__ = (
+        CheckConstraint("end_at > start_at", name="end_after_start"),
+        CheckConstraint("estimate_krw >= 0", name="estimate_not_negative"),
+        CheckConstraint(
+            f"NOT ({ACTIVE_PREDICATE}) OR (dog_id IS NOT NULL AND user_id IS NOT NULL)",
+            name="active_has_dog_and_user",
+        ),
+        # Together, these two allow only grooming during daycare or a hotel stay.
+        define_overlap_constraint("ex_bookings_stay_overlap", "service <> 'grooming'"),
+        define_overlap_constraint(
+            "ex_bookings_session_overlap", "service IN ('grooming', 'playroom')"
+        ),
+        Index("ix_bookings_period", PERIOD_EXPRESSION, postgresql_using="gist"),
+        Index("ix_bookings_dog_id_start_at", "dog_id", "start_at", "id"),
+        Index("ix_bookings_user_id_start_at", "user_id", "start_at", "id"),
+        Index("ix_bookings_status_start_at", "status", "start_at", "id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    # Shared by the bookings of one request for several dogs or days.
+    group_id: Mapped[UUID | None] = mapped_column(index=True)
+    # A past booking outlives its dog and its guardian.
+    dog_id: Mapped[UUID | None] = mapped_column(ForeignKey("dogs.id", ondelete="SET NULL"))
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    # The staff member who booked on the guardian's behalf.
+    booked_by_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    service: Mapped[Service]
+    start_at: Mapped[datetime]
+    end_at: Mapped[datetime]
+    status: Mapped[BookingStatus] = mapped_column(default=BookingStatus.REQUESTED)
+    note: Mapped[str] = mapped_column(default="")
+    # Cleared when the voucher returns to the guardian.
+    voucher_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("vouchers.id", ondelete="SET NULL"), unique=True
+    )
+    # The itemized estimate as calculated. `estimate_krw` differs from it if staff adjusted it.
+    calculated_estimate: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    estimate_krw: Mapped[int]
+    adjustment_reason: Mapped[str] = mapped_column(default="")
+    checked_in_at: Mapped[datetime | None]
+    checked_out_at: Mapped[datetime | None]
+    reminded_at: Mapped[datetime | None]
+    created_at: Mapped[CreationTime]
+    updated_at: Mapped[CreationTime]
+
+
+def has_status(*statuses: BookingStatus) -> ColumnElement[bool]:
+    """Inline the values, so that a prepared statement's generic plan knows their selectivity."""
+    return Booking.status.in_([literal_column(f"'{status}'") for status in statuses])
+
+
+def overlaps_period(start_at: object, end_at: object) -> ColumnElement[bool]:
+    """Match bookings that overlap [start_at, end_at), through `ix_bookings_period`."""
+    period = func.tstzrange(Booking.start_at, Booking.end_at)
+    return period.bool_op("&&")(func.tstzrange(start_at, end_at))
+
+
+class BookingEvent(Model):
+    """A change after the request. The request itself is the booking's `created_at`."""
+
+    __tablename__ = "booking_events"
+
+    # Sequential, so that events with equal timestamps keep their order.
+    id: Mapped[int] = mapped_column(primary_key=True)
+    booking_id: Mapped[UUID] = mapped_column(
+        ForeignKey("bookings.id", ondelete="CASCADE"), index=True
+    )
+    type: Mapped[BookingEventType]
+    actor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    reason: Mapped[str] = mapped_column(default="")
+    created_at: Mapped[CreationTime]
