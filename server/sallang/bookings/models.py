@@ -46,6 +46,8 @@ OPEN_STATUSES = (BookingStatus.REQUESTED, BookingStatus.CONFIRMED)
 # An active booking holds capacity.
 ACTIVE_STATUSES = (*OPEN_STATUSES, BookingStatus.CHECKED_IN)
 
+STAY_OVERLAP_CONSTRAINT = "ex_bookings_stay_overlap"
+SESSION_OVERLAP_CONSTRAINT = "ex_bookings_session_overlap"
 ACTIVE_PREDICATE = "status IN ('requested', 'confirmed', 'checked_in')"
 PERIOD_EXPRESSION = func.tstzrange(column("start_at"), column("end_at"))
 
@@ -69,11 +71,18 @@ class Booking(Model):
             name="active_has_dog_and_user",
         ),
         # Together, these two allow only grooming during daycare or a hotel stay.
-        define_overlap_constraint("ex_bookings_stay_overlap", "service <> 'grooming'"),
+        define_overlap_constraint(STAY_OVERLAP_CONSTRAINT, "service <> 'grooming'"),
         define_overlap_constraint(
-            "ex_bookings_session_overlap", "service IN ('grooming', 'playroom')"
+            SESSION_OVERLAP_CONSTRAINT, "service IN ('grooming', 'playroom')"
         ),
         Index("ix_bookings_period", PERIOD_EXPRESSION, postgresql_using="gist"),
+        Index(
+            "ix_bookings_active_period",
+            "service",
+            PERIOD_EXPRESSION,
+            postgresql_using="gist",
+            postgresql_where=text(ACTIVE_PREDICATE),
+        ),
         Index("ix_bookings_dog_id_start_at", "dog_id", "start_at", "id"),
         Index("ix_bookings_user_id_start_at", "user_id", "start_at", "id"),
         Index("ix_bookings_status_start_at", "status", "start_at", "id"),
@@ -115,7 +124,7 @@ def has_status(*statuses: BookingStatus) -> ColumnElement[bool]:
 
 
 def overlaps_period(start_at: object, end_at: object) -> ColumnElement[bool]:
-    """Match bookings that overlap [start_at, end_at), through `ix_bookings_period`."""
+    """Match bookings that overlap [start_at, end_at), through a GiST index."""
     period = func.tstzrange(Booking.start_at, Booking.end_at)
     return period.bool_op("&&")(func.tstzrange(start_at, end_at))
 

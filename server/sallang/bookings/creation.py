@@ -1,0 +1,96 @@
+"""Creates bookings: a guardian's request, and staff booking for a customer."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy.dialects.postgresql import insert
+
+from sallang.bookings.models import Booking, BookingStatus
+from sallang.bookings.notifications import notify_staff_of_request
+from sallang.bookings.occupancy import require_capacity
+from sallang.bookings.planning import BookingPlan, plan_bookings
+from sallang.bookings.queries import BookingWithDog
+from sallang.bookings.schemas import BookingRequest, CustomerBookingRequest
+from sallang.bookings.transitions import (
+    check_in_booking,
+    confirm_bookings,
+    create_overlap_error,
+    lock_bookings,
+)
+from sallang.core.clock import get_current_time
+from sallang.core.database import Model, db
+from sallang.rewards.vouchers import reserve_voucher
+from sallang.users.access import CurrentUser
+
+BOOKINGS_TABLE = Model.metadata.tables[Booking.__tablename__]
+# A row that violates an overlap constraint is skipped, which identifies its dog and date.
+INSERT_BOOKINGS = insert(BOOKINGS_TABLE).on_conflict_do_nothing().returning(BOOKINGS_TABLE.c.id)
+
+
+def build_booking_rows(
+    plan: BookingPlan, request: BookingRequest, booked_by_id: UUID | None, now: datetime
+) -> list[dict[str, Any]]:
+    group_id = uuid4() if len(plan.bookings) > 1 else None
+    return [
+        {
+            "id": uuid4(),
+            "group_id": group_id,
+            "dog_id": planned.dog.id,
+            "user_id": plan.owner_id,
+            "booked_by_id": booked_by_id,
+            "service": request.service,
+            "start_at": planned.period.start_at,
+            "end_at": planned.period.end_at,
+            "status": BookingStatus.REQUESTED,
+            "note": request.note or "",
+            "voucher_id": planned.voucher_id,
+            "calculated_estimate": planned.estimate.model_dump(mode="json"),
+            "estimate_krw": planned.estimate.estimate_krw,
+            "adjustment_reason": "",
+            "created_at": now,
+            "updated_at": now,
+        }
+        for planned in plan.bookings
+    ]
+
+
+def insert_bookings(
+    plan: BookingPlan, request: BookingRequest, booked_by_id: UUID | None = None
+) -> list[BookingWithDog]:
+    """Return the new bookings as objects that are not attached to the session."""
+    if request.voucher_id:
+        reserve_voucher(plan.owner_id, request.voucher_id, request.service)
+    rows = build_booking_rows(plan, request, booked_by_id, get_current_time())
+    inserted_ids = set(db.session.scalars(INSERT_BOOKINGS, rows))
+    records = [
+        BookingWithDog(Booking(**row), planned.dog)
+        for row, planned in zip(rows, plan.bookings, strict=True)
+    ]
+    for record in records:
+        if record.booking.id not in inserted_ids:
+            raise create_overlap_error(record, record.booking.start_at)
+    return records
+
+
+def request_bookings(user: CurrentUser, request: BookingRequest) -> list[BookingWithDog]:
+    plan = plan_bookings(user, request, is_for_customer=False, lock=True)
+    require_capacity(plan.full_dates)
+    records = insert_bookings(plan, request)
+    notify_staff_of_request(records)
+    return records
+
+
+def book_for_customer(staff: CurrentUser, request: CustomerBookingRequest) -> list[BookingWithDog]:
+    """Book in the name of the dogs' owner, confirm, and check in the first period if requested."""
+    plan = plan_bookings(staff, request, is_for_customer=True, lock=True)
+    if not request.override_capacity:
+        require_capacity(plan.full_dates)
+    booking_ids = [booking.id for booking, _ in insert_bookings(plan, request, staff.id)]
+    records = lock_bookings(Booking.id.in_(booking_ids))
+    records.sort(key=lambda record: booking_ids.index(record.booking.id))
+    confirm_bookings(records, staff.id)
+    if request.check_in:
+        for record in records[: len(request.dog_ids)]:
+            check_in_booking(record, staff.id)
+    return records

@@ -1,0 +1,127 @@
+"""How much of a service's capacity is held.
+
+Capacity is counted per unit: a day of daycare, a hotel night, or 30 minutes of the playroom or of
+grooming. A unit is identified by its index: the date's ordinal, or the grid intervals since 1970.
+"""
+
+from collections import Counter
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, timedelta
+from itertools import chain
+from uuid import UUID
+
+from sqlalchemy import DateTime, bindparam, func, select
+from sqlalchemy.dialects.postgresql import array
+
+from sallang.bookings.models import ACTIVE_STATUSES, Booking, has_status, overlaps_period
+from sallang.bookings.periods import GRID_INTERVAL_SEC, STAY_SERVICES, Period
+from sallang.core.clock import to_venue_date, to_venue_instant
+from sallang.core.database import db
+from sallang.core.errors import ConflictError
+from sallang.venue.models import Service, ServiceCapacity
+from sallang.venue.rules import ServiceSchedule
+from sallang.venue.schedule import SELECT_SCHEDULE, build_service_schedule
+
+SELECT_HELD_PERIODS = select(func.array_agg(array([Booking.start_at, Booking.end_at]))).where(
+    has_status(*ACTIVE_STATUSES),
+    Booking.service == bindparam("service"),
+    overlaps_period(
+        bindparam("range_start_at", type_=DateTime(timezone=True)),
+        bindparam("range_end_at", type_=DateTime(timezone=True)),
+    ),
+    Booking.id.is_distinct_from(bindparam("excluded_booking_id")),
+)
+SELECT_OCCUPANCY = SELECT_SCHEDULE.add_columns(
+    SELECT_HELD_PERIODS.scalar_subquery().label("held_periods")
+)
+LOCK_CAPACITY = (
+    select(ServiceCapacity.service)
+    .where(ServiceCapacity.service == bindparam("service"))
+    .with_for_update(key_share=True)
+)
+
+
+def get_slot_index(instant: datetime) -> int:
+    return int(instant.timestamp()) // GRID_INTERVAL_SEC
+
+
+def list_unit_indexes(service: Service, start_at: datetime, end_at: datetime) -> range:
+    if service not in STAY_SERVICES:
+        return range(get_slot_index(start_at), get_slot_index(end_at))
+    first_index = to_venue_date(start_at).toordinal()
+    last_index = to_venue_date(end_at).toordinal()
+    return range(first_index, last_index if service == Service.HOTEL else last_index + 1)
+
+
+def get_unit_date(service: Service, unit_index: int) -> date:
+    if service in STAY_SERVICES:
+        return date.fromordinal(unit_index)
+    return to_venue_date(datetime.fromtimestamp(unit_index * GRID_INTERVAL_SEC, UTC))
+
+
+def count_dogs_per_unit(service: Service, periods: Iterable[Period]) -> Counter[int]:
+    return Counter(chain.from_iterable(list_unit_indexes(service, *period) for period in periods))
+
+
+@dataclass(frozen=True)
+class Occupancy:
+    """Valid only for the dates for which it was loaded."""
+
+    schedule: ServiceSchedule
+    held_counts: Counter[int]
+
+    def count_remaining(self, unit_indexes: range) -> int:
+        """Return how many more dogs fit into every one of the units."""
+        held_count = max(self.held_counts.get(index, 0) for index in unit_indexes)
+        return max(0, self.schedule.capacity - held_count)
+
+    def list_full_dates(self, added_counts: Counter[int]) -> list[date]:
+        return sorted(
+            {
+                get_unit_date(self.schedule.service, index)
+                for index, added_count in added_counts.items()
+                if self.held_counts[index] + added_count > self.schedule.capacity
+            }
+        )
+
+
+def lock_capacity(service: Service) -> None:
+    db.session.execute(LOCK_CAPACITY, {"service": service})
+
+
+def load_occupancy(
+    service: Service, first_date: date, last_date: date, excluded_booking_id: UUID | None = None
+) -> Occupancy:
+    """Before a write, lock the capacity row in an earlier statement, so that the count is fresh."""
+    parameters = {
+        "service": service,
+        "first_date": first_date,
+        "last_date": last_date,
+        "range_start_at": to_venue_instant(first_date),
+        "range_end_at": to_venue_instant(last_date + timedelta(days=1)),
+        "excluded_booking_id": excluded_booking_id,
+    }
+    rows = db.session.execute(SELECT_OCCUPANCY, parameters).all()
+    held_counts = count_dogs_per_unit(service, rows[0].held_periods or ())
+    return Occupancy(build_service_schedule(service, rows), held_counts)
+
+
+def require_open_dates(schedule: ServiceSchedule, unit_indexes: Iterable[int]) -> None:
+    dates = {get_unit_date(schedule.service, index) for index in unit_indexes}
+    if closed_dates := sorted(day for day in dates if schedule.get_override(day).is_closed):
+        raise ConflictError(
+            "service_closed",
+            f"{schedule.service} is closed to booking on {closed_dates[0]}",
+            {"date": str(closed_dates[0])},
+        )
+
+
+def require_capacity(full_dates: list[date]) -> None:
+    if full_dates:
+        dates = [str(day) for day in full_dates]
+        raise ConflictError(
+            "capacity_full",
+            f"capacity is exhausted on {', '.join(dates)}",
+            {"date": dates[0], "dates": dates},
+        )
