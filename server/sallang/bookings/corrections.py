@@ -7,7 +7,12 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from sallang.bookings.models import SESSION_OVERLAP_CONSTRAINT, STAY_OVERLAP_CONSTRAINT, Booking, BookingEventType
+from sallang.bookings.models import (
+    SESSION_OVERLAP_CONSTRAINT,
+    STAY_OVERLAP_CONSTRAINT,
+    Booking,
+    BookingEventType,
+)
 from sallang.bookings.notifications import notify_members
 from sallang.bookings.occupancy import (
     count_dogs_per_unit,

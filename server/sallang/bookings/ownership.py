@@ -31,7 +31,7 @@ def cancel_and_anonymize(condition: ColumnElement[bool], actor_id: UUID) -> None
         apply_transition(booking, BookingEventType.CANCELLED, actor_id)
         return_voucher(booking)
     if open_records:
-        notify_staff_of_cancellation([record._replace(dog=None) for record in open_records])
+        notify_staff_of_cancellation(open_records)
     for booking, _ in records:
         booking.note = ""
         booking.adjustment_reason = ""
