@@ -36,7 +36,7 @@ function clearQueryError(query: PersistedQuery): PersistedQuery {
 }
 
 /** Serializes the most recently updated queries that fit in MAX_CACHE_BYTES. */
-export function serializeCache(client: PersistedClient): string {
+function serializeCache(client: PersistedClient): string {
   const newestFirstQueries = client.clientState.queries
     .map(clearQueryError)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);

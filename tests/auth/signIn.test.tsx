@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   buildUser,
@@ -119,4 +120,20 @@ test('a link that was opened while signed out opens after sign-in', async () => 
   await enterCode('123456');
 
   await waitFor(() => expect(app.getPathnameWithParams()).toBe('/settings?source=link'));
+});
+
+test('a link that arrives on the code screen opens after sign-in, with only Home beneath', async () => {
+  mockApi('POST /auth/request-code');
+  mockVerification();
+  const app = await renderRoute(CODE_URL, { user: null });
+  await screen.findByText('Enter your code');
+
+  await act(async () => router.navigate('/settings'));
+  await submitPhoneNumber('010-1234-5678');
+  await enterCode('123456');
+  await waitFor(() => expect(app.getPathname()).toBe('/settings'));
+  act(() => router.back());
+
+  expect(app.getPathname()).toBe('/');
+  expect(router.canGoBack()).toBe(false);
 });

@@ -1,12 +1,15 @@
-import { Redirect, useUnstableGlobalHref, type Href } from 'expo-router';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { useFocusEffect, useRouter, useUnstableGlobalHref } from 'expo-router';
+import { useCallback, useEffect, useState, type PropsWithChildren } from 'react';
 
 import { QueryView, ScrollScreen } from '@/components/ui';
 import { useCurrentUserQuery, useIsSignedIn } from '@/hooks/currentUser';
-import { setPendingHref, useSessionStore } from '@/stores/sessionStore';
+import { setPendingHref } from '@/stores/sessionStore';
 
-type Stage = 'signedOut' | 'onboarding' | 'active';
+const HREF_BY_STAGE = { signedOut: '/sign-in', onboarding: '/onboarding', active: '/' };
 
+type Stage = keyof typeof HREF_BY_STAGE;
+
+/** Undefined while the signed-in user is neither cached nor loaded. */
 function useStage(): Stage | undefined {
   const { data: user } = useCurrentUserQuery();
   if (!useIsSignedIn()) return 'signedOut';
@@ -17,35 +20,39 @@ function useStage(): Stage | undefined {
 /** Renders `children` only in `stage`; otherwise redirects to the route of the current stage. */
 export function StageGuard({ stage, children }: PropsWithChildren<{ stage: Stage }>) {
   const currentStage = useStage();
-  const userQuery = useCurrentUserQuery();
-  const pendingHref = useSessionStore((state) => state.pendingHref);
-  usePendingHref(stage === 'active', currentStage);
+  const [initialStage] = useState(currentStage);
 
   if (currentStage === stage) return children;
-  if (!currentStage) {
-    return (
-      <ScrollScreen>
-        <QueryView query={userQuery}>{() => null}</QueryView>
-      </ScrollScreen>
-    );
-  }
-  const hrefByStage: Record<Stage, Href> = {
-    signedOut: '/sign-in',
-    onboarding: '/onboarding',
-    active: pendingHref ?? '/',
-  };
-  return <Redirect href={hrefByStage[currentStage]} withAnchor />;
+  if (!currentStage) return <UserLoadingScreen />;
+  // A screen that was left by signing out is not a link, and the next user must not land on it.
+  const isBlockedLink = stage === 'active' && initialStage === currentStage;
+  return (
+    <>
+      {isBlockedLink && <PendingHrefRecorder />}
+      <StageRedirect stage={currentStage} />
+    </>
+  );
 }
 
-/** Remembers a link that was opened before the `active` stage, until that stage is reached. */
-function usePendingHref(isGuardingLinks: boolean, currentStage: Stage | undefined): void {
+function UserLoadingScreen() {
+  return (
+    <ScrollScreen>
+      <QueryView query={useCurrentUserQuery()}>{() => null}</QueryView>
+    </ScrollScreen>
+  );
+}
+
+function PendingHrefRecorder() {
   const href = useUnstableGlobalHref();
-  const [initialState] = useState({ href, stage: currentStage });
   useEffect(() => {
-    if (!isGuardingLinks) return;
-    if (currentStage === 'active') setPendingHref(null);
-    else if (currentStage === initialState.stage && initialState.href !== '/') {
-      setPendingHref(initialState.href);
-    }
-  }, [isGuardingLinks, currentStage, initialState]);
+    if (!Object.values(HREF_BY_STAGE).includes(href)) setPendingHref(href);
+  }, [href]);
+  return null;
+}
+
+/** Unlike `Redirect`, returns to the stage's route if it is already in the stack. */
+function StageRedirect({ stage }: { stage: Stage }) {
+  const router = useRouter();
+  useFocusEffect(useCallback(() => router.dismissTo(HREF_BY_STAGE[stage]), [router, stage]));
+  return null;
 }

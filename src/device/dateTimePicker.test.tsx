@@ -1,0 +1,29 @@
+import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import { render } from '@testing-library/react-native';
+
+import { dateTimePicker, type DateTimePickerProps } from './dateTimePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+
+function renderPicker(props: DateTimePickerProps) {
+  render(<dateTimePicker.Picker {...props} />);
+  return jest.mocked(NativeDateTimePicker).mock.calls[0][0];
+}
+
+test("the picker opens on the calendar date in the phone's time zone", () => {
+  const nativeProps = renderPicker({ mode: 'date', value: '2020-07-22', onChange: jest.fn() });
+
+  expect(nativeProps.value).toEqual(new Date(2020, 6, 22));
+});
+
+test.each([
+  ['date', '2020-01-01', '2020-07-22'],
+  ['time', '08:00', '23:30'],
+] as const)('a picked %s does not pass through UTC', (mode, value, expectedValue) => {
+  const onChange = jest.fn();
+  const nativeProps = renderPicker({ mode, value, onChange });
+
+  nativeProps.onValueChange!({} as never, new Date(2020, 6, 22, 23, 30));
+
+  expect(onChange).toHaveBeenCalledWith(expectedValue);
+});
