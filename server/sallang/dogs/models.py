@@ -50,7 +50,7 @@ class Dog(Model):
     birth_date: Mapped[date | None]
     sex: Mapped[DogSex | None]
     neutered: Mapped[bool] = mapped_column(default=False)
-    photo_key: Mapped[str | None] = mapped_column(index=True)
+    photo_key: Mapped[str | None] = mapped_column(ForeignKey("stored_files.key"), index=True)
     allows_visitor_posts: Mapped[bool] = mapped_column(default=False)
     is_virtual: Mapped[bool] = mapped_column(default=False)
     coat: Mapped[DogCoat] = mapped_column(default=DogCoat.APRICOT)
