@@ -1,0 +1,120 @@
+"""Thread lookup, the staff inbox and read state."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+
+from sallang.chat.models import ChatMessage, ChatThread
+from sallang.chat.schemas import (
+    ChatInboxQuery,
+    ChatReadRequest,
+    ChatThreadPage,
+    ChatThreadResponse,
+    ChatThreadState,
+)
+from sallang.core.database import db
+from sallang.core.errors import NotFoundError
+from sallang.core.pagination import Paginator
+from sallang.core.sockets import STAFF_ROOM, emit_after_commit, get_user_room
+from sallang.dogs.models import Dog, DogMember
+from sallang.users.access import CurrentUser
+from sallang.users.models import User
+
+PREVIEW_LENGTH = 100
+
+THREAD_STATE_COLUMNS = [ChatThread.__table__.c[name] for name in ChatThreadState.model_fields]
+DOG_NAMES = (
+    select(func.array_agg(aggregate_order_by(Dog.name, Dog.created_at)))
+    .join_from(DogMember, Dog)
+    .where(DogMember.user_id == ChatThread.user_id, ~Dog.is_virtual)
+    .scalar_subquery()
+)
+LAST_MESSAGE_PREVIEW = (
+    select(func.left(ChatMessage.text, PREVIEW_LENGTH))
+    .where(ChatMessage.thread_id == ChatThread.id)
+    .order_by(ChatMessage.sequence.desc())
+    .limit(1)
+    .scalar_subquery()
+)
+SELECT_THREADS = select(
+    *THREAD_STATE_COLUMNS,
+    User.display_name.label("customer_name"),
+    func.array_cat(DOG_NAMES, "{}").label("dog_names"),
+    LAST_MESSAGE_PREVIEW.label("last_message_preview"),
+).join_from(ChatThread, User)
+
+INBOX_ORDER = (ChatThread.awaits_staff, ChatThread.last_message_at, ChatThread.id)
+INBOX_PAGINATOR = Paginator(SELECT_THREADS, *INBOX_ORDER)
+TOPIC_PAGINATOR = Paginator(
+    SELECT_THREADS.where(ChatThread.topic == bindparam("topic")), *INBOX_ORDER
+)
+
+
+def is_acting_as_staff(user: CurrentUser, thread_id: UUID | None) -> bool:
+    return user.is_staff and thread_id is not None
+
+
+def find_thread_row(statement: Select[Any], user: CurrentUser, thread_id: UUID | None) -> Any:
+    """Run `statement` on the selected thread. `None` means that the user has no thread yet."""
+    if not is_acting_as_staff(user, thread_id):
+        statement = statement.where(ChatThread.user_id == user.id)
+    if thread_id is not None:
+        statement = statement.where(ChatThread.id == thread_id)
+    row = db.session.execute(statement).first()
+    if row is None and thread_id is not None:
+        raise NotFoundError("chat thread", thread_id)
+    return row
+
+
+def lock_thread(user: CurrentUser, thread_id: UUID | None) -> ChatThread | None:
+    row = find_thread_row(select(ChatThread).with_for_update(key_share=True), user, thread_id)
+    return row.ChatThread if row else None
+
+
+def find_thread(user: CurrentUser, thread_id: UUID | None) -> ChatThreadResponse | None:
+    row = find_thread_row(SELECT_THREADS, user, thread_id)
+    return ChatThreadResponse.model_validate(row) if row else None
+
+
+def list_inbox_threads(query: ChatInboxQuery) -> ChatThreadPage:
+    paginator = TOPIC_PAGINATOR if query.topic else INBOX_PAGINATOR
+    rows, next_cursor = paginator.fetch_page(query, topic=query.topic)
+    return ChatThreadPage.model_validate({"items": rows, "next_cursor": next_cursor})
+
+
+def list_thread_rooms(thread: ChatThread) -> list[str]:
+    return [get_user_room(thread.user_id), STAFF_ROOM]
+
+
+def emit_thread_state(thread: ChatThread) -> ChatThreadState:
+    state = ChatThreadState.model_validate(thread)
+    emit_after_commit("thread:unread", state, list_thread_rooms(thread))
+    return state
+
+
+def count_messages_after(thread_id: UUID, sequence: int, *, is_from_staff: bool) -> int:
+    statement = select(func.count()).where(
+        ChatMessage.thread_id == thread_id,
+        ChatMessage.sequence > sequence,
+        ChatMessage.is_from_staff == is_from_staff,
+    )
+    return db.session.execute(statement).scalar_one()
+
+
+def mark_thread_read(user: CurrentUser, request: ChatReadRequest) -> ChatThreadState:
+    """Messages after `request.sequence`, which the reader has not seen, stay unread."""
+    thread = lock_thread(user, request.thread_id)
+    if thread is None:
+        raise NotFoundError("chat thread of user", user.id)
+    sequence = min(request.sequence, thread.last_sequence)
+    if is_acting_as_staff(user, request.thread_id):
+        sequence = max(sequence, thread.staff_read_sequence)
+        thread.unread_staff = count_messages_after(thread.id, sequence, is_from_staff=False)
+        thread.staff_read_sequence = sequence
+    else:
+        sequence = max(sequence, thread.user_read_sequence)
+        thread.unread_user = count_messages_after(thread.id, sequence, is_from_staff=True)
+        thread.user_read_sequence = sequence
+    return emit_thread_state(thread)

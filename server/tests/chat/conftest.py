@@ -1,0 +1,1 @@
+from tests.support.sockets import connect_socket  # noqa: F401

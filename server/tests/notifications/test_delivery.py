@@ -1,0 +1,188 @@
+from datetime import datetime
+
+import pytest
+
+from dev.fake_push_sender import FakePushSender
+from sallang.core.adapters import DeliveryError
+from sallang.notifications.recipients import ALL_STAFF, DOG_MEMBERS
+from sallang.notifications.service import notify_users
+from sallang.notifications.tasks import deliver_pushes, retry_pending_pushes
+from sallang.notifications.types import NotificationType
+from tests.support.concurrency import run_concurrently
+from tests.support.notifications import list_inbox, list_pushes
+
+
+@pytest.fixture
+def notify_media(commit, dog):
+    return lambda: commit(notify_users, DOG_MEMBERS, NotificationType.MEDIA_ADDED, dog_id=dog.id)
+
+
+@pytest.fixture
+def stop_broker(monkeypatch):
+    def raise_connection_error(*_):
+        raise ConnectionError("broker is down")
+
+    monkeypatch.setattr(deliver_pushes, "delay", raise_connection_error)
+
+
+@pytest.fixture
+def failed_sends(monkeypatch):
+    """Fails every send until `monkeypatch.undo()`, and lists the attempts."""
+    attempts = []
+
+    def raise_delivery_error(_sender, user_id, *_):
+        attempts.append(user_id)
+        raise DeliveryError("gateway timed out")
+
+    monkeypatch.setattr(FakePushSender, "send", raise_delivery_error)
+    return attempts
+
+
+def register_token(user, token):
+    return user.put("/me/push-token", json={"token": token, "platform": "ios"})
+
+
+def set_category(user, category, *, is_enabled):
+    user.patch("/me/notification-settings", json={"category": category, "isEnabled": is_enabled})
+
+
+def test_push_arrives_after_broker_outage(stop_broker, notify_media, outbox):
+    notify_media()
+    assert list_pushes(outbox) == []
+
+    retry_pending_pushes()
+
+    assert len(list_pushes(outbox)) == 1
+
+
+def test_push_arrives_after_gateway_outage(failed_sends, monkeypatch, notify_media, outbox, clock):
+    notify_media()
+    monkeypatch.undo()
+    clock.advance_time(seconds=30)
+
+    retry_pending_pushes()
+
+    assert len(list_pushes(outbox)) == 1
+
+
+def test_stalled_gateway_is_called_once_per_task(failed_sends, family_member, notify_media):
+    notify_media()
+
+    assert len(failed_sends) == 1
+
+
+def test_claimed_push_is_not_retried_during_its_lease(failed_sends, notify_media, clock):
+    notify_media()
+    clock.advance_time(seconds=29)
+
+    retry_pending_pushes()
+
+    assert len(failed_sends) == 1
+
+
+def test_sent_push_is_not_sent_again(notify_media, outbox, clock):
+    notify_media()
+    clock.advance_time(hours=1)
+
+    retry_pending_pushes()
+
+    assert len(list_pushes(outbox)) == 1
+
+
+def test_concurrent_workers_send_each_push_once(stop_broker, notify_media, outbox):
+    for _ in range(10):
+        notify_media()
+
+    run_concurrently([retry_pending_pushes] * 4)
+
+    assert len(list_pushes(outbox)) == 10
+
+
+def test_push_older_than_24_hours_is_abandoned(stop_broker, notify_media, outbox, clock):
+    notify_media()
+    clock.advance_time(hours=24, seconds=1)
+
+    retry_pending_pushes()
+
+    assert list_pushes(outbox) == []
+
+
+def test_pending_staff_push_is_dropped_after_demotion(
+    stop_broker, commit, dog, staff, admin, outbox
+):
+    commit(
+        notify_users,
+        ALL_STAFF,
+        NotificationType.STAFF_BOOKING_REQUESTED,
+        dog_id=dog.id,
+        subject_id=dog.id,
+        service="hotel",
+        instant=datetime.fromisoformat("2027-03-05T10:00:00+09:00"),
+    )
+    admin.put(f"/users/{staff.id}/role", json={"role": "guardian"})
+
+    retry_pending_pushes()
+
+    assert [push.recipient for push in list_pushes(outbox)] == [str(admin.id)]
+
+
+def test_muted_category_reaches_inbox_without_push(notify_media, owner, outbox):
+    set_category(owner, "media", is_enabled=False)
+
+    notify_media()
+
+    assert (len(list_pushes(outbox)), len(list_inbox(owner))) == (0, 1)
+
+
+def test_unmuted_category_pushes_again(notify_media, owner, outbox):
+    set_category(owner, "booking", is_enabled=False)
+    set_category(owner, "media", is_enabled=False)
+    set_category(owner, "media", is_enabled=True)
+
+    notify_media()
+
+    assert len(list_pushes(outbox)) == 1
+
+
+def test_settings_list_staff_categories_only_for_staff(owner, staff):
+    counts = [len(user.get("/me/notification-settings").json["items"]) for user in (owner, staff)]
+
+    assert counts == [9, 11]
+
+
+def test_new_token_replaces_sessions_token(notify_media, owner, outbox):
+    register_token(owner, "old")
+    register_token(owner, "new")
+
+    notify_media()
+
+    assert list_pushes(outbox)[0].data["tokens"] == "new"
+
+
+def test_sign_out_removes_token(notify_media, client, owner, outbox):
+    register_token(owner, "phone")
+    client.post("/auth/sign-out", headers={"Authorization": f"Bearer {owner.refresh_token}"})
+
+    notify_media()
+
+    assert list_pushes(outbox)[0].data["tokens"] == ""
+
+
+def test_token_moves_to_next_user_of_phone(notify_media, owner, stranger, outbox):
+    register_token(owner, "phone")
+    register_token(stranger, "phone")
+
+    notify_media()
+
+    assert list_pushes(outbox)[0].data["tokens"] == ""
+
+
+def test_unregistered_token_is_deleted(monkeypatch, notify_media, owner, outbox):
+    register_token(owner, "phone")
+    with monkeypatch.context() as patch:
+        patch.setattr(FakePushSender, "send", lambda *_: ["phone"])
+        notify_media()
+
+    notify_media()
+
+    assert list_pushes(outbox)[0].data["tokens"] == ""
