@@ -4,7 +4,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from sallang.chat.models import ChatMessage, ChatThread
 from sallang.chat.schemas import (
@@ -26,9 +25,10 @@ PREVIEW_LENGTH = 100
 
 THREAD_STATE_COLUMNS = [ChatThread.__table__.c[name] for name in ChatThreadState.model_fields]
 DOG_NAMES = (
-    select(func.array_agg(aggregate_order_by(Dog.name, Dog.created_at)))
+    select(Dog.name)
     .join_from(DogMember, Dog)
     .where(DogMember.user_id == ChatThread.user_id, ~Dog.is_virtual)
+    .order_by(Dog.created_at)
     .scalar_subquery()
 )
 LAST_MESSAGE_PREVIEW = (
@@ -41,7 +41,7 @@ LAST_MESSAGE_PREVIEW = (
 SELECT_THREADS = select(
     *THREAD_STATE_COLUMNS,
     User.display_name.label("customer_name"),
-    func.array_cat(DOG_NAMES, "{}").label("dog_names"),
+    func.array(DOG_NAMES).label("dog_names"),
     LAST_MESSAGE_PREVIEW.label("last_message_preview"),
 ).join_from(ChatThread, User)
 

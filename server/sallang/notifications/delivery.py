@@ -82,7 +82,8 @@ def build_payload(row: Any) -> PushPayload:
         title=title,
         body=body,
         route=row.route,
-        android_channel_id=TYPE_DEFINITIONS[row.type].category,
+        # A staff category shares the channel of its guardian counterpart.
+        android_channel_id=TYPE_DEFINITIONS[row.type].category.removeprefix("staff_"),
         platform_by_token={item.token: item.platform for item in token_rows},
     )
 

@@ -116,6 +116,12 @@ TEMPLATES: Mapping[NotificationType, Mapping[Locale, tuple[str, str]]] = {
         Locale.JA: ("予約キャンセル・{dog}", BOOKING_BODY),
         Locale.ZH: ("预约取消 · {dog}", BOOKING_BODY),
     },
+    NotificationType.STAFF_BOOKING_WITHDRAWN: {
+        Locale.KO: ("예약 취소 · 반려견 프로필 삭제", BOOKING_BODY),
+        Locale.EN: ("Cancellation: the dog's profile was deleted", BOOKING_BODY),
+        Locale.JA: ("予約キャンセル・愛犬のプロフィール削除", BOOKING_BODY),
+        Locale.ZH: ("预约取消 · 狗狗资料已删除", BOOKING_BODY),
+    },
     NotificationType.STAFF_CHAT_MESSAGE: {
         Locale.KO: ("{actor} 님의 문의", "{text}"),
         Locale.EN: ("Message from {actor}", "{text}"),

@@ -23,11 +23,13 @@ class NotificationType(StrEnum):
     FAMILY_JOINED = "family_joined"
     STAFF_BOOKING_REQUESTED = "staff_booking_requested"
     STAFF_BOOKING_CANCELLED = "staff_booking_cancelled"
+    # A cancellation caused by deleting the dog, whose name is therefore gone.
+    STAFF_BOOKING_WITHDRAWN = "staff_booking_withdrawn"
     STAFF_CHAT_MESSAGE = "staff_chat_message"
 
 
 class NotificationCategory(StrEnum):
-    """One toggle in Settings, and one Android channel."""
+    """One toggle in Settings."""
 
     MEDIA = "media"
     CARE = "care"
@@ -73,6 +75,7 @@ TYPE_DEFINITIONS = {
     Type.FAMILY_JOINED: TypeDefinition(Category.FAMILY, "/dogs/{dog_id}/family"),
     Type.STAFF_BOOKING_REQUESTED: TypeDefinition(Category.STAFF_BOOKING, BOOKING_ROUTE),
     Type.STAFF_BOOKING_CANCELLED: TypeDefinition(Category.STAFF_BOOKING, BOOKING_ROUTE),
+    Type.STAFF_BOOKING_WITHDRAWN: TypeDefinition(Category.STAFF_BOOKING, BOOKING_ROUTE),
     Type.STAFF_CHAT_MESSAGE: TypeDefinition(Category.STAFF_CHAT, "/staff/chats/{subject_id}"),
 }
 

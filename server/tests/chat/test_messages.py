@@ -207,7 +207,11 @@ def test_another_users_image_is_refused(owner, stranger):
 def test_attached_booking_is_summarized(owner, booking_id):
     booking = send_message(owner, bookingId=booking_id).json["booking"]
 
-    assert (booking["id"], booking["dogName"], booking["service"]) == (booking_id, "Bori", "daycare")
+    assert (booking["id"], booking["dogName"], booking["service"]) == (
+        booking_id,
+        "Bori",
+        "daycare",
+    )
 
 
 def test_another_familys_booking_is_refused(stranger, booking_id):

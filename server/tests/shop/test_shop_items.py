@@ -96,7 +96,14 @@ def test_typed_link_is_normalized(staff, typed_link, expected_url):
 
 @pytest.mark.parametrize(
     "link",
-    ["javascript:alert(1)", "intent://a.example", "ball", "", "https://a.example@b.example", "a b.c"],
+    [
+        "javascript:alert(1)",
+        "intent://a.example",
+        "ball",
+        "",
+        "https://a.example@b.example",
+        "a b.c",
+    ],
 )
 def test_link_that_is_not_web_address_returns_422(staff, link):
     response = create_item(staff, linkUrl=link)
