@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconTile, ListRow } from '@/components/ui';
+import { useFormatters } from '@/i18n/useFormatters';
+import type { Service, SpecialDateResponse } from '@/network/generated';
+
+import { formatTimeRange } from './HoursCard';
+
+interface SpecialDateRowProps {
+  specialDate: SpecialDateResponse;
+  onPress?: () => void;
+}
+
+export function SpecialDateRow({ specialDate, onPress }: SpecialDateRowProps) {
+  const { t } = useTranslation(['venue', 'common']);
+  const { formatDate, formatKrw } = useFormatters();
+  const { date, name, hours, closedServices, peakSurchargeKrw, peakServices } = specialDate;
+  const formatServices = (services: Service[]) =>
+    services.map((service) => t(`common:services.${service}`)).join(', ');
+
+  const changes = [
+    hours && t('specialDates.summaryHours', { hours: formatTimeRange(hours) }),
+    closedServices.length > 0 &&
+      t('specialDates.summaryClosed', { services: formatServices(closedServices) }),
+    peakSurchargeKrw > 0 &&
+      t('specialDates.summaryPeak', {
+        services: formatServices(peakServices),
+        amount: formatKrw(peakSurchargeKrw),
+      }),
+    !specialDate.acceptsVouchers && t('specialDates.summaryNoVouchers'),
+  ];
+  return (
+    <ListRow
+      title={[formatDate(date), name].filter(Boolean).join(' · ')}
+      subtitle={changes.filter(Boolean).join('\n')}
+      leading={<IconTile icon="calendar" tone="warning" />}
+      onPress={onPress}
+    />
+  );
+}
