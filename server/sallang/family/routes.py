@@ -4,13 +4,7 @@ from flask import Blueprint
 
 from sallang.core.rate_limits import enforce_rate_limit
 from sallang.family import members, service
-from sallang.family.schemas import (
-    AcceptedInvite,
-    DogFamily,
-    FamilyInvite,
-    InviteAcceptRequest,
-    InviteCreate,
-)
+from sallang.family.schemas import DogFamily, FamilyInvite, InviteCreate
 from sallang.users.access import get_current_user, user_endpoint
 
 blueprint = Blueprint("family", __name__)
@@ -22,12 +16,6 @@ def create_invite(json: InviteCreate) -> FamilyInvite:
     user = get_current_user()
     enforce_rate_limit("create_invite", "30/hour", user.id)
     return service.create_family_invite(user, json.dog_ids)
-
-
-@blueprint.post("/invites/accept")
-@user_endpoint()
-def accept_invite(json: InviteAcceptRequest) -> AcceptedInvite:
-    return service.build_accepted_invite(service.redeem_invite(get_current_user(), json.code))
 
 
 @blueprint.delete("/invites/<uuid:invite_id>")

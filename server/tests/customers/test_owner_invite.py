@@ -1,0 +1,110 @@
+import re
+from functools import partial
+from uuid import UUID
+
+import pytest
+
+from dev.booking_factories import insert_booking
+from dev.factories import insert_dog
+from tests.support.concurrency import run_concurrently
+
+CUSTOMER = {"displayName": "Junghee", "contactPhone": "010-2000-7788"}
+
+
+@pytest.fixture
+def customer_id(staff):
+    return staff.post("/staff/customers", json=CUSTOMER).json["id"]
+
+
+@pytest.fixture
+def booking(customer_id, commit):
+    dog = commit(insert_dog, UUID(customer_id), name="Boksil")
+    return commit(insert_booking, dog.id, status="checked_in")
+
+
+@pytest.fixture
+def code(staff, customer_id, booking):
+    return staff.post(f"/staff/customers/{customer_id}/owner-invite").json["code"]
+
+
+def accept_invite(user, code):
+    return user.post("/invites/accept", json={"code": code})
+
+
+def test_signing_in_with_the_contact_number_creates_a_separate_account(client, outbox, customer_id):
+    body = {"identifier": CUSTOMER["contactPhone"]}
+    client.post("/auth/request-code", json=body)
+    sign_in_code = re.search(r"\d{6}", outbox[-1].text)[0]
+
+    session = client.post("/auth/verify", json=body | {"code": sign_in_code}).json
+
+    assert session["user"]["id"] != customer_id
+
+
+def test_update_customer_changes_a_customer_without_a_login(staff, customer_id):
+    response = staff.put(f"/staff/customers/{customer_id}", json={"displayName": "Moon"})
+
+    assert (response.json["displayName"], response.json["phone"]) == ("Moon", None)
+
+
+def test_update_customer_refuses_a_customer_with_a_login(staff, owner):
+    response = staff.put(f"/staff/customers/{owner.id}", json=CUSTOMER)
+
+    assert response.json["code"] == "customer_has_login"
+
+
+def test_create_owner_invite_refuses_a_customer_with_a_login(staff, owner):
+    response = staff.post(f"/staff/customers/{owner.id}/owner-invite")
+
+    assert response.json["code"] == "customer_has_login"
+
+
+def test_redeeming_makes_the_account_the_owner_of_the_dogs(owner, code):
+    accept_invite(owner, code)
+
+    dogs = owner.get("/dogs").json["items"]
+    assert [(dog["name"], dog["role"]) for dog in dogs] == [("Boksil", "owner")]
+
+
+def test_redeeming_moves_the_bookings(owner, code, booking):
+    accept_invite(owner, code)
+
+    assert owner.get(f"/bookings/{booking.id}").json["isOwner"] is True
+
+
+def test_redeeming_moves_the_notes_and_the_contact_number(staff, owner, code, customer_id):
+    staff.post(f"/staff/customers/{customer_id}/notes", json={"body": "Call after 14:00"})
+
+    accept_invite(owner, code)
+
+    customer = staff.get(f"/staff/customers/{owner.id}").json
+    assert [note["body"] for note in customer["notes"]] == ["Call after 14:00"]
+    assert customer["phone"]["displayNumber"] == "010-2000-7788"
+
+
+def test_redeeming_deletes_the_customer_without_a_login(staff, owner, code, customer_id):
+    accept_invite(owner, code)
+
+    assert staff.get(f"/staff/customers/{customer_id}").status_code == 404
+
+
+def test_check_out_repeated_after_redeeming_grants_bones_once(staff, owner, code, booking):
+    staff.post(f"/bookings/{booking.id}/check-out")
+    accept_invite(owner, code)
+
+    staff.post(f"/bookings/{booking.id}/undo-check-out")
+    staff.post(f"/bookings/{booking.id}/check-out")
+
+    assert owner.get("/me").json["boneBalance"] == 50
+
+
+def test_concurrent_redemptions_succeed_once(owner, stranger, code):
+    responses = run_concurrently([partial(accept_invite, user, code) for user in (owner, stranger)])
+
+    assert sorted(response.status_code for response in responses) == [200, 422]
+
+
+def test_new_owner_invite_replaces_the_previous_one(staff, owner, code, customer_id):
+    staff.post(f"/staff/customers/{customer_id}/owner-invite")
+
+    assert accept_invite(owner, code).json["code"] == "invalid_invite_code"
