@@ -44,7 +44,10 @@ export function useUpdateVenue() {
 }
 
 export function useCapacity() {
-  return useQuery({ queryKey: venueKeys.capacity, queryFn: async () => (await getCapacity()).data });
+  return useQuery({
+    queryKey: venueKeys.capacity,
+    queryFn: async () => (await getCapacity()).data,
+  });
 }
 
 export function useUpdateCapacity() {

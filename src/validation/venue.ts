@@ -46,7 +46,7 @@ export function toVenueFormValues(venue: VenueResponse): z.input<typeof venueSch
 
 const servicesSchema = z.array(z.custom<Service>());
 const specialDateBaseSchema = z.object({
-  date: z.string(),
+  date: z.string().min(1),
   name: z.string().trim().max(40),
   hasHours: z.boolean(),
   hours: timeRangeSchema,
@@ -67,20 +67,18 @@ export const specialDateSchema = z
       peakServices: servicesSchema.transform(() => []),
     }),
   ])
-  .transform(
-    ({ hasHours, hasPeak: _hasPeak, hours, ...values }): SpecialDateRequest => ({
-      ...values,
-      hours: hasHours ? hours : null,
-    }),
-  );
+  .transform(({ hasHours, hasPeak: _hasPeak, hours, ...values }): SpecialDateRequest => ({
+    ...values,
+    hours: hasHours ? hours : null,
+  }));
 
 export function toSpecialDateFormValues(
   specialDate: SpecialDateResponse | undefined,
   regularHours: TimeRangeResponse,
-): Partial<z.input<typeof specialDateSchema>> {
+): z.input<typeof specialDateSchema> {
   const hasPeak = Boolean(specialDate?.peakSurchargeKrw);
   return {
-    date: specialDate?.date,
+    date: specialDate?.date ?? '',
     name: specialDate?.name ?? '',
     hasHours: Boolean(specialDate?.hours),
     hours: specialDate?.hours ?? regularHours,
@@ -88,7 +86,7 @@ export function toSpecialDateFormValues(
     acceptsVouchers: specialDate?.acceptsVouchers ?? true,
     hasPeak,
     peakSurchargeKrw: hasPeak ? String(specialDate?.peakSurchargeKrw) : '',
-    peakServices: hasPeak ? specialDate?.peakServices : ['hotel'],
+    peakServices: specialDate?.peakServices.length ? specialDate.peakServices : ['hotel'],
   };
 }
 

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, Text, func, literal_column, null
+from sqlalchemy import ColumnElement, ForeignKey, Index, Text, func, null, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -28,8 +28,8 @@ class CustomerNote(Model):
 
 def build_search_key(name: Any) -> ColumnElement[str]:
     """Ignore letter case, character width and spaces. Literals let the indexes match."""
-    normalized_name = func.normalize(name, literal_column("NFKC"))
-    return func.lower(func.replace(normalized_name, literal_column("' '"), literal_column("''")))
+    normalized_name = func.normalize(name, text("NFKC"))
+    return func.lower(func.replace(normalized_name, text("' '"), text("''")))
 
 
 def split_search_key(name: Any) -> ColumnElement[Any]:

@@ -57,7 +57,9 @@ export function PriceEditor({ priceList }: { priceList: PriceList }) {
           onClose={() => setEditedService(undefined)}
         />
       )}
-      {groupEditor && <BreedGroupSheet {...groupEditor} onClose={() => setGroupEditor(undefined)} />}
+      {groupEditor && (
+        <BreedGroupSheet {...groupEditor} onClose={() => setGroupEditor(undefined)} />
+      )}
     </>
   );
 }

@@ -1,7 +1,15 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, IconTile, ListCard, ListRow, Section, ServiceIcon, showToast } from '@/components/ui';
+import {
+  Icon,
+  IconTile,
+  ListCard,
+  ListRow,
+  Section,
+  ServiceIcon,
+  showToast,
+} from '@/components/ui';
 import type { VenueResponse } from '@/network/generated';
 
 import { callPhone, openLink } from './openLink';
@@ -44,7 +52,9 @@ export function ContactList({ venue }: { venue: VenueResponse }) {
             subtitle={`@${socialHandle}`}
             leading={<IconTile icon="logo-instagram" tone="hotel" />}
             trailing={<Icon name="open-outline" color="primary" />}
-            onPress={() => openLink(`https://www.instagram.com/${socialHandle}/`, t('socialHandle'))}
+            onPress={() =>
+              openLink(`https://www.instagram.com/${socialHandle}/`, t('socialHandle'))
+            }
           />
         ) : null}
         {address ? (

@@ -17,7 +17,8 @@ export function OpenStatusCard({ status }: { status: OpenStatus }) {
   const now = useNow();
   // A cached status is hidden once it has expired.
   const isCurrent = now < new Date(status.changesAt);
-  const opensKey = toVenueDate(status.changesAt) === toVenueDate(now) ? 'opensToday' : 'opensTomorrow';
+  const opensKey =
+    toVenueDate(status.changesAt) === toVenueDate(now) ? 'opensToday' : 'opensTomorrow';
   return (
     <Card padding="none" gap="none">
       <SignInHero style={styles.picture} />

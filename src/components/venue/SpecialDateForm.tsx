@@ -39,7 +39,10 @@ export function SpecialDateForm({ venue, date }: { venue: VenueResponse; date?: 
   });
   const { control } = form;
   const [hasHours, hasPeak] = useWatch({ control, name: ['hasHours', 'hasPeak'] });
-  const services = SERVICES.map((value) => ({ value, label: translateShared(`services.${value}`) }));
+  const services = SERVICES.map((value) => ({
+    value,
+    label: translateShared(`services.${value}`),
+  }));
 
   async function confirmReplacement(request: SpecialDateRequest) {
     if (existing || !findSpecialDate(request.date)) return true;
@@ -74,8 +77,18 @@ export function SpecialDateForm({ venue, date }: { venue: VenueResponse; date?: 
         minimumDate={today}
         disabled={Boolean(existing)}
       />
-      <FormTextField control={control} name="name" label={t('name')} placeholder={t('namePlaceholder')} />
-      <FormMultiChoiceField control={control} name="closedServices" label={t('closedServices')} options={services} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('name')}
+        placeholder={t('namePlaceholder')}
+      />
+      <FormMultiChoiceField
+        control={control}
+        name="closedServices"
+        label={t('closedServices')}
+        options={services}
+      />
       <Card>
         <FormSwitchRow control={control} name="hasHours" label={t('hasHours')} />
         {hasHours && (
@@ -94,7 +107,12 @@ export function SpecialDateForm({ venue, date }: { venue: VenueResponse; date?: 
               suffix={translateShared('venue:prices.currency')}
               keyboardType="number-pad"
             />
-            <FormMultiChoiceField control={control} name="peakServices" label={t('peakServices')} options={services} />
+            <FormMultiChoiceField
+              control={control}
+              name="peakServices"
+              label={t('peakServices')}
+              options={services}
+            />
           </>
         )}
         <FormSwitchRow control={control} name="acceptsVouchers" label={t('acceptsVouchers')} />
