@@ -29,6 +29,7 @@ export const lightColors = {
   hotel: '#5646C0',
   hotelTint: '#EDEAFB',
   hotelFill: '#6C5CD6',
+  grass: '#B8E3B4',
   scrim: '#0B1A20B3',
   onScrim: '#FFFFFF',
   mediaBackground: '#000000',
@@ -62,6 +63,7 @@ export const darkColors: Colors = {
   hotel: '#B7ADFF',
   hotelTint: '#2A2650',
   hotelFill: '#9487F0',
+  grass: '#468570',
 };
 
 /** A tone names three colors: `text` (readable on `tint`), `tint` and `fill` (bars and dots). */
@@ -93,6 +95,7 @@ export const sizes = {
   iconLarge: 24,
   avatarSmall: 32,
   avatar: 44,
+  tile: 80,
   avatarLarge: 96,
   illustration: 168,
 } as const;

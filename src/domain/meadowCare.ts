@@ -20,7 +20,11 @@ export function decayMeters(dog: MeadowDog, nowMs: number, rules: MeadowRules): 
   };
 }
 
-export function getRemainingCooldownMs(dog: MeadowDog, rule: CareActionRule, nowMs: number): number {
+export function getRemainingCooldownMs(
+  dog: MeadowDog,
+  rule: CareActionRule,
+  nowMs: number,
+): number {
   const previous = dog.latestCareActions.find(({ action }) => action === rule.action);
   if (!previous) return 0;
   const elapsedMs = Math.max(0, nowMs - Date.parse(previous.performedAt));

@@ -45,13 +45,24 @@ export function clampPosition({ x, y }: DecorationPosition): DecorationPosition 
 }
 
 /** Converts a point of the scene to the nearest position on the ground. */
-export function toGroundPosition({ ground }: SceneLayout, x: number, y: number): DecorationPosition {
+export function toGroundPosition(
+  { ground }: SceneLayout,
+  x: number,
+  y: number,
+): DecorationPosition {
   'worklet';
-  return clampPosition({ x: (x - ground.left) / ground.width, y: (y - ground.top) / ground.height });
+  return clampPosition({
+    x: (x - ground.left) / ground.width,
+    y: (y - ground.top) / ground.height,
+  });
 }
 
 /** Positions, scales and orders a figure whose base is at `position`: lower is nearer. */
-export function getDepthStyle({ ground }: SceneLayout, position: DecorationPosition, isFlat = false) {
+export function getDepthStyle(
+  { ground }: SceneLayout,
+  position: DecorationPosition,
+  isFlat = false,
+) {
   'worklet';
   return {
     zIndex: Math.round(position.y * 100) + (isFlat ? 1 : 200),

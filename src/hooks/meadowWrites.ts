@@ -1,3 +1,5 @@
 import type { WriteDefinition } from '@/services/writeQueue';
 
-export const meadowWriteDefinitions: WriteDefinition[] = [];
+import { meadowWriteDefinition } from './meadow';
+
+export const meadowWriteDefinitions: WriteDefinition[] = [meadowWriteDefinition];

@@ -29,6 +29,8 @@ class VirtualDogCreate(RequestSchema):
     id: UUID = Field(default_factory=uuid4)
     name: VirtualDogName
     appearance: DogAppearanceInput
+    # Sent for a dog created offline, so that its queued care actions keep their times.
+    created_at: Instant | None = None
 
 
 class MeadowDogUpdate(RequestSchema):

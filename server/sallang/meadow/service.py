@@ -88,6 +88,7 @@ def build_meadow(user_id: UUID) -> Meadow:
 
 def create_virtual_dog(user_id: UUID, request: VirtualDogCreate) -> MeadowDog:
     now = get_current_time()
+    created_at = min(request.created_at or now, now)
     dog = Dog(
         id=request.id,
         name=request.name,
@@ -96,8 +97,8 @@ def create_virtual_dog(user_id: UUID, request: VirtualDogCreate) -> MeadowDog:
         ears=request.appearance.ears,
         hunger=rules.INITIAL_METER_LEVEL,
         joy=rules.INITIAL_METER_LEVEL,
-        created_at=now,
-        last_care_at=now,
+        created_at=created_at,
+        last_care_at=created_at,
     )
     id_error = ConflictError("conflict", f"dog id {request.id} is already in use")
     with translate_constraint_violation("pk_dogs", id_error):

@@ -21,6 +21,10 @@ def test_virtual_dog_starts_with_both_meters_at_50(owner):
     assert (dog["name"], dog["isVirtual"], dog["hunger"], dog["joy"]) == ("Kong", True, 50, 50)
 
 
+def test_virtual_dog_created_offline_decays_from_its_creation(owner):
+    assert create_virtual_dog(owner, createdAt="2027-03-01T07:00:00+09:00").json["hunger"] == 40
+
+
 def test_concurrent_requests_create_one_virtual_dog(owner):
     responses = run_concurrently([partial(create_virtual_dog, owner)] * 4)
 

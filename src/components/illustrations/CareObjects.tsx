@@ -40,7 +40,12 @@ function Biscuit() {
   return (
     <G transform="scale(1.5)">
       <BoneShape color={palette.wood} />
-      <Path d="M-5 0h.1M0 0h.1M5 0h.1" stroke={palette.bark} strokeWidth={1.8} strokeLinecap="round" />
+      <Path
+        d="M-5 0h.1M0 0h.1M5 0h.1"
+        stroke={palette.bark}
+        strokeWidth={1.8}
+        strokeLinecap="round"
+      />
     </G>
   );
 }
@@ -49,7 +54,12 @@ function PawPrint() {
   return (
     <G fill={palette.cream}>
       <Ellipse cy={3} rx={7} ry={5} />
-      <Path d="M-8-3h.1M-3-7h.1M3-7h.1M8-3h.1" stroke={palette.cream} strokeWidth={5} strokeLinecap="round" />
+      <Path
+        d="M-8-3h.1M-3-7h.1M3-7h.1M8-3h.1"
+        stroke={palette.cream}
+        strokeWidth={5}
+        strokeLinecap="round"
+      />
     </G>
   );
 }
@@ -57,8 +67,16 @@ function PawPrint() {
 function Butterfly() {
   return (
     <>
-      <Path d="M0 0C-6-20-24-14-16 0c-6 12 10 18 16 0zM0 0C6-20 24-14 16 0c6 12-10 18-16 0z" fill={palette.violet} />
-      <Path d="M-11-6h.1M11-6h.1" stroke={palette.lightHoney} strokeWidth={6} strokeLinecap="round" />
+      <Path
+        d="M0 0C-6-20-24-14-16 0c-6 12 10 18 16 0zM0 0C6-20 24-14 16 0c6 12-10 18-16 0z"
+        fill={palette.violet}
+      />
+      <Path
+        d="M-11-6h.1M11-6h.1"
+        stroke={palette.lightHoney}
+        strokeWidth={6}
+        strokeLinecap="round"
+      />
       <Path d="M0-7V7" stroke={palette.teal} strokeWidth={3.4} strokeLinecap="round" />
     </>
   );

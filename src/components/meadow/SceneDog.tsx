@@ -66,7 +66,12 @@ export const SceneDog = memo(function SceneDog(props: SceneDogProps) {
         ))}
       </View>
       {!isFaded && (
-        <Pressable role="button" aria-label={t('pet', { name })} onPress={onPet} style={styles.target} />
+        <Pressable
+          role="button"
+          aria-label={t('pet', { name })}
+          onPress={onPet}
+          style={styles.target}
+        />
       )}
       {speech && !isFaded && (
         <View style={styles.speech}>

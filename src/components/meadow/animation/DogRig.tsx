@@ -28,12 +28,19 @@ interface RigProps {
   unit: number;
 }
 
-function Joint({ name, pose, unit, children }: PropsWithChildren<RigProps & { name: RigJointName }>) {
+function Joint({
+  name,
+  pose,
+  unit,
+  children,
+}: PropsWithChildren<RigProps & { name: RigJointName }>) {
   const { pivot, getTransform } = RIG_JOINTS[name];
   const animatedStyle = useAnimatedStyle(() => ({ transform: getTransform(pose.get(), unit) }));
   const origin: ViewStyle = { transformOrigin: [pivot[0] * unit, pivot[1] * unit, 0] };
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, origin, animatedStyle]}>{children}</Animated.View>
+    <Animated.View style={[StyleSheet.absoluteFill, origin, animatedStyle]}>
+      {children}
+    </Animated.View>
   );
 }
 

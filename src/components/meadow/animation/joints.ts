@@ -5,7 +5,10 @@ import type { DogPose } from './useDogAnimation';
 interface RigJoint {
   /** The point of the drawing that the layer turns and scales around. */
   pivot: [x: number, y: number];
-  getTransform: (pose: DogPose, unit: number) => Exclude<ViewStyle['transform'], string | undefined>;
+  getTransform: (
+    pose: DogPose,
+    unit: number,
+  ) => Exclude<ViewStyle['transform'], string | undefined>;
 }
 
 function createLegJoint(direction: 1 | -1): RigJoint {

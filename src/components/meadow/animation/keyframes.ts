@@ -5,7 +5,11 @@ export type Keyframe = readonly [progress: number, value: number];
 export type Track = readonly Keyframe[];
 
 /** Eases between the keyframes around `progress`, and holds the first and last value. */
-export function sampleTrack(track: Track | undefined, progress: number, defaultValue: number): number {
+export function sampleTrack(
+  track: Track | undefined,
+  progress: number,
+  defaultValue: number,
+): number {
   'worklet';
   let previous: Keyframe | undefined;
   for (const keyframe of track ?? []) {
@@ -21,7 +25,10 @@ export function sampleTrack(track: Track | undefined, progress: number, defaultV
 
 /** Spreads `values` evenly from `start` to `end`. */
 export function spreadValues(start: number, end: number, values: number[]): Track {
-  return values.map((value, index) => [start + ((end - start) * index) / (values.length - 1), value]);
+  return values.map((value, index) => [
+    start + ((end - start) * index) / (values.length - 1),
+    value,
+  ]);
 }
 
 /** Repeats `values` `count` times from `start` to `end`, beginning and ending at 0. */

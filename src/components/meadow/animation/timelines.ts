@@ -156,7 +156,10 @@ const PLAY: ActivityTimeline = {
     {
       name: 'ball',
       x: [[0, 100], ...spreadValues(0.18, 0.62, [-44, 250, 100])],
-      y: [...spreadValues(0, 0.5, [200, 60, 180, 70, 180, 80, -40]), ...spreadValues(0.66, 1, [10, -30, 10, -30, -50])],
+      y: [
+        ...spreadValues(0, 0.5, [200, 60, 180, 70, 180, 80, -40]),
+        ...spreadValues(0.66, 1, [10, -30, 10, -30, -50]),
+      ],
       rotation: spreadValues(0, 1, [0, -360, 360, 720]),
       scale: showBetween(0, 1, 1.2),
     },
@@ -178,7 +181,11 @@ const WALK: ActivityTimeline = {
   joints: {
     x: spreadValues(0, 0.88, WALK_X),
     y: spreadValues(0, 0.88, WALK_Y),
-    growth: spreadValues(0, 0.88, WALK_Y.map((y) => y / 260)),
+    growth: spreadValues(
+      0,
+      0.88,
+      WALK_Y.map((y) => y / 260),
+    ),
     stride: repeatValues(0, 0.88, 10, [1, -1]),
     tilt: repeatValues(0, 0.88, 10, [4, -4]),
     hop: repeatValues(0, 0.88, 20, [5, 0]),
@@ -225,7 +232,10 @@ export const ACTIVITY_TIMELINES: Record<DogActivity, ActivityTimeline> = {
   pet: PET,
 };
 
-const BREATHING = { stretch: repeatValues(0, 1, 2, [0.018, 0]), headY: repeatValues(0, 1, 2, [1.6, 0]) };
+const BREATHING = {
+  stretch: repeatValues(0, 1, 2, [0.018, 0]),
+  headY: repeatValues(0, 1, 2, [1.6, 0]),
+};
 const BLINK = spreadValues(0.6, 0.65, [0, 1, 0]);
 
 /** What the dog does, in a loop, between activities. */
