@@ -1,0 +1,130 @@
+"""Reads posts: two statements a page, one for the posts and one for their images."""
+
+import re
+import unicodedata
+from collections import defaultdict
+from collections.abc import Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Text, Uuid, all_, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from sallang.core.database import db
+from sallang.core.errors import NotFoundError
+from sallang.core.pagination import Paginator
+from sallang.dogs.models import Dog
+from sallang.dogs.schemas import DogAppearance
+from sallang.images.models import StoredFile
+from sallang.images.schemas import STORED_IMAGE_COLUMNS, StoredImage, build_stored_image
+from sallang.posts.access import IS_COMMENT_VISIBLE, IS_POST_VISIBLE
+from sallang.posts.models import Comment, Post, PostImage, PostLike
+from sallang.posts.schemas import (
+    AUTHOR_COLUMNS,
+    PostDog,
+    PostListQuery,
+    PostPage,
+    PostResponse,
+    build_author,
+)
+from sallang.users.models import User
+
+POST_DOG_COLUMNS = (Dog.id.label("dog_id"), Dog.name.label("dog_name"), Dog.coat, Dog.ears)
+COUNT_LIKES = select(func.count()).where(PostLike.post_id == Post.id)
+COUNT_VIEWER_LIKES = COUNT_LIKES.where(PostLike.user_id == bindparam("viewer_id"))
+COUNT_COMMENTS = select(func.count()).where(Comment.post_id == Post.id, IS_COMMENT_VISIBLE)
+
+SELECT_POSTS = (
+    select(
+        Post.id,
+        Post.board,
+        Post.body,
+        Post.is_visitor_post,
+        Post.created_at,
+        Post.edited_at,
+        COUNT_LIKES.scalar_subquery().label("like_count"),
+        (COUNT_VIEWER_LIKES.scalar_subquery() > 0).label("is_liked"),
+        COUNT_COMMENTS.scalar_subquery().label("comment_count"),
+        *AUTHOR_COLUMNS,
+        *POST_DOG_COLUMNS,
+    )
+    .join_from(Post, User)
+    .outerjoin_from(Post, Dog)
+    .where(IS_POST_VISIBLE)
+)
+SELECT_POST = SELECT_POSTS.where(Post.id == bindparam("post_id"))
+SELECT_BOARD_POSTS = SELECT_POSTS.where(Post.board == bindparam("board"))
+# The bigram index finds the candidates; the patterns confirm that each word occurs.
+SELECT_MATCHING_POSTS = SELECT_BOARD_POSTS.where(
+    Post.search_bigrams.contains(func.extract_bigrams(func.lower(bindparam("search", type_=Text)))),
+    Post.search_text.like(
+        all_(func.string_to_array(func.lower(bindparam("patterns", type_=Text)), " "))
+    ),
+)
+BOARD_PAGINATOR = Paginator(SELECT_BOARD_POSTS, Post.created_at, Post.id)
+SEARCH_PAGINATOR = Paginator(SELECT_MATCHING_POSTS, Post.created_at, Post.id)
+
+SELECT_IMAGES = (
+    select(PostImage.post_id, *STORED_IMAGE_COLUMNS)
+    .join_from(PostImage, StoredFile)
+    .where(PostImage.post_id == any_(bindparam("post_ids", type_=ARRAY(Uuid))))
+    .order_by(PostImage.position)
+)
+
+
+def list_images_by_post(post_ids: list[UUID]) -> defaultdict[UUID, list[StoredImage]]:
+    images_by_post: defaultdict[UUID, list[StoredImage]] = defaultdict(list)
+    for row in db.session.execute(SELECT_IMAGES, {"post_ids": post_ids}):
+        images_by_post[row.post_id].append(build_stored_image(row))
+    return images_by_post
+
+
+def build_post_dog(row: Row[Any]) -> PostDog:
+    appearance = DogAppearance(coat=row.coat, ears=row.ears)
+    return PostDog(id=row.dog_id, name=row.dog_name, appearance=appearance)
+
+
+def build_post_responses(rows: Sequence[Row[Any]]) -> list[PostResponse]:
+    images_by_post = list_images_by_post([row.id for row in rows])
+    return [
+        PostResponse(
+            id=row.id,
+            board=row.board,
+            author=build_author(row),
+            dog=build_post_dog(row) if row.dog_id else None,
+            is_visitor_post=row.is_visitor_post,
+            body=row.body,
+            images=images_by_post[row.id],
+            like_count=row.like_count,
+            is_liked=row.is_liked,
+            comment_count=row.comment_count,
+            created_at=row.created_at,
+            edited_at=row.edited_at,
+        )
+        for row in rows
+    ]
+
+
+def build_like_pattern(word: str) -> str:
+    escaped_word = re.sub(r"[\\%_]", r"\\\g<0>", word)
+    return f"%{escaped_word}%"
+
+
+def list_posts(viewer_id: UUID, query: PostListQuery) -> PostPage:
+    words = unicodedata.normalize("NFKC", query.search).split()
+    paginator = SEARCH_PAGINATOR if words else BOARD_PAGINATOR
+    rows, next_cursor = paginator.fetch_page(
+        query,
+        viewer_id=viewer_id,
+        board=query.board,
+        search=" ".join(words),
+        patterns=" ".join(map(build_like_pattern, words)),
+    )
+    return PostPage(items=build_post_responses(rows), next_cursor=next_cursor)
+
+
+def get_post(viewer_id: UUID, post_id: UUID) -> PostResponse:
+    rows = db.session.execute(SELECT_POST, {"viewer_id": viewer_id, "post_id": post_id}).all()
+    if not rows:
+        raise NotFoundError("post", post_id)
+    return build_post_responses(rows)[0]
