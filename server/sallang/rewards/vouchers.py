@@ -12,6 +12,7 @@ from sallang.core.errors import ConflictError, NotFoundError
 from sallang.core.pagination import Paginator
 from sallang.rewards.models import Voucher, VoucherService, VoucherStatus
 from sallang.rewards.rules import calculate_voucher_expiry, calculate_voucher_status
+from sallang.venue.models import Service
 
 # Omits characters that look alike: 0 and O; 1, I and L.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -19,9 +20,9 @@ CODE_LENGTH = 6
 
 # The booking service of which a voucher covers one unit.
 BOOKING_SERVICES = {
-    VoucherService.CAFE: "playroom",
-    VoucherService.DAYCARE: "daycare",
-    VoucherService.HOTEL: "hotel",
+    VoucherService.CAFE: Service.PLAYROOM,
+    VoucherService.DAYCARE: Service.DAYCARE,
+    VoucherService.HOTEL: Service.HOTEL,
 }
 
 INSERT_VOUCHER = insert(Voucher).on_conflict_do_nothing(index_elements=["code"]).returning(Voucher)
@@ -80,7 +81,7 @@ def select_voucher_service(voucher: Voucher, service: VoucherService) -> None:
 
 
 def get_applicable_voucher(
-    user_id: UUID, voucher_id: UUID, service: str, *, lock: bool = False
+    user_id: UUID, voucher_id: UUID, service: Service, *, lock: bool = False
 ) -> Voucher:
     """Return the user's voucher if it can discount a booking of `service` requested now."""
     voucher = get_owned_voucher(user_id, voucher_id, lock=lock)
@@ -93,7 +94,7 @@ def get_applicable_voucher(
     return voucher
 
 
-def reserve_voucher(user_id: UUID, voucher_id: UUID, service: str) -> None:
+def reserve_voucher(user_id: UUID, voucher_id: UUID, service: Service) -> None:
     get_applicable_voucher(user_id, voucher_id, service, lock=True).status = VoucherStatus.RESERVED
 
 

@@ -1,0 +1,5 @@
+import { RedeemVoucherForm } from '@/components/rewards/RedeemVoucherForm';
+
+export default function RedeemVoucherRoute() {
+  return <RedeemVoucherForm />;
+}
