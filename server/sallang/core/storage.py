@@ -1,5 +1,6 @@
 """Files on the server's disk and their signed URLs. Each storage key names one directory."""
 
+import hmac
 import logging
 import shutil
 from collections.abc import Iterator
@@ -78,4 +79,5 @@ def build_thumbnail_url(storage_key: str) -> str:
 
 def is_signature_valid(storage_key: str, variant: str, expires_at: int, signature: str) -> bool:
     signer = get_signer(get_settings().secret_key.get_secret_value())
-    return signer.verify_signature(build_file_path(storage_key, variant, expires_at), signature)
+    expected_signature = signer.get_signature(build_file_path(storage_key, variant, expires_at))
+    return hmac.compare_digest(expected_signature, signature.encode())

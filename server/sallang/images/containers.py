@@ -7,12 +7,24 @@ BOX_HEADER_BYTES = 8
 LARGE_BOX_HEADER_BYTES = 16
 # Bounds the work for a file of tiny boxes. A fragmented 60 s video has a few thousand at most.
 MAX_BOX_COUNT = 10_000
+# An old QuickTime file has no `ftyp` box and starts with one of the others.
+FIRST_BOX_TYPES = (b"ftyp", b"moov", b"mdat", b"wide", b"free")
+IMAGE_BRANDS = {b"mif1", b"msf1", b"heic", b"heix", b"avif", b"avis"}
+SIGNATURE_BYTES = 64
 
 
 def measure_file_size(stream: IO[bytes]) -> int:
     byte_count = stream.seek(0, os.SEEK_END)
     stream.seek(0)
     return byte_count
+
+
+def is_video_container(stream: IO[bytes]) -> bool:
+    stream.seek(0)
+    signature = stream.read(SIGNATURE_BYTES)
+    stream.seek(0)
+    brands = {signature[offset : offset + 4] for offset in range(0, len(signature), 4)}
+    return signature[4:BOX_HEADER_BYTES] in FIRST_BOX_TYPES and not brands & IMAGE_BRANDS
 
 
 def is_container_truncated(stream: IO[bytes]) -> bool:

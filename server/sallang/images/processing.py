@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import IO, Any
 
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 from thumbhash import rgba_to_thumb_hash
 
@@ -14,6 +14,7 @@ from sallang.core.errors import InvalidInputError, PayloadTooLargeError
 from sallang.images.containers import is_container_truncated, measure_file_size
 
 MEBIBYTE = 1024 * 1024
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
 MAX_PHOTO_BYTES = 10 * MEBIBYTE
 MAX_MEGAPIXELS = 64
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "HEIF")
@@ -24,6 +25,16 @@ MAX_THUMBNAIL_EDGE_PX = 512
 MAX_THUMBNAIL_BYTES = 30_000
 THUMBHASH_EDGE_PX = 24
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
+# By EXIF orientation.
+TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 # `open_photo` enforces a lower limit, with an error that the user can act on.
@@ -53,15 +64,19 @@ def check_file_size(stream: IO[bytes], max_bytes: int, error_code: str) -> None:
         )
 
 
+def check_pixel_count(width: int, height: int) -> None:
+    if width * height > MAX_MEGAPIXELS * 1_000_000:
+        raise InvalidInputError(
+            "too_many_pixels",
+            f"image size ({width}x{height}) exceeds {MAX_MEGAPIXELS} megapixels",
+            {"maxMegapixels": MAX_MEGAPIXELS},
+        )
+
+
 def open_photo(stream: IO[bytes]) -> Image.Image:
     """Read the header only, and refuse what must not be decoded."""
     image = Image.open(stream, formats=PHOTO_FORMATS)
-    if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-        raise InvalidInputError(
-            "too_many_pixels",
-            f"image size ({image.width}x{image.height}) exceeds {MAX_MEGAPIXELS} megapixels",
-            {"maxMegapixels": MAX_MEGAPIXELS},
-        )
+    check_pixel_count(image.width, image.height)
     # libheif fills the missing tiles of a truncated file with green instead of failing.
     if image.format == "HEIF" and is_container_truncated(stream):
         raise create_corrupt_file_error("the HEIF container is truncated")
@@ -95,27 +110,27 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
     return image.convert("RGB")
 
 
+def shrink_image(image: Image.Image, max_edge_px: int) -> Image.Image:
+    scale = min(1, max_edge_px / max(image.size))
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    return image.resize(size, reducing_gap=1.5)
+
+
 def decode_photo(stream: IO[bytes]) -> Image.Image:
     image = open_photo(stream)
     scale = min(1, MIN_DRAFT_EDGE_PX / max(image.size))
     image.draft(None, (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
     image.load()
-    image = expand_color_mode(image)
-    image.thumbnail((MAX_DISPLAY_EDGE_PX, MAX_DISPLAY_EDGE_PX))
-    ImageOps.exif_transpose(image, in_place=True)
-    return convert_to_srgb(image)
+    # `ImageOps.exif_transpose` rewrites every tag, and so fails on an unrelated malformed one.
+    transposition = TRANSPOSITIONS.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    image = convert_to_srgb(shrink_image(expand_color_mode(image), MAX_DISPLAY_EDGE_PX))
+    return image if transposition is None else image.transpose(transposition)
 
 
 def encode_image(image: Image.Image, image_format: str, **options: Any) -> bytes:
     buffer = BytesIO()
     image.save(buffer, image_format, **options)
     return buffer.getvalue()
-
-
-def shrink_image(image: Image.Image, max_edge_px: int) -> Image.Image:
-    scale = min(1, max_edge_px / max(image.size))
-    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
-    return image.resize(size, reducing_gap=1.5)
 
 
 def encode_thumbnail(image: Image.Image) -> bytes:
@@ -152,6 +167,8 @@ def process_photo(stream: IO[bytes]) -> ProcessedImage:
         raise InvalidInputError(
             "unsupported_file", f"file is not a readable {', '.join(PHOTO_FORMATS)} image"
         ) from error
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    except InvalidInputError:
+        raise
+    except Exception as error:  # Each decoder raises its own exception types for damaged input.
         raise create_corrupt_file_error(error) from error
     return encode_variants(image)

@@ -5,12 +5,11 @@ from sallang.core.clock import get_current_time
 from sallang.core.errors import ForbiddenError
 from sallang.core.rate_limits import enforce_rate_limit
 from sallang.core.storage import FileVariant, get_file_directory, is_signature_valid
-from sallang.images.processing import MAX_PHOTO_BYTES, process_photo
+from sallang.images.processing import MAX_PHOTO_BYTES, MULTIPART_OVERHEAD_BYTES, process_photo
 from sallang.images.schemas import ImageUpload, StoredImage, build_stored_image
 from sallang.images.service import store_image
 from sallang.users.access import get_current_user, user_endpoint
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 MIME_TYPES: dict[str, str] = {
     FileVariant.DISPLAY: "image/jpeg",
     FileVariant.THUMBNAIL: "image/webp",

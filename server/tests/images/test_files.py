@@ -1,0 +1,139 @@
+from unittest.mock import Mock
+
+import pytest
+from sqlalchemy import update
+
+from sallang.core.database import db
+from sallang.core.errors import InvalidInputError
+from sallang.dogs.models import Dog
+from sallang.images.service import attach_images
+from sallang.images.tasks import delete_unreferenced_files
+from tests.support.images import download_image, list_stored_files, post_image, upload_image
+
+IMAGE_FILES = ["display.jpg", "thumbnail.webp"]
+
+
+def set_dog_photo(owner, dog, key):
+    attach_images(owner.id, [key])
+    db.session.execute(update(Dog).filter_by(id=dog.id).values(photo_key=key))
+
+
+def test_upload_image_returns_url_that_needs_no_token(owner, client):
+    assert download_image(client, post_image(owner).json["url"]).size == (40, 30)
+
+
+def test_upload_image_returns_401_without_token(client):
+    assert post_image(client).status_code == 401
+
+
+def test_upload_image_holds_no_connection_while_decoding(owner, engine, monkeypatch):
+    connection_counts = []
+
+    def record_connection_count(*_):
+        connection_counts.append(engine.pool.checkedout())
+
+    monkeypatch.setattr("sallang.images.processing.check_pixel_count", record_connection_count)
+    upload_image(owner)
+
+    assert connection_counts == [0]
+
+
+def test_upload_image_returns_503_if_media_directory_is_unwritable(
+    app, owner, tmp_path, monkeypatch
+):
+    (tmp_path / "file").touch()
+    monkeypatch.setattr(app.extensions["settings"], "media_directory", tmp_path / "file")
+
+    response = post_image(owner)
+
+    assert (response.status_code, response.json["code"]) == (503, "storage_unavailable")
+
+
+def test_get_file_serves_byte_range(owner, client):
+    response = client.get(post_image(owner).json["url"], headers={"Range": "bytes=0-1"})
+
+    assert (response.status_code, response.data) == (206, b"\xff\xd8")
+
+
+def test_get_file_is_cached_privately_until_url_expires(owner, client):
+    response = client.get(post_image(owner).json["url"])
+
+    assert response.headers["Cache-Control"] == "private, max-age=7200, immutable"
+
+
+def test_get_file_returns_403_after_two_hours(owner, client, clock):
+    url = post_image(owner).json["url"]
+    clock.freeze_time("2027-03-01T11:00:00+09:00")
+
+    assert client.get(url).json["code"] == "url_expired"
+
+
+@pytest.mark.parametrize(
+    ("original", "replacement"),
+    [
+        ("display.jpg", "original"),
+        ("expires=1", "expires=2"),
+        ("signature=", "signature=x"),
+        ("signature=", "signature=가"),
+        ("signature=", "other="),
+    ],
+)
+def test_get_file_returns_403_for_altered_url(owner, client, original, replacement):
+    url = post_image(owner).json["url"]
+
+    assert client.get(url.replace(original, replacement)).status_code == 403
+
+
+def test_attach_images_refuses_another_users_key(owner, stranger, commit):
+    key = upload_image(stranger)
+
+    with pytest.raises(InvalidInputError, match=key):
+        commit(attach_images, owner.id, [key])
+
+
+def test_cleanup_keeps_referenced_file(owner, dog, commit, clock, media_directory):
+    commit(set_dog_photo, owner, dog, upload_image(owner))
+    clock.freeze_time("2027-04-01T09:00:00+09:00")
+
+    delete_unreferenced_files()
+
+    assert list_stored_files(media_directory) == IMAGE_FILES
+
+
+def test_cleanup_deletes_file_whose_last_reference_is_gone(owner, dog, commit, media_directory):
+    commit(set_dog_photo, owner, dog, upload_image(owner))
+    commit(set_dog_photo, owner, dog, None)
+
+    delete_unreferenced_files()
+
+    assert list_stored_files(media_directory) == []
+
+
+@pytest.mark.parametrize(
+    ("now", "expected_files"),
+    [("2027-03-02T09:00:00+09:00", IMAGE_FILES), ("2027-03-02T09:00:01+09:00", [])],
+)
+def test_cleanup_keeps_unattached_upload_for_24_hours(
+    owner, clock, media_directory, now, expected_files
+):
+    upload_image(owner)
+    clock.freeze_time(now)
+
+    delete_unreferenced_files()
+
+    assert list_stored_files(media_directory) == expected_files
+
+
+def test_cleanup_deletes_files_of_request_that_never_finished(
+    owner, clock, media_directory, monkeypatch
+):
+    # A killed process neither commits nor runs its rollback callbacks.
+    monkeypatch.setattr("sallang.images.service.run_after_rollback", Mock())
+    monkeypatch.setattr("sallang.images.routes.build_stored_image", Mock(side_effect=RuntimeError))
+    post_image(owner)
+    assert list_stored_files(media_directory) == IMAGE_FILES
+    clock.freeze_time("2027-03-03T09:00:00+09:00")
+
+    delete_unreferenced_files()
+
+    assert list_stored_files(media_directory) == []
