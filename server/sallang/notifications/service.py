@@ -34,7 +34,7 @@ SHARED_COLUMNS = [
 
 
 @lru_cache(maxsize=32)
-def build_insert_statement(recipients: Select[Any]) -> Select[Any]:
+def build_insert_statement(recipients: Select[Any]) -> Select[UUID, int | None]:
     """Select each recipient's id with the new notification's id, which is NULL for a duplicate."""
     selected_id = recipients.subquery().c[0]
     users = (
@@ -116,11 +116,11 @@ def notify_users(
     }
     route_template = TYPE_DEFINITIONS[notification_type].route_template
     now = get_current_time()
-    is_select = isinstance(recipients, Select)
+    user_ids = [] if isinstance(recipients, Select) else list(recipients)
     rows = db.session.execute(
-        build_insert_statement(recipients if is_select else USERS_BY_ID),
+        build_insert_statement(recipients if isinstance(recipients, Select) else USERS_BY_ID),
         {
-            "user_ids": [] if isinstance(recipients, Select) else list(recipients),
+            "user_ids": user_ids,
             "dog_id": dog_id,
             "excluded_user_id": actor_id,
             "new_type": notification_type,
