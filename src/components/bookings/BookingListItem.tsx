@@ -1,0 +1,39 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider, DogAvatar, Row, RowContent, ServiceIcon, Text } from '@/components/ui';
+import { sizes } from '@/design';
+import { isVoidStatus } from '@/domain/bookingStatus';
+import { useFormatters } from '@/i18n/useFormatters';
+import type { BookingSummary } from '@/network/generated';
+
+import { BookingStatusBadge } from './BookingStatusBadge';
+import { useBookingFormatters } from './useBookingFormatters';
+
+export function BookingListItem({ booking }: { booking: BookingSummary }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatKrw } = useFormatters();
+  const { formatPeriod, formatDogNames } = useBookingFormatters();
+
+  return (
+    <Card onPress={() => router.push(`/bookings/${booking.id}`)}>
+      <Row gap="md">
+        <RowContent
+          leading={<ServiceIcon service={booking.service} />}
+          title={t(`services.${booking.service}`)}
+          subtitle={formatPeriod(booking)}
+        />
+      </Row>
+      <Divider />
+      <Row>
+        {booking.dog && <DogAvatar dog={booking.dog} size={sizes.avatarSmall} />}
+        <Text variant="bodyStrong" numberOfLines={1} flex>
+          {formatDogNames([booking.dog])}
+        </Text>
+        {!isVoidStatus(booking.status) && <Text color="textSecondary">{formatKrw(booking.estimateKrw)}</Text>}
+        <BookingStatusBadge status={booking.status} />
+      </Row>
+    </Card>
+  );
+}

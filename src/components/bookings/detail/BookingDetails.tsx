@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card, Text } from '@/components/ui';
+import { isOpenStatus } from '@/domain/bookingStatus';
+import type { BookingDetail } from '@/network/generated';
+
+import { BookingOverviewCard } from '../BookingOverviewCard';
+import { CancelDeadlineNote } from '../CancelDeadlineNote';
+
+import { BookingEstimateCard } from './BookingEstimateCard';
+import { BookingGroupSection } from './BookingGroupSection';
+import { BookingLinks } from './BookingLinks';
+import { BookingStatusNotice } from './BookingStatusNotice';
+import { BookingTimeline } from './BookingTimeline';
+
+export function BookingDetails({ booking }: { booking: BookingDetail }) {
+  const { t } = useTranslation('booking');
+  return (
+    <>
+      <BookingStatusNotice booking={booking} />
+      <BookingOverviewCard service={booking.service} dogs={[booking.dog]} periods={[booking]} />
+      {booking.note ? (
+        <Card gap="xs">
+          <Text variant="captionStrong">{t('note.label')}</Text>
+          <Text selectable>{booking.note}</Text>
+        </Card>
+      ) : null}
+      <BookingEstimateCard booking={booking} />
+      {booking.isOwner && isOpenStatus(booking.status) && <CancelDeadlineNote {...booking} />}
+      <BookingGroupSection booking={booking} />
+      <BookingLinks booking={booking} />
+      <BookingTimeline booking={booking} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row } from '@/components/ui';
+import { isOpenStatus } from '@/domain/bookingStatus';
+import type { BookingDetail } from '@/network/generated';
+
+import { useCancellation } from './useCancellation';
+
+export function GuardianBookingActions({ booking }: { booking: BookingDetail }) {
+  const { t } = useTranslation('booking');
+  const router = useRouter();
+  const { cancelBooking, isPending } = useCancellation(booking);
+  const { service, dogId, status } = booking;
+  const params = dogId ? { service, dogId } : { service };
+  return (
+    <Row align="stretch">
+      {isOpenStatus(status) && (
+        <Button
+          flex
+          variant="dangerTinted"
+          label={t('cancel.action')}
+          loading={isPending}
+          onPress={cancelBooking}
+        />
+      )}
+      <Button
+        flex
+        variant={isOpenStatus(status) ? 'tinted' : 'primary'}
+        label={t('detail.bookAgain')}
+        onPress={() => router.push({ pathname: '/bookings/new', params })}
+      />
+    </Row>
+  );
+}
