@@ -2,7 +2,6 @@ import type { Service, SlotList } from '@/network/generated';
 
 import { toVenueDate, toVenueInstant, toVenueTime } from './venueTime';
 
-export const SERVICES: readonly Service[] = ['playroom', 'daycare', 'hotel', 'grooming'];
 export const MAX_DOG_COUNT = 5;
 export const MAX_DATE_COUNT = 31;
 

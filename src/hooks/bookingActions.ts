@@ -28,6 +28,7 @@ import type { IdempotencyHeaders } from '@/network/idempotency';
 
 import { bookingKeys } from './bookings';
 import { currentUserKeys } from './currentUser';
+import { customerKeys } from './customers';
 import { homeKeys } from './home';
 import { rewardKeys } from './rewards';
 import { useApiMutation } from './useApiMutation';
@@ -41,6 +42,10 @@ interface ActionOptions {
   isErrorHandled?: (error: Error) => boolean;
 }
 
+function listBookings(result: BookingResult): BookingResponse[] {
+  return 'items' in result ? result.items : [result];
+}
+
 function useBookingMutation<Variables, Result extends BookingResult>(
   send: (variables: Variables, headers: IdempotencyHeaders) => Promise<{ data: Result }>,
   options?: ActionOptions,
@@ -48,9 +53,15 @@ function useBookingMutation<Variables, Result extends BookingResult>(
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: async (variables: Variables, { headers }) => (await send(variables, headers)).data,
-    invalidates: [bookingKeys.all, homeKeys.all, rewardKeys.all, currentUserKeys.all],
-    onSuccess: (result: BookingResult) => {
-      for (const booking of 'items' in result ? result.items : [result]) {
+    invalidates: [
+      bookingKeys.all,
+      homeKeys.all,
+      rewardKeys.all,
+      customerKeys.all,
+      currentUserKeys.all,
+    ],
+    onSuccess: (result) => {
+      for (const booking of listBookings(result)) {
         queryClient.setQueryData<BookingDetail>(
           bookingKeys.detail(booking.id),
           (detail) => detail && { ...detail, ...booking },

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { NewCustomerBooking, NewGuardianBooking } from '@/components/bookings/flow/NewBooking';
-import { SERVICES } from '@/domain/bookingSchedule';
+import { SERVICES } from '@/domain/services';
 import { useIsStaff } from '@/hooks/currentUser';
 
 type Params = { dogId?: string; service?: string; customerId?: string };

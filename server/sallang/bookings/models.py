@@ -112,7 +112,7 @@ class Booking(Model):
     estimate_krw: Mapped[int]
     adjustment_reason: Mapped[str] = mapped_column(default="")
     checked_in_at: Mapped[datetime | None]
-    checked_out_at: Mapped[datetime | None]
+    checked_out_at: Mapped[datetime | None] = mapped_column(index=True)
     reminded_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
     updated_at: Mapped[CreationTime]

@@ -31,7 +31,9 @@ export function BookingListItem({ booking }: { booking: BookingSummary }) {
         <Text variant="bodyStrong" numberOfLines={1} flex>
           {formatDogNames([booking.dog])}
         </Text>
-        {!isVoidStatus(booking.status) && <Text color="textSecondary">{formatKrw(booking.estimateKrw)}</Text>}
+        {!isVoidStatus(booking.status) && (
+          <Text color="textSecondary">{formatKrw(booking.estimateKrw)}</Text>
+        )}
         <BookingStatusBadge status={booking.status} />
       </Row>
     </Card>

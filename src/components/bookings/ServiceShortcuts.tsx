@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Row, ServiceIcon, Text, Touchable } from '@/components/ui';
 import { createThemedStyles, spacing } from '@/design';
-import { SERVICES } from '@/domain/bookingSchedule';
+import { SERVICES } from '@/domain/services';
 
 export function ServiceShortcuts() {
   const { t } = useTranslation(['booking', 'common']);

@@ -90,6 +90,9 @@ def upgrade() -> None:
     op.create_index(
         "ix_bookings_dog_id_start_at", "bookings", ["dog_id", "start_at", "id"], unique=False
     )
+    op.create_index(
+        op.f("ix_bookings_checked_out_at"), "bookings", ["checked_out_at"], unique=False
+    )
     op.create_index(op.f("ix_bookings_group_id"), "bookings", ["group_id"], unique=False)
     op.create_index(
         "ix_bookings_period",

@@ -32,7 +32,12 @@ export interface BookingFlowProps {
   isForCustomer: boolean;
 }
 
-export function BookingFlow({ dogs, initialDogId, initialService, isForCustomer }: BookingFlowProps) {
+export function BookingFlow({
+  dogs,
+  initialDogId,
+  initialService,
+  isForCustomer,
+}: BookingFlowProps) {
   const { t } = useTranslation('booking');
   const router = useRouter();
   const { formatTitle } = useBookingFormatters();

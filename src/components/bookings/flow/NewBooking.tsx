@@ -2,8 +2,9 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
-import { EmptyState, QueryView, ScrollScreen } from '@/components/ui';
-import { useDog, useDogList } from '@/hooks/dogs';
+import { EmptyState, QueryView, ScrollScreen, UnavailableState } from '@/components/ui';
+import { useCustomer } from '@/hooks/customers';
+import { useDogList } from '@/hooks/dogs';
 
 import { BookingFlow, type BookingFlowProps } from './BookingFlow';
 
@@ -19,7 +20,8 @@ export function NewGuardianBooking(props: InitialChoices) {
   const router = useRouter();
   const dogList = useDogList();
   const ownedDogs = dogList.data?.filter((dog) => dog.role === 'owner') ?? [];
-  if (ownedDogs.length > 0) return <BookingFlow {...props} dogs={ownedDogs} isForCustomer={false} />;
+  if (ownedDogs.length > 0)
+    return <BookingFlow {...props} dogs={ownedDogs} isForCustomer={false} />;
   return (
     <ScrollScreen header={<NewBookingHeader />}>
       <QueryView query={dogList}>
@@ -35,12 +37,19 @@ export function NewGuardianBooking(props: InitialChoices) {
   );
 }
 
-export function NewCustomerBooking({ customerId, ...props }: InitialChoices & { customerId: string }) {
-  const dog = useDog(props.initialDogId ?? customerId);
-  if (dog.data) return <BookingFlow {...props} dogs={[dog.data]} isForCustomer />;
+export function NewCustomerBooking({
+  customerId,
+  ...props
+}: InitialChoices & { customerId: string }) {
+  const { t } = useTranslation('booking');
+  const customer = useCustomer(customerId);
+  const dogs = customer.data?.dogs ?? [];
+  if (dogs.length > 0) return <BookingFlow {...props} dogs={dogs} isForCustomer />;
   return (
     <ScrollScreen header={<NewBookingHeader />}>
-      <QueryView query={dog}>{() => null}</QueryView>
+      <QueryView query={customer}>
+        {() => <UnavailableState message={t('flow.customerHasNoDogs')} />}
+      </QueryView>
     </ScrollScreen>
   );
 }

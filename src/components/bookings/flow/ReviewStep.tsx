@@ -44,7 +44,9 @@ export function ReviewStep(props: ReviewStepProps) {
   const { formatError } = useBookingFormatters();
   const confirmOverride = useCapacityOverride();
   const { service, startAt } = reviewed.request;
-  const voucherId = reviewed.estimate.acceptsVouchers ? draft.voucherId : null;
+  const { acceptsVouchers, availableVoucher } = reviewed.estimate;
+  const isVoucherOffered = acceptsVouchers && availableVoucher?.id === draft.voucherId;
+  const voucherId = isVoucherOffered ? draft.voucherId : null;
   const request = voucherId ? { ...reviewed.request, voucherId } : reviewed.request;
   const estimateQuery = useBookingEstimate(request, isForCustomer);
   const estimate = estimateQuery.data ?? reviewed.estimate;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowContent, SelectableCard, ServiceIcon, Stack, Text } from '@/components/ui';
 import { sizes } from '@/design';
-import { SERVICES } from '@/domain/bookingSchedule';
+import { SERVICES } from '@/domain/services';
 import { usePriceList } from '@/hooks/pricing';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { PriceRuleResponse, Service } from '@/network/generated';

@@ -21,7 +21,7 @@ export function VoucherOffer(props: VoucherOfferProps) {
   const { t } = useTranslation('booking');
   const { formatDate } = useFormatters();
   const styles = useStyles();
-  const selectService = useSelectVoucherService();
+  const selectService = useSelectVoucherService(voucher.id);
   const title = t(`voucher.titles.${service}`);
   const benefit = t(`voucher.benefits.${service}`);
   const validity = t('voucher.until', { date: formatDate(voucher.expiresAt, 'monthDay') });
@@ -34,10 +34,7 @@ export function VoucherOffer(props: VoucherOfferProps) {
       confirmLabel: t('voucher.selectConfirm'),
     });
     if (!isConfirmed) return;
-    selectService.mutate(
-      { voucherId: voucher.id, service: VOUCHER_SERVICES[service] },
-      { onSuccess: () => onChange(voucher.id) },
-    );
+    selectService.mutate(VOUCHER_SERVICES[service], { onSuccess: () => onChange(voucher.id) });
   }
 
   return (

@@ -31,7 +31,8 @@ export function ScheduleFields({ selection, onChange }: ScheduleFieldsProps) {
   }
 
   function getEndPlaceholder(): string | undefined {
-    if (!end.date) return t(service === 'hotel' ? 'schedule.chooseCheckOut' : 'schedule.chooseDate');
+    if (!end.date)
+      return t(service === 'hotel' ? 'schedule.chooseCheckOut' : 'schedule.chooseDate');
     return isStayService(service) || start.time ? undefined : t('schedule.chooseStartFirst');
   }
 
@@ -63,7 +64,9 @@ export function ScheduleFields({ selection, onChange }: ScheduleFieldsProps) {
         onChange={(startTime) => change({ startTime })}
       />
       {service === 'grooming' ? (
-        end.time && <InlineNote icon="time-outline" text={t('schedule.endsAt', { time: end.time })} />
+        end.time && (
+          <InlineNote icon="time-outline" text={t('schedule.endsAt', { time: end.time })} />
+        )
       ) : (
         <TimeSlotSelector
           title={t(`endLabels.${service}`)}
