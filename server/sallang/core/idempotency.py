@@ -11,7 +11,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask import Response, request
-from sqlalchemy import ForeignKey, delete, insert
+from sqlalchemy import ForeignKey, delete, insert, or_
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.orm.exc import StaleDataError
@@ -91,6 +91,12 @@ def run_idempotently(user_id: UUID, key: str, run_route: Callable[[], Response])
             raise
         return replay_response(record, request_digest)
     return response
+
+
+def delete_responses_containing(resource_ids: list[UUID]) -> None:
+    """Responses stored for other users, such as staff, can hold a deleted resource's data."""
+    conditions = [IdempotencyRecord.response_body.contains(str(item)) for item in resource_ids]
+    db.session.execute(delete(IdempotencyRecord).where(or_(*conditions)))
 
 
 @define_task(schedule=timedelta(hours=1))
