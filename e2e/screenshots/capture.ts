@@ -3,7 +3,6 @@ import path from 'node:path';
 
 import { chromium, type Browser, type Page } from '@playwright/test';
 
-import { getLoginIdentifier, type TestLogin } from '../../dev/testLogins';
 import { createSession } from '../support/ApiClient';
 import { BROWSER_OPTIONS, PHONE_OPTIONS, seedAppStorage } from '../support/browser';
 import buildPreview from '../support/previewBuild';
@@ -11,7 +10,6 @@ import { startServers, type Servers } from '../support/servers';
 
 export const OUTPUT_DIRECTORY = 'screenshots';
 
-const ANIMATION_DURATION_MS = 600;
 const SHEET_COLUMN_COUNT = 5;
 
 export interface Variant {
@@ -58,20 +56,7 @@ export async function openPhone(
   await seedAppStorage(context, { apiUrl, session });
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(`${page.url()}: ${error.stack}`));
-  page.on('console', (message) => {
-    if (message.type() === 'error') console.error(`${page.url()}: ${message.text()}`);
-  });
   return page;
-}
-
-export function resolveLogin(login: string): string | null {
-  return login === 'none' ? null : getLoginIdentifier(login as TestLogin);
-}
-
-export async function waitUntilSettled(page: Page): Promise<void> {
-  await page.locator('#root [role]').first().waitFor({ state: 'attached' });
-  await page.waitForLoadState('networkidle');
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
 /** Writes `captures` side by side, with their labels, to one image. Returns its path. */

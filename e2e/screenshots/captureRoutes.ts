@@ -3,11 +3,12 @@ import { parseArgs } from 'node:util';
 
 import type { Page } from '@playwright/test';
 
+import { getRouteIdentifier, type RouteLogin } from '../support/routeCatalog';
+import { waitUntilSettled } from '../support/waits';
+
 import {
   openPhone,
-  resolveLogin,
   runWithDemoApp,
-  waitUntilSettled,
   writeContactSheet,
   type Capture,
   type Variant,
@@ -45,7 +46,11 @@ async function openTarget(page: Page, target: string): Promise<void> {
 void runWithDemoApp(async (browser, servers) => {
   for (const variantText of options.variant) {
     const variant = parseVariant(variantText);
-    const page = await openPhone(browser, servers, resolveLogin(options.login), variant);
+    const identifier = getRouteIdentifier(options.login as RouteLogin);
+    const page = await openPhone(browser, servers, identifier, variant);
+    page.on('console', (message) => {
+      if (message.type() === 'error') console.error(`${page.url()}: ${message.text()}`);
+    });
     const captures: Capture[] = [];
     for (const target of targets) {
       await openTarget(page, target).catch((error) => console.error(`${target}: ${error.message}`));

@@ -1,0 +1,70 @@
+import { readdirSync } from 'node:fs';
+
+import { getLoginIdentifier, type TestLogin } from '../../dev/testLogins';
+
+import { ApiClient } from './ApiClient';
+
+/** The account that a route is opened with. `new` has not completed onboarding. */
+export type RouteLogin = TestLogin | 'new' | 'none';
+
+export interface AppRoute {
+  /** The path with its parameters in brackets, such as `/dogs/[dogId]/edit`. */
+  pattern: string;
+  login: RouteLogin;
+}
+
+/** For each route parameter, the list endpoint whose first item supplies a value. */
+const LIST_PATH_BY_PARAMETER: Record<string, string> = {
+  bookingId: '/bookings',
+  customerId: '/staff/customers',
+  dogId: '/dogs',
+  itemId: '/staff/shop-items',
+  postId: '/posts?board=community',
+  threadId: '/staff/chat-threads',
+};
+
+const QUERY_BY_PATTERN: Record<string, string> = { '/code': '?identifier=010-1234-5678' };
+
+const ROUTE_PARAMETER = /\[(\w+)\]/;
+
+function selectLogin(filePath: string): RouteLogin {
+  if (filePath.startsWith('onboarding')) return 'new';
+  if (!filePath.startsWith('(app)')) return 'none';
+  return /\/staff[./]/.test(filePath) ? 'admin' : 'guardian';
+}
+
+/** Lists every route file under app/, so that a new route is covered without an edit here. */
+export function listAppRoutes(): AppRoute[] {
+  return readdirSync('app', { recursive: true, encoding: 'utf8' })
+    .filter((filePath) => filePath.endsWith('.tsx') && !filePath.endsWith('_layout.tsx'))
+    .map((filePath) => ({
+      pattern: `/${filePath.replace(/\(\w+\)\//g, '').replace(/(\/?index)?\.tsx$/, '')}`,
+      login: selectLogin(filePath),
+    }))
+    .sort((first, second) => first.pattern.localeCompare(second.pattern));
+}
+
+export function getRouteIdentifier(login: RouteLogin): string | null {
+  if (login === 'none') return null;
+  return login === 'new' ? 'new@example.com' : getLoginIdentifier(login);
+}
+
+export function hasRouteParameter({ pattern }: AppRoute): boolean {
+  return ROUTE_PARAMETER.test(pattern);
+}
+
+export function buildRouteUrl({ pattern }: AppRoute, parameterValue = ''): string {
+  return pattern.replace(ROUTE_PARAMETER, parameterValue) + (QUERY_BY_PATTERN[pattern] ?? '');
+}
+
+/** Returns the route's URL in the demo data. Throws if its parameter has no value there. */
+export async function resolveRouteUrl(route: AppRoute, apiUrl: string): Promise<string> {
+  const parameter = route.pattern.match(ROUTE_PARAMETER)?.[1];
+  if (!parameter) return buildRouteUrl(route);
+  const listPath = LIST_PATH_BY_PARAMETER[parameter];
+  if (!listPath) throw new Error(`LIST_PATH_BY_PARAMETER has no entry for ${parameter}`);
+  const api = new ApiClient(apiUrl, getRouteIdentifier(route.login) ?? undefined);
+  const [item] = (await api.get(listPath)).items;
+  if (!item) throw new Error(`GET ${listPath} returned no item for ${route.pattern}`);
+  return buildRouteUrl(route, item.id);
+}
