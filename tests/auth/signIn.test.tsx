@@ -137,3 +137,15 @@ test('a link that arrives on the code screen opens after sign-in, with only Home
   expect(app.getPathname()).toBe('/');
   expect(router.canGoBack()).toBe(false);
 });
+
+test('a new code can be requested after 30 seconds', async () => {
+  const requests = mockApi('POST /auth/request-code');
+  await renderRoute(CODE_URL, { user: null });
+  await screen.findByText(/New code in/);
+
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  fireEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+
+  expect(await screen.findByText('A new code is on its way')).toBeOnTheScreen();
+  expect(requests[0].body.identifier).toBe('010-1234-5678');
+});

@@ -105,5 +105,5 @@ test('a refused deletion shows the reason', async () => {
   await pressButton('Delete my account');
   await pressButton('Delete for good');
 
-  expect(await screen.findByText(/admin/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, showToast } from '@/components/ui';
+import { Button, showToast, Stack, Text } from '@/components/ui';
 import { useRequestCode } from '@/hooks/signIn';
 import { useCountdown } from '@/hooks/useCountdown';
 
@@ -23,12 +23,20 @@ export function ResendCodeButton({
     onSent();
   }
 
+  if (remainingSec > 0) {
+    return (
+      <Stack padding="md">
+        <Text color="textSecondary" align="center">
+          {t('code.resendIn', { seconds: remainingSec })}
+        </Text>
+      </Stack>
+    );
+  }
   return (
     <Button
       variant="plain"
       size="small"
-      label={remainingSec > 0 ? t('code.resendIn', { seconds: remainingSec }) : t('code.resend')}
-      disabled={remainingSec > 0}
+      label={t('code.resend')}
       loading={requestCode.isPending}
       onPress={() => requestCode.mutate(identifier, { onSuccess: handleSuccess })}
     />

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, Row, Stack, Text, UserAvatar } from '@/components/ui';
 import { sizes } from '@/design';
+import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { useCurrentUser } from '@/hooks/currentUser';
 
 export function ProfileCard() {
   const { t } = useTranslation('settings');
   const router = useRouter();
-  const { displayName, authId, role } = useCurrentUser();
+  const { displayName, authId } = useCurrentUser();
   return (
     <Card
       variant="hero"
@@ -22,7 +23,7 @@ export function ProfileCard() {
             {displayName}
           </Text>
           <Text variant="caption" color="onHeroSecondary">
-            {`${t(`roles.${role}`)} · ${authId}`}
+            {formatPhoneNumber(authId ?? '')}
           </Text>
         </Stack>
         <Icon name="create-outline" color="accent" size={sizes.iconLarge} />

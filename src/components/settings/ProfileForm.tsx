@@ -14,6 +14,7 @@ import {
   UserAvatar,
 } from '@/components/ui';
 import { sizes } from '@/design';
+import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { useCurrentUser, useUpdateProfile } from '@/hooks/currentUser';
 import { applyFieldErrors } from '@/validation/fieldErrors';
 import { profileSchema } from '@/validation/profile';
@@ -25,7 +26,10 @@ export function ProfileForm() {
   const goBack = useGoBack('/settings');
   const form = useForm({
     resolver: zodResolver(profileSchema),
-    defaultValues: { displayName: user.displayName, contactPhone: user.contactPhone ?? '' },
+    defaultValues: {
+      displayName: user.displayName,
+      contactPhone: formatPhoneNumber(user.contactPhone ?? ''),
+    },
   });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
 
@@ -54,7 +58,7 @@ export function ProfileForm() {
       <Stack align="center" gap="sm" padding="lg">
         <UserAvatar name={user.displayName} size={sizes.avatarLarge} />
         <Text color="textSecondary" align="center">
-          {t('profile.signedInAs', { identifier: user.authId })}
+          {t('profile.signedInAs', { identifier: formatPhoneNumber(user.authId ?? '') })}
         </Text>
       </Stack>
       <FormTextField
