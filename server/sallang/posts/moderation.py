@@ -49,6 +49,7 @@ def select_reported_content(model: type[ReportableContent], kind: ContentKind) -
             literal_column(f"'{kind}'").label("kind"),
             model.body,
             model.hidden,
+            model.created_at,
             model.reported_at,
             func.array(pending_reasons.scalar_subquery(), type_=ARRAY(Text)).label("reasons"),
             User.is_suspended,
@@ -118,7 +119,7 @@ def list_reported_content(query: PageQuery) -> ReportedContentPage:
             images=images_by_post[row.id],
             hidden=row.hidden,
             reasons=row.reasons,
-            reported_at=row.reported_at,
+            created_at=row.created_at,
         )
         for row in rows
     ]

@@ -129,7 +129,7 @@ class ReportedContentResponse(ResponseSchema):
     images: list[StoredImage]
     hidden: bool
     reasons: list[str]
-    reported_at: datetime
+    created_at: datetime
 
 
 class ReportedContentPage(Page[ReportedContentResponse]):

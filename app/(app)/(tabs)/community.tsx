@@ -1,0 +1,5 @@
+import { CommunityBoards } from '@/components/community/CommunityBoards';
+
+export default function CommunityRoute() {
+  return <CommunityBoards />;
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NavigationHeader } from '@/components/navigation';
+import { isUnavailableError, QueryView, ScrollScreen } from '@/components/ui';
+import { usePostById } from '@/hooks/posts';
+import type { PostResponse } from '@/network/generated';
+
+import { PostListSkeleton } from './PostListSkeleton';
+
+interface PostLoaderProps {
+  postId: string;
+  /** Renders the whole screen once the post is loaded. */
+  children: (post: PostResponse, refetch: () => unknown) => ReactNode;
+}
+
+export function PostLoader({ postId, children }: PostLoaderProps) {
+  const { t } = useTranslation('community');
+  const query = usePostById(postId);
+  if (query.data && !isUnavailableError(query.error)) return children(query.data, query.refetch);
+  return (
+    <ScrollScreen header={<NavigationHeader title={t('kind.post')} fallbackHref="/community" />}>
+      <QueryView query={query} skeleton={<PostListSkeleton />}>
+        {() => null}
+      </QueryView>
+    </ScrollScreen>
+  );
+}
