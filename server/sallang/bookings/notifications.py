@@ -57,3 +57,9 @@ def notify_staff_of_request(records: list[BookingWithDog]) -> None:
 
 def notify_staff_of_cancellation(records: list[BookingWithDog]) -> None:
     notify_of_bookings(ALL_STAFF, NotificationType.STAFF_BOOKING_CANCELLED, records)
+
+
+def notify_staff_of_withdrawal(records: list[BookingWithDog]) -> None:
+    """Omit the dog, which is about to be deleted together with the notifications that name it."""
+    anonymous_records = [record._replace(dog=None) for record in records]
+    notify_of_bookings(ALL_STAFF, NotificationType.STAFF_BOOKING_WITHDRAWN, anonymous_records)

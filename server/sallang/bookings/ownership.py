@@ -11,7 +11,7 @@ from sallang.bookings.models import (
     BookingEventType,
     BookingStatus,
 )
-from sallang.bookings.notifications import notify_staff_of_cancellation
+from sallang.bookings.notifications import notify_staff_of_withdrawal
 from sallang.bookings.transitions import apply_transition, lock_bookings, return_voucher
 from sallang.core.database import db
 from sallang.core.errors import ConflictError
@@ -31,7 +31,7 @@ def cancel_and_anonymize(condition: ColumnElement[bool], actor_id: UUID) -> None
         apply_transition(booking, BookingEventType.CANCELLED, actor_id)
         return_voucher(booking)
     if open_records:
-        notify_staff_of_cancellation(open_records)
+        notify_staff_of_withdrawal(open_records)
     for booking, _ in records:
         booking.note = ""
         booking.adjustment_reason = ""

@@ -79,3 +79,17 @@ def set_capacity(service, capacity):
 
 def insert_special_date(day, **columns):
     db.session.add(SpecialDate(date=day, **columns))
+
+
+def get_bone_balance(client):
+    return client.get("/me").json["boneBalance"]
+
+
+def get_voucher_status(client):
+    """Return the status of the client's only voucher."""
+    (voucher,) = client.get("/vouchers").json["items"]
+    return voucher["status"]
+
+
+def list_bookings(client, scope="upcoming", **query):
+    return client.get("/bookings", query_string={"scope": scope, **query}).json["items"]
