@@ -38,7 +38,7 @@ export function VoucherOffer(props: VoucherOfferProps) {
   }
 
   return (
-    <Card variant="voucher" style={styles.card}>
+    <Card variant="voucher" padding="xxs" style={styles.card}>
       <SwitchRow
         label={voucher.service === null ? t('voucher.unassignedTitle') : title}
         description={isAccepted ? `${benefit} · ${validity}` : t('errors.voucher_not_accepted')}
@@ -51,4 +51,4 @@ export function VoucherOffer(props: VoucherOfferProps) {
   );
 }
 
-const useStyles = createThemedStyles(() => ({ card: { paddingVertical: spacing.xs } }));
+const useStyles = createThemedStyles(() => ({ card: { paddingLeft: spacing.lg, paddingRight: spacing.lg } }));

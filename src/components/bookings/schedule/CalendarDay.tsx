@@ -56,7 +56,7 @@ export function CalendarDay(props: CalendarDayProps) {
         {label}
       </Text>
       {statusText && (
-        <Text variant="micro" color={isEndpoint ? 'onPrimary' : statusColor} numberOfLines={1}>
+        <Text variant="micro" color={isEndpoint ? 'onPrimary' : statusColor} numberOfLines={1} style={styles.status}>
           {statusText}
         </Text>
       )}
@@ -67,7 +67,7 @@ export function CalendarDay(props: CalendarDayProps) {
 const useStyles = createThemedStyles((colors) => ({
   day: {
     flex: 1,
-    minHeight: sizes.touchTarget + spacing.xxs,
+    minHeight: sizes.touchTarget + spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },
@@ -76,6 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
   first: { borderTopLeftRadius: radius.control, borderBottomLeftRadius: radius.control },
   middle: { backgroundColor: colors.primaryTint },
   last: { borderTopRightRadius: radius.control, borderBottomRightRadius: radius.control },
+  status: { position: 'absolute', bottom: 0 },
   today: { textDecorationLine: 'underline' },
   full: { textDecorationLine: 'line-through' },
 }));
