@@ -1,0 +1,128 @@
+"""The care sheet of a dog, and the medicine for one of its stays."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, select
+
+from sallang.bookings.models import ACTIVE_STATUSES, Booking
+from sallang.care_records.alerts import VACCINATION_DUE_DATES, build_vaccination_flags
+from sallang.care_records.doses import list_booking_records, list_due_doses
+from sallang.care_records.models import CareSheet, StayMedicine
+from sallang.care_records.rules import list_times_within_stay
+from sallang.care_records.schemas import (
+    BookingCareResponse,
+    CareSheetFields,
+    CareSheetResponse,
+    StayMedicineFields,
+    StayMedicineResponse,
+)
+from sallang.core.clock import get_current_time, to_venue_date
+from sallang.core.database import db
+from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError
+from sallang.diary.entries import ensure_real_dog
+from sallang.diary.models import Reminder, ReminderKind
+from sallang.dogs.access import get_visible_dog
+from sallang.dogs.edit_access import can_edit_dog, lock_editable_dog
+from sallang.dogs.models import Dog
+from sallang.users.access import CurrentUser
+
+SELECT_BOOKING_WITH_DUE_DATES = select(Booking, VACCINATION_DUE_DATES).where(
+    Booking.id == bindparam("booking_id")
+)
+SELECT_STAY_MEDICINES = (
+    select(StayMedicine)
+    .where(StayMedicine.booking_id == bindparam("booking_id"))
+    .order_by(StayMedicine.times, StayMedicine.label)
+)
+SELECT_MEDICINE_REMINDERS = (
+    select(Reminder)
+    .where(
+        Reminder.dog_id == bindparam("dog_id"),
+        Reminder.kind == ReminderKind.MEDICINE,
+        Reminder.enabled,
+    )
+    .order_by(Reminder.times, Reminder.label)
+)
+
+
+def get_care_sheet(dog_id: UUID) -> CareSheetResponse:
+    return CareSheetResponse.model_validate(db.session.get(CareSheet, dog_id) or {})
+
+
+def save_care_sheet(dog: Dog, fields: CareSheetFields) -> CareSheet:
+    ensure_real_dog(dog)
+    return db.session.merge(CareSheet(dog_id=dog.id, **dict(fields)))
+
+
+def list_suggested_medicines(booking: Booking) -> list[StayMedicineResponse]:
+    """Turn each medicine reminder into a stay medicine, with the times that the venue covers."""
+    reminders = db.session.scalars(SELECT_MEDICINE_REMINDERS, {"dog_id": booking.dog_id})
+    return [
+        StayMedicineResponse(
+            schedule_id=reminder.id,
+            label=reminder.label,
+            times=times,
+            days=reminder.days,
+            end_date=reminder.end_date,
+        )
+        for reminder in reminders
+        if (times := list_times_within_stay(booking, reminder, get_current_time()))
+    ]
+
+
+def get_booking_care(user: CurrentUser, booking_id: UUID) -> BookingCareResponse:
+    row = db.session.execute(SELECT_BOOKING_WITH_DUE_DATES, {"booking_id": booking_id}).first()
+    if row is None or row.Booking.dog_id is None:
+        raise NotFoundError("booking", booking_id)
+    booking, due_dates = row
+    dog, role = get_visible_dog(user, row.Booking.dog_id)
+    is_active = booking.status in ACTIVE_STATUSES
+    can_edit = is_active and can_edit_dog(user, dog.id, role)
+    medicines = db.session.scalars(SELECT_STAY_MEDICINES, {"booking_id": booking_id}).all()
+    schedule_ids = {medicine.schedule_id for medicine in medicines}
+    suggestions = list_suggested_medicines(booking) if can_edit else []
+    due_doses = list_due_doses(user, booking_id) if medicines else []
+    due_record_ids = {dose.record.id for dose in due_doses if dose.record}
+    records = list_booking_records(user, booking_id)
+    flags = build_vaccination_flags(due_dates, to_venue_date(booking.end_at))
+    return BookingCareResponse(
+        dog_id=dog.id,
+        care_sheet=get_care_sheet(dog.id),
+        vaccination_flags=flags if is_active else [],
+        medicines=[StayMedicineResponse.model_validate(medicine) for medicine in medicines],
+        suggested_medicines=[item for item in suggestions if item.schedule_id not in schedule_ids],
+        due_doses=due_doses,
+        earlier_doses=[record for record in records if record.id not in due_record_ids],
+        is_active=is_active,
+        can_edit=can_edit,
+    )
+
+
+def validate_medicines(booking: Booking, medicines: list[StayMedicineFields]) -> None:
+    if len({medicine.schedule_id for medicine in medicines}) < len(medicines):
+        raise InvalidInputError("invalid_input", "each scheduleId must be unique", field="items")
+    for index, medicine in enumerate(medicines):
+        covered_times = list_times_within_stay(booking, medicine, get_current_time())
+        if uncovered_times := sorted(set(medicine.times) - set(covered_times)):
+            raise InvalidInputError(
+                "time_outside_stay",
+                f"{uncovered_times[0]} never falls within booking {booking.id}",
+                {"time": uncovered_times[0].isoformat("minutes")},
+                field=f"items.{index}.times",
+            )
+
+
+def replace_stay_medicines(
+    user: CurrentUser, booking_id: UUID, medicines: list[StayMedicineFields]
+) -> None:
+    booking = db.session.get(Booking, booking_id, with_for_update={"read": True})
+    if booking is None or booking.dog_id is None:
+        raise NotFoundError("booking", booking_id)
+    dog = lock_editable_dog(user, booking.dog_id)
+    if booking.status not in ACTIVE_STATUSES:
+        raise ConflictError("stay_has_ended", f"booking {booking_id} is {booking.status}")
+    validate_medicines(booking, medicines)
+    db.session.execute(delete(StayMedicine).where(StayMedicine.booking_id == booking_id))
+    db.session.add_all(
+        StayMedicine(booking_id=booking_id, dog_id=dog.id, **dict(fields)) for fields in medicines
+    )
