@@ -1,7 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getDog, listDogs, type DogResponse } from '@/network/generated';
+import { createDog, deleteDog, getDog, listDogs, updateDog, type DogCreate, type DogResponse, type DogUpdate } from '@/network/generated';
 import { persistentQueryOptions } from '@/query/persistence';
+
+import { useApiMutation } from './useApiMutation';
 
 export const dogKeys = {
   all: ['dogs'] as const,
@@ -27,5 +29,39 @@ export function useDog(dogId: string) {
     queryFn: async () => (await getDog({ path: { dog_id: dogId } })).data,
     initialData: listState?.data?.find((dog) => dog.id === dogId),
     initialDataUpdatedAt: listState?.isInvalidated ? 0 : listState?.dataUpdatedAt,
+  });
+}
+
+/** A dog is embedded in most other resources, so a change refetches every query. */
+const ALL_QUERY_KEYS = [[]];
+
+function useStoreDog() {
+  const queryClient = useQueryClient();
+  return function storeDog(dog: DogResponse): void {
+    queryClient.setQueryData(dogKeys.detail(dog.id), dog);
+  };
+}
+
+export function useCreateDog() {
+  return useApiMutation({
+    mutationFn: async (body: DogCreate, { headers }) => (await createDog({ body, headers })).data,
+    onSuccess: useStoreDog(),
+    invalidates: ALL_QUERY_KEYS,
+  });
+}
+
+export function useUpdateDog(dogId: string) {
+  return useApiMutation({
+    mutationFn: async (body: DogUpdate, { headers }) =>
+      (await updateDog({ path: { dog_id: dogId }, body, headers })).data,
+    onSuccess: useStoreDog(),
+    invalidates: ALL_QUERY_KEYS,
+  });
+}
+
+export function useDeleteDog(dogId: string) {
+  return useApiMutation({
+    mutationFn: (_: void, { headers }) => deleteDog({ path: { dog_id: dogId }, headers }),
+    invalidates: ALL_QUERY_KEYS,
   });
 }
