@@ -19,7 +19,7 @@ import { useApiMutation } from './useApiMutation';
 
 /** Somebody else may give a dose while the list is open. */
 const DOSE_REFETCH_INTERVAL_MS = 60_000;
-const STAFF_KEY = ['staff'];
+const STAFF_BOARD_KEY = ['bookings', 'board'];
 
 export const careKeys = {
   all: ['care'] as const,
@@ -42,7 +42,7 @@ export function useSaveCareSheet(dogId: string) {
     mutationFn: async (body: CareSheetFields, { headers }) =>
       (await saveCareSheet({ path: { dog_id: dogId }, body, headers })).data,
     onSuccess: (careSheet) => queryClient.setQueryData(careKeys.sheet(dogId), careSheet),
-    invalidates: [careKeys.all, STAFF_KEY],
+    invalidates: [careKeys.all, STAFF_BOARD_KEY],
   });
 }
 
@@ -62,7 +62,7 @@ export function useReplaceStayMedicines(bookingId: string) {
       return (await replaceStayMedicines({ path, body: { items }, headers })).data;
     },
     onSuccess: (care) => queryClient.setQueryData(careKeys.booking(bookingId), care),
-    invalidates: [careKeys.venueDoses, STAFF_KEY],
+    invalidates: [careKeys.venueDoses, STAFF_BOARD_KEY],
   });
 }
 
@@ -87,7 +87,7 @@ export function useDoseRecords(dogId: string, date: string) {
 function useRefetchDoses() {
   const queryClient = useQueryClient();
   return function refetchDoses() {
-    void queryClient.invalidateQueries({ queryKey: STAFF_KEY });
+    void queryClient.invalidateQueries({ queryKey: STAFF_BOARD_KEY });
     return queryClient.invalidateQueries({ queryKey: careKeys.all });
   };
 }
