@@ -15,7 +15,7 @@ from sallang.care_records.schemas import (
     StayMedicineList,
 )
 from sallang.dogs.access import get_member_dog, get_visible_dog
-from sallang.dogs.edit_access import lock_editable_dog
+from sallang.dogs.edit_access import get_editable_dog
 from sallang.users.access import get_current_user, staff_endpoint, user_endpoint
 
 blueprint = Blueprint("care_records", __name__)
@@ -31,7 +31,7 @@ def get_care_sheet(dog_id: UUID) -> CareSheetResponse:
 @blueprint.put("/dogs/<uuid:dog_id>/care-sheet")
 @user_endpoint()
 def save_care_sheet(dog_id: UUID, json: CareSheetFields) -> CareSheetResponse:
-    dog = lock_editable_dog(get_current_user(), dog_id)
+    dog = get_editable_dog(get_current_user(), dog_id, lock=True)
     return CareSheetResponse.model_validate(service.save_care_sheet(dog, json))
 
 

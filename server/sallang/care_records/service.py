@@ -22,7 +22,7 @@ from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError
 from sallang.diary.entries import ensure_real_dog
 from sallang.diary.models import Reminder, ReminderKind
 from sallang.dogs.access import get_visible_dog
-from sallang.dogs.edit_access import can_edit_dog, lock_editable_dog
+from sallang.dogs.edit_access import can_edit_dog, get_editable_dog
 from sallang.dogs.models import Dog
 from sallang.users.access import CurrentUser
 
@@ -118,7 +118,7 @@ def replace_stay_medicines(
     booking = db.session.get(Booking, booking_id, with_for_update={"read": True})
     if booking is None or booking.dog_id is None:
         raise NotFoundError("booking", booking_id)
-    dog = lock_editable_dog(user, booking.dog_id)
+    dog = get_editable_dog(user, booking.dog_id, lock=True)
     if booking.status not in ACTIVE_STATUSES:
         raise ConflictError("stay_has_ended", f"booking {booking_id} is {booking.status}")
     validate_medicines(booking, medicines)

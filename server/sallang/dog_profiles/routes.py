@@ -3,10 +3,10 @@ from uuid import UUID
 from flask import Blueprint
 
 from sallang.core.api import public_endpoint
-from sallang.dog_profiles import queries, service
+from sallang.dog_profiles import deletion, queries, service
 from sallang.dog_profiles.schemas import BreedPage, DogCreate, DogPage, DogResponse, DogUpdate
 from sallang.dogs.breeds import BREED_BY_CODE
-from sallang.dogs.edit_access import lock_editable_dog
+from sallang.dogs.edit_access import get_editable_dog
 from sallang.users.access import get_current_user, user_endpoint
 
 blueprint = Blueprint("dog_profiles", __name__)
@@ -42,5 +42,12 @@ def get_dog(dog_id: UUID) -> DogResponse:
 @user_endpoint()
 def update_dog(dog_id: UUID, json: DogUpdate) -> DogResponse:
     user = get_current_user()
-    service.update_dog(user, lock_editable_dog(user, dog_id), json)
+    service.update_dog(user, get_editable_dog(user, dog_id, lock=True), json)
     return queries.get_dog_profile(user, dog_id)
+
+
+@blueprint.delete("/dogs/<uuid:dog_id>")
+@user_endpoint()
+def delete_dog(dog_id: UUID) -> None:
+    user = get_current_user()
+    deletion.delete_dog(get_editable_dog(user, dog_id).id, user.id)

@@ -27,8 +27,8 @@ def can_edit_dog(user: CurrentUser, dog_id: UUID, role: DogMemberRole | None) ->
     return user.is_staff and bool(db.session.scalar(HAS_OWNER_WITHOUT_LOGIN, {"dog_id": dog_id}))
 
 
-def lock_editable_dog(user: CurrentUser, dog_id: UUID) -> Dog:
-    dog, role = get_visible_dog(user, dog_id, lock=True)
+def get_editable_dog(user: CurrentUser, dog_id: UUID, *, lock: bool = False) -> Dog:
+    dog, role = get_visible_dog(user, dog_id, lock=lock)
     if not can_edit_dog(user, dog_id, role):
         raise ForbiddenError("owner_only", f"user {user.id} cannot edit dog {dog_id}")
     return dog

@@ -1,0 +1,22 @@
+import type { ComponentProps } from 'react';
+
+import { useFormatSchedule } from '@/components/diary/ScheduleFields';
+import { IconTile, ListRow } from '@/components/ui';
+import type { StayMedicineResponse } from '@/network/generated';
+
+interface MedicineRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress' | 'trailing'> {
+  medicine: StayMedicineResponse;
+  isSuggested?: boolean;
+}
+
+export function MedicineRow({ medicine, isSuggested, ...row }: MedicineRowProps) {
+  const formatSchedule = useFormatSchedule();
+  return (
+    <ListRow
+      {...row}
+      title={medicine.label}
+      subtitle={[formatSchedule(medicine), medicine.instructions].filter(Boolean).join('\n')}
+      leading={<IconTile icon="medical" tone={isSuggested ? 'neutral' : 'success'} />}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { DogAvatar, InlineNote } from '@/components/ui';
+import { toVenueInstant } from '@/domain/venueTime';
+import { useIsStaff } from '@/hooks/currentUser';
+import { useNow } from '@/hooks/useNow';
+import type { StayDose } from '@/network/generated';
+
+import { DoseRow } from './DoseRow';
+
+function StayDoseNote({ dose }: { dose: StayDose }) {
+  const { t } = useTranslation('care');
+  const isDue = new Date(toVenueInstant(dose.date, dose.time)) <= useNow();
+  if (!dose.isCheckedIn) return <InlineNote icon="time-outline" text={t('doses.notArrived')} />;
+  return isDue ? <InlineNote icon="alarm" color="danger" text={t('doses.due')} /> : null;
+}
+
+export function getDoseKey({ bookingId, scheduleId, time }: StayDose): string {
+  return `${bookingId} ${scheduleId} ${time}`;
+}
+
+/** A dose at the venue, which staff record. With `showsDog`, the dog replaces the time. */
+export function StayDoseRow({ dose, showsDog }: { dose: StayDose; showsDog?: boolean }) {
+  const isStaff = useIsStaff();
+  const { bookingId, scheduleId, date, time, dog, label } = dose;
+  return (
+    <DoseRow
+      dose={{ dogId: dog.id, bookingId, scheduleId, date, time }}
+      title={showsDog ? `${dog.name} · ${label}` : label}
+      instructions={dose.instructions}
+      record={dose.record}
+      leading={showsDog ? <DogAvatar dog={dog} /> : undefined}
+      note={<StayDoseNote dose={dose} />}
+      canRecord={isStaff && dose.isCheckedIn}
+    />
+  );
+}
