@@ -1,6 +1,15 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { createDog, deleteDog, getDog, listDogs, updateDog, type DogCreate, type DogResponse, type DogUpdate } from '@/network/generated';
+import {
+  createDog,
+  deleteDog,
+  getDog,
+  listDogs,
+  updateDog,
+  type DogCreate,
+  type DogResponse,
+  type DogUpdate,
+} from '@/network/generated';
 import { persistentQueryOptions } from '@/query/persistence';
 
 import { useApiMutation } from './useApiMutation';

@@ -59,7 +59,8 @@ export function reconcileReminders(
     const expectedIdentifiers = new Set(notifications.map(({ identifier }) => identifier));
     const pendingIdentifiers = await adapter.listIdentifiers();
     for (const identifier of pendingIdentifiers) {
-      if (!identifier.startsWith(IDENTIFIER_PREFIX) || expectedIdentifiers.has(identifier)) continue;
+      if (!identifier.startsWith(IDENTIFIER_PREFIX) || expectedIdentifiers.has(identifier))
+        continue;
       if (isPartial && !signatureByIdentifier.has(identifier)) continue;
       await adapter.cancel(identifier);
       signatureByIdentifier.delete(identifier);

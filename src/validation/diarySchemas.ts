@@ -31,10 +31,13 @@ export const diaryEntrySchema = z
     entryFields.extend({ type: z.literal('vaccine') }),
     entryFields.extend({ type: z.literal('vet') }),
   ])
-  .refine(({ type, title, vaccine }) => title || type === 'weight' || (type === 'vaccine' && vaccine), {
-    path: ['title'],
-    error: () => i18n.t('validation.required'),
-  })
+  .refine(
+    ({ type, title, vaccine }) => title || type === 'weight' || (type === 'vaccine' && vaccine),
+    {
+      path: ['title'],
+      error: () => i18n.t('validation.required'),
+    },
+  )
   .refine(({ date, nextDueDate }) => nextDueDate === null || nextDueDate > date, {
     path: ['nextDueDate'],
     error: () => i18n.t('diary:errors.due_date_not_after_date'),

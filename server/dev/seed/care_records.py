@@ -41,7 +41,9 @@ def add_stay_medicine(
         "label": label,
     }
     times = [time(hour) for hour in hours]
-    medicine = StayMedicine(**shared_columns, instructions=instructions, times=times, days=EVERY_DAY)
+    medicine = StayMedicine(
+        **shared_columns, instructions=instructions, times=times, days=EVERY_DAY
+    )
     db.session.add(medicine)
     now, today = get_current_time(), get_venue_date()
     for day in (today - timedelta(days=1), today):
@@ -49,7 +51,11 @@ def add_stay_medicine(
             given_at = to_venue_instant(day, due_time) + RECORDING_DELAY
             if given_at < now - PENDING_PERIOD:
                 record = DoseRecord(
-                    **shared_columns, date=day, time=due_time, given_by_id=staff_id, given_at=given_at
+                    **shared_columns,
+                    date=day,
+                    time=due_time,
+                    given_by_id=staff_id,
+                    given_at=given_at,
                 )
                 db.session.add(record)
 

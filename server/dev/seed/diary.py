@@ -59,7 +59,9 @@ def add_required_vaccinations(dog: Dog, rabies_due_offset: int = 240) -> None:
     add_vaccination(dog, Vaccine.RABIES, rabies_due_offset)
 
 
-def add_reminder(dog: Dog, kind: ReminderKind, label: str, hours: list[int], **columns: Any) -> None:
+def add_reminder(
+    dog: Dog, kind: ReminderKind, label: str, hours: list[int], **columns: Any
+) -> None:
     times = [time(hour) for hour in hours]
     fields = {"days": EVERY_DAY, **columns}
     db.session.add(Reminder(dog_id=dog.id, kind=kind, label=label, times=times, **fields))

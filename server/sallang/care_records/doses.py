@@ -116,7 +116,9 @@ def insert_record(
     """Of concurrent calls for one dose, one inserts and the others learn who gave it."""
     new_id = db.session.scalar(
         insert(DoseRecord)
-        .values(dog_id=dog_id, label=label, booking_id=booking_id, given_by_id=user.id, **dict(dose))
+        .values(
+            dog_id=dog_id, label=label, booking_id=booking_id, given_by_id=user.id, **dict(dose)
+        )
         .on_conflict_do_nothing(constraint="uq_dose_records_dose")
         .returning(DoseRecord.id)
     )

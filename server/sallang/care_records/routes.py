@@ -32,7 +32,8 @@ def get_care_sheet(dog_id: UUID) -> CareSheetResponse:
 @user_endpoint()
 def save_care_sheet(dog_id: UUID, json: CareSheetFields) -> CareSheetResponse:
     dog = get_editable_dog(get_current_user(), dog_id, lock=True)
-    return CareSheetResponse.model_validate(service.save_care_sheet(dog, json))
+    service.save_care_sheet(dog, json)
+    return service.get_care_sheet(dog.id)
 
 
 @blueprint.get("/bookings/<uuid:booking_id>/care")

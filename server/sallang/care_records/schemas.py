@@ -10,6 +10,7 @@ from sallang.core.schemas import CalendarDate, PhoneNumber, RequestSchema, Respo
 from sallang.diary.models import Vaccine
 from sallang.diary.schemas import MAX_TITLE_LENGTH, ClockTime, ClockTimes, IsoWeekdays, Title
 from sallang.dogs.schemas import DogSummary
+from sallang.venue.schemas import PhoneContact
 
 MAX_MEDICINE_COUNT = 10
 MAX_INSTRUCTIONS_LENGTH = 200
@@ -27,12 +28,12 @@ class CareSheetFields(RequestSchema):
 
 
 class CareSheetResponse(ResponseSchema):
-    contact_phone: str | None = None
+    contact_phone: PhoneContact | None = None
     feeding: str = ""
     allergies: str = ""
     temperament: str = ""
     vet_name: str = ""
-    vet_phone: str | None = None
+    vet_phone: PhoneContact | None = None
 
 
 class VaccinationProblem(StrEnum):

@@ -25,6 +25,7 @@ from sallang.dogs.access import get_visible_dog
 from sallang.dogs.edit_access import can_edit_dog, get_editable_dog
 from sallang.dogs.models import Dog
 from sallang.users.access import CurrentUser
+from sallang.venue.schemas import build_phone_contact
 
 SELECT_BOOKING_WITH_DUE_DATES = select(Booking, VACCINATION_DUE_DATES).where(
     Booking.id == bindparam("booking_id")
@@ -46,12 +47,23 @@ SELECT_MEDICINE_REMINDERS = (
 
 
 def get_care_sheet(dog_id: UUID) -> CareSheetResponse:
-    return CareSheetResponse.model_validate(db.session.get(CareSheet, dog_id) or {})
+    sheet = db.session.get(CareSheet, dog_id)
+    if sheet is None:
+        return CareSheetResponse()
+    return CareSheetResponse(
+        contact_phone=build_phone_contact(sheet.contact_phone),
+        feeding=sheet.feeding,
+        allergies=sheet.allergies,
+        temperament=sheet.temperament,
+        vet_name=sheet.vet_name,
+        vet_phone=build_phone_contact(sheet.vet_phone),
+    )
 
 
-def save_care_sheet(dog: Dog, fields: CareSheetFields) -> CareSheet:
+def save_care_sheet(dog: Dog, fields: CareSheetFields) -> None:
     ensure_real_dog(dog)
-    return db.session.merge(CareSheet(dog_id=dog.id, **dict(fields)))
+    db.session.merge(CareSheet(dog_id=dog.id, **dict(fields)))
+    db.session.flush()
 
 
 def list_suggested_medicines(booking: Booking) -> list[StayMedicineResponse]:

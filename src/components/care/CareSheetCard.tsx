@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListCard, Row, Stack, Text, IconButton, type IconName } from '@/components/ui';
-import { openLink } from '@/components/venue/openLink';
+import { callPhone } from '@/components/venue/openLink';
 import { spacing, type ColorName } from '@/design';
-import { formatPhoneNumber } from '@/domain/phoneNumber';
-import type { CareSheetResponse } from '@/network/generated';
+import type { CareSheetResponse, PhoneContact } from '@/network/generated';
 
 interface CareSheetRowProps {
   icon: IconName;
   label: string;
   text?: string;
-  phoneNumber?: string | null;
+  phone?: PhoneContact | null;
   color?: ColorName;
 }
 
-function CareSheetRow({ icon, label, text, phoneNumber, color }: CareSheetRowProps) {
+function CareSheetRow({ icon, label, text, phone, color }: CareSheetRowProps) {
   const { t } = useTranslation('care');
-  const value = [text, phoneNumber && formatPhoneNumber(phoneNumber)].filter(Boolean).join(' · ');
+  const value = [text, phone?.displayNumber].filter(Boolean).join(' · ');
   return (
     <Row gap="md" style={{ paddingVertical: spacing.md }}>
       <Icon name={icon} color={color ?? 'primary'} />
@@ -26,12 +25,12 @@ function CareSheetRow({ icon, label, text, phoneNumber, color }: CareSheetRowPro
           {value}
         </Text>
       </Stack>
-      {phoneNumber ? (
+      {phone ? (
         <IconButton
           icon="call"
           variant="tinted"
           label={t('sheet.call', { label })}
-          onPress={() => openLink(`tel:${phoneNumber}`)}
+          onPress={() => callPhone(phone)}
         />
       ) : null}
     </Row>
@@ -50,14 +49,14 @@ export function CareSheetCard({ careSheet }: { careSheet: CareSheetResponse }) {
     { icon: 'warning', label: t('sheet.allergies'), text: allergies, color: 'danger' },
     { icon: 'restaurant-outline', label: t('sheet.feeding'), text: feeding },
     { icon: 'happy-outline', label: t('sheet.temperament'), text: temperament },
-    { icon: 'person-outline', label: t('sheet.contactPhone'), phoneNumber: contactPhone },
-    { icon: 'medkit-outline', label: t('sheet.vetName'), text: vetName, phoneNumber: vetPhone },
+    { icon: 'person-outline', label: t('sheet.contactPhone'), phone: contactPhone },
+    { icon: 'medkit-outline', label: t('sheet.vetName'), text: vetName, phone: vetPhone },
   ];
   if (isCareSheetEmpty(careSheet)) return <Text color="textSecondary">{t('sheet.empty')}</Text>;
   return (
     <ListCard>
       {rows
-        .filter(({ text, phoneNumber }) => text || phoneNumber)
+        .filter(({ text, phone }) => text || phone)
         .map((row) => (
           <CareSheetRow key={row.label} {...row} />
         ))}

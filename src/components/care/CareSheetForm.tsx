@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { NavigationHeader, useGoBack } from '@/components/navigation';
 import { Button, FormScreen, FormTextField, Notice, useDiscardGuard } from '@/components/ui';
 import { showToast } from '@/design';
-import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { useSaveCareSheet } from '@/hooks/care';
 import type { CareSheetFields, CareSheetResponse, DogResponse } from '@/network/generated';
 import { careSheetSchema } from '@/validation/careSchemas';
@@ -26,8 +25,8 @@ export function CareSheetForm({ dog, careSheet }: CareSheetFormProps) {
     resolver: zodResolver(careSheetSchema),
     values: {
       ...careSheet,
-      contactPhone: formatPhoneNumber(careSheet.contactPhone ?? ''),
-      vetPhone: formatPhoneNumber(careSheet.vetPhone ?? ''),
+      contactPhone: careSheet.contactPhone?.displayNumber ?? '',
+      vetPhone: careSheet.vetPhone?.displayNumber ?? '',
     },
     resetOptions: { keepDirtyValues: true },
   });

@@ -13,7 +13,9 @@ export function useDescribeRecord(): (record: DoseRecordResponse) => string {
   const { formatTime } = useFormatters();
   return function describeRecord({ givenByName, givenAt }) {
     const time = formatTime(givenAt);
-    return givenByName ? t('doses.givenBy', { name: givenByName, time }) : t('doses.givenAt', { time });
+    return givenByName
+      ? t('doses.givenBy', { name: givenByName, time })
+      : t('doses.givenAt', { time });
   };
 }
 
@@ -53,12 +55,23 @@ interface DoseRowProps {
   canRecord: boolean;
 }
 
-export function DoseRow({ dose, title, instructions, record, leading, note, canRecord }: DoseRowProps) {
+export function DoseRow({
+  dose,
+  title,
+  instructions,
+  record,
+  leading,
+  note,
+  canRecord,
+}: DoseRowProps) {
   const { t } = useTranslation('care');
   const describeRecord = useDescribeRecord();
   const recording = useRecordDose();
   return (
-    <Row gap="md" style={{ minHeight: sizes.touchTarget + spacing.xl, paddingVertical: spacing.sm }}>
+    <Row
+      gap="md"
+      style={{ minHeight: sizes.touchTarget + spacing.xl, paddingVertical: spacing.sm }}
+    >
       {leading ?? (
         <Text variant="figure" color={record ? 'textSecondary' : 'primary'}>
           {dose.time}

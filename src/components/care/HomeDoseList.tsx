@@ -42,7 +42,9 @@ export function HomeDoseList({ dogId, reminders, now }: HomeDoseListProps) {
           />
         ))}
       </ListCard>
-      {error ? <InlineNote icon="alert-circle" color="warning" text={t('doses.unverified')} /> : null}
+      {error ? (
+        <InlineNote icon="alert-circle" color="warning" text={t('doses.unverified')} />
+      ) : null}
     </Section>
   );
 }

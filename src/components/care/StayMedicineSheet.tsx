@@ -20,7 +20,12 @@ interface StayMedicineSheetProps {
   onClose: () => void;
 }
 
-export function StayMedicineSheet({ bookingId, draft, medicines, onClose }: StayMedicineSheetProps) {
+export function StayMedicineSheet({
+  bookingId,
+  draft,
+  medicines,
+  onClose,
+}: StayMedicineSheetProps) {
   const { t } = useTranslation('care');
   const replacement = useReplaceStayMedicines(bookingId);
   const { control, formState, handleSubmit, setError } = useForm({

@@ -53,7 +53,7 @@ export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () 
   const { t } = useTranslation('diary');
   const formatEntryTitle = useFormatEntryTitle();
   const today = useToday();
-  const form = useForm({
+  const form = useForm<DiaryEntryFormInput, unknown, DiaryEntryFormOutput>({
     resolver: zodResolver(diaryEntrySchema),
     defaultValues: buildDefaultValues(draft, today),
   });

@@ -101,8 +101,17 @@ export function WeightChart({ points, touchedIndex, onTouch }: WeightChartProps)
                 strokeWidth={sizes.hairline}
               />
             ))}
-            <Line points={weightKg} color={colors.primary} strokeWidth={LINE_WIDTH} strokeJoin="round" />
-            <Markers points={weightKg} colors={colors} highlightIndex={touchedIndex ?? points.length - 1} />
+            <Line
+              points={weightKg}
+              color={colors.primary}
+              strokeWidth={LINE_WIDTH}
+              strokeJoin="round"
+            />
+            <Markers
+              points={weightKg}
+              colors={colors}
+              highlightIndex={touchedIndex ?? points.length - 1}
+            />
           </>
         )}
       >

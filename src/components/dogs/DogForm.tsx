@@ -40,7 +40,10 @@ interface DogFormProps {
 
 export function DogForm({ title, dog, onSubmit, onSaved }: DogFormProps) {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(dogSchema), defaultValues: buildDefaultValues(dog) });
+  const form = useForm<DogFormInput, unknown, DogFormOutput>({
+    resolver: zodResolver(dogSchema),
+    defaultValues: buildDefaultValues(dog),
+  });
   const { control, formState } = form;
   const { isDirty, isSubmitting, dirtyFields } = formState;
   const releaseGuard = useDiscardGuard(isDirty);
@@ -75,7 +78,7 @@ export function DogForm({ title, dog, onSubmit, onSaved }: DogFormProps) {
       <DogPhotoInput
         value={photo}
         onChange={(value) => form.setValue('photo', value, { shouldDirty: true })}
-        appearance={dog?.breed === breed ? dog.appearance : (breedAppearance ?? DEFAULT_APPEARANCE)}
+        appearance={dog && dog.breed === breed ? dog.appearance : (breedAppearance ?? DEFAULT_APPEARANCE)}
         upload={upload}
       />
       <DogFields control={control} />

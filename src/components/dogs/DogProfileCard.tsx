@@ -55,7 +55,10 @@ export function DogProfileCard({ dog }: { dog: DogResponse }) {
         </Text>
       </Stack>
       <Row align="stretch">
-        <ProfileFigure value={formatWeight(dog.weightKg)} caption={t('sizeClass', { sizeClass: dog.sizeClass })} />
+        <ProfileFigure
+          value={formatWeight(dog.weightKg)}
+          caption={t('sizeClass', { sizeClass: dog.sizeClass })}
+        />
         <ProfileFigure
           value={birthDate ? formatAge(birthDate) : t('profile.unknownAge')}
           caption={

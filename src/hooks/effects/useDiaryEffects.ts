@@ -37,7 +37,9 @@ function useReminderScheduling(): void {
     function reconcile() {
       if (!dogs || !isQueueLoaded) return;
       const notifications =
-        permissionStatus === 'granted' ? buildReminderNotifications(reminders, dogs, new Date()) : [];
+        permissionStatus === 'granted'
+          ? buildReminderNotifications(reminders, dogs, new Date())
+          : [];
       reconcileReminders(localNotifications, notifications, { isPartial }).catch(
         crashReporter.recordError,
       );
@@ -45,7 +47,16 @@ function useReminderScheduling(): void {
     if (permissionStatus === undefined) return;
     reconcile();
     return focusManager.subscribe((isFocused) => isFocused && reconcile());
-  }, [reminders, dogs, permissionStatus, isQueueLoaded, isPartial, language, localNotifications, crashReporter]);
+  }, [
+    reminders,
+    dogs,
+    permissionStatus,
+    isQueueLoaded,
+    isPartial,
+    language,
+    localNotifications,
+    crashReporter,
+  ]);
 }
 
 function useSignOutCleanup(): void {
