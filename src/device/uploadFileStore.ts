@@ -21,7 +21,11 @@ export const uploadFileStore: UploadFileStore = {
     new Directory(Paths.document, DIRECTORY_NAME).create({ idempotent: true });
     await new File(sourceUri).copy(getFile(name), { overwrite: true });
   },
-  getUri: async (name) => getFile(name).uri,
+  async getUri(name) {
+    const file = getFile(name);
+    if (!file.exists) throw new Error(`No stored upload has name ${name}`);
+    return file.uri;
+  },
   async remove(name) {
     const file = getFile(name);
     if (file.exists) file.delete();

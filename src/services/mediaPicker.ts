@@ -13,6 +13,7 @@ import {
 import type { LocalFile } from '@/device/fileParts';
 
 export const MAX_VIDEO_DURATION_SEC = 60;
+const MAX_VIDEO_DURATION_MS = 60_500;
 const MAX_PHOTO_EDGE_PX = 2048;
 const JPEG_QUALITY = 0.85;
 
@@ -22,6 +23,8 @@ export interface PickedFile {
   kind: 'photo' | 'video';
   mimeType: string;
   isOversized: boolean;
+  /** Known before the upload, which spares sending a video that the server would refuse. */
+  isTooLong: boolean;
 }
 
 export interface PickRequest {
@@ -30,7 +33,8 @@ export interface PickRequest {
   maxCount: number;
 }
 
-function toPickedFile({ uri, type, mimeType, width, height }: ImagePickerAsset): PickedFile {
+function toPickedFile(asset: ImagePickerAsset): PickedFile {
+  const { uri, type, mimeType, width, height, duration: durationMs } = asset;
   const isVideo = type === 'video';
   return {
     id: randomUUID(),
@@ -38,6 +42,7 @@ function toPickedFile({ uri, type, mimeType, width, height }: ImagePickerAsset):
     kind: isVideo ? 'video' : 'photo',
     mimeType: mimeType ?? (isVideo ? 'video/mp4' : 'image/jpeg'),
     isOversized: !isVideo && Math.max(width, height) > MAX_PHOTO_EDGE_PX,
+    isTooLong: (durationMs ?? 0) > MAX_VIDEO_DURATION_MS,
   };
 }
 
@@ -72,9 +77,12 @@ async function downscalePhoto(uri: string, format: SaveFormat): Promise<string> 
   return result.uri;
 }
 
-function createLocalFile(id: string, uri: string, type: string): LocalFile {
-  const extension = type === 'video/quicktime' ? 'mov' : type.replace(/^.*\/|\W/g, '');
-  return { uri, name: `${id}.${extension}`, type };
+export function getFileName({ id, mimeType }: Pick<PickedFile, 'id' | 'mimeType'>): string {
+  return `${id}.${mimeType === 'video/quicktime' ? 'mov' : mimeType.replace(/^.*\/|\W/g, '')}`;
+}
+
+function createLocalFile(id: string, uri: string, mimeType: string): LocalFile {
+  return { uri, name: getFileName({ id, mimeType }), type: mimeType };
 }
 
 /** Returns the file to upload, which for a large photo is a downscaled copy. */

@@ -22,5 +22,5 @@ def write_dog_video(path: Path, dog: Dog, scene_index: int, duration_sec: int) -
         stream = container.add_stream("libx264", FRAME_RATE, {"preset": "ultrafast"})
         stream.cctx.width, stream.cctx.height = FRAME_SIZE
         for height in islice(cycle(HOP_HEIGHTS), duration_sec * FRAME_RATE):
-            container.mux(stream.encode(av.VideoFrame.from_image(images[height])))  # type: ignore[no-untyped-call]
+            container.mux(stream.encode(av.VideoFrame.from_image(images[height])))
         container.mux(stream.encode(None))

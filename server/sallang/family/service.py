@@ -108,7 +108,7 @@ def lock_usable_invite(user_id: UUID, code: str) -> Invite:
     # A failed attempt is committed although the request is refused.
     with transaction():
         invite_id = find_invite_id(user_id, code)
-    invite = invite_id and db.session.get(Invite, invite_id, with_for_update=True)
+    invite = db.session.get(Invite, invite_id, with_for_update=True) if invite_id else None
     if invite is None:
         raise create_invalid_code_error()
     if invite.used_by_id:

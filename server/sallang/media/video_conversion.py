@@ -117,5 +117,5 @@ def convert_video(source_path: Path, target_path: Path, on_progress: Callable[[]
                     converters[audio.index] = add_audio_encoder(output, audio)
                     break
             for packet in container.demux([container.streams[index] for index in converters]):
-                output.mux(list(converters[packet.stream.index](packet)))
+                output.mux(list(converters[packet.stream_index](packet)))
                 on_progress()

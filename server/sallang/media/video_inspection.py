@@ -142,7 +142,7 @@ def inspect_video(stream: IO[bytes]) -> InspectedVideo:
             frame = decode_first_frame(container)
             graph = build_filter_graph(frame, ("format", "rgb24"))
             graph.vpush(frame)
-            poster = graph.vpull().to_image()  # type: ignore[no-untyped-call]
+            poster = graph.vpull().to_image()
     except av.FFmpegError as error:
         raise create_corrupt_file_error(error.strerror) from error
     return InspectedVideo(

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import type { MediaType } from 'expo-image-picker';
+import { useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { pickFilesWithPermission } from '@/components/images/pickFilesWithPermission';
+import { playHaptic, showToast } from '@/design';
+import { useAdapters } from '@/device/AdapterContext';
+import { createDraft, reduceDraft } from '@/domain/uploadDraft';
+import { useUploadTargets } from '@/hooks/media';
+import { MAX_VIDEO_DURATION_SEC, type PickedFile, type PickRequest } from '@/services/mediaPicker';
+import { getUploadQueue, type TaggedFile } from '@/services/uploadQueue';
+
+const MAX_SELECTION_COUNT = 200;
+
+/** The upload screen's unsent selection. `onQueued` follows a successful `send`. */
+export function useUploadDraft(initialDogId: string | undefined, onQueued: () => void) {
+  const { t } = useTranslation('media');
+  const { systemSettings } = useAdapters();
+  const targets = useUploadTargets();
+  const [draft, dispatch] = useReducer(
+    reduceDraft<PickedFile>,
+    createDraft<PickedFile>(initialDogId ? [initialDogId] : []),
+  );
+
+  const checkedInDogs = (targets.data ?? []).flatMap((item) => (item.isCheckedIn ? item.dog : []));
+  // A dog that is checked out while the teacher is tagging loses its tags.
+  const files = draft.files.map(({ dogIds, ...file }) => ({
+    ...file,
+    dogs: checkedInDogs.filter(({ id }) => dogIds.includes(id)),
+  }));
+
+  const enqueue = useMutation({
+    mutationFn: (taggedFiles: TaggedFile[]) => getUploadQueue().enqueue(taggedFiles),
+    onSuccess: () => {
+      playHaptic('success');
+      dispatch({ type: 'clear' });
+      onQueued();
+    },
+    onError: () => showToast(t('upload.queueFailed'), 'error'),
+  });
+
+  async function pick(source: PickRequest['source'], mediaTypes: MediaType[]) {
+    const request = { source, mediaTypes, maxCount: MAX_SELECTION_COUNT };
+    const pickedFiles = await pickFilesWithPermission(request, systemSettings);
+    if (pickedFiles.some(({ isTooLong }) => isTooLong)) {
+      showToast(t('errors.video_too_long', { maxDurationSec: MAX_VIDEO_DURATION_SEC }), 'error');
+    }
+    dispatch({ type: 'addFiles', files: pickedFiles.filter(({ isTooLong }) => !isTooLong) });
+  }
+
+  function send() {
+    const fileIds = files.filter(({ dogs }) => dogs.length === 0).map(({ id }) => id);
+    if (fileIds.length > 0) {
+      dispatch({ type: 'setFocus', fileIds: fileIds.length < files.length ? fileIds : [] });
+      showToast(t('upload.untagged', { count: fileIds.length }), 'error');
+      return;
+    }
+    enqueue.mutate(
+      files.map((file) => ({ ...file, dogs: file.dogs.map(({ id, name }) => ({ id, name })) })),
+    );
+  }
+
+  return { draft, files, targets, dispatch, pick, send, isSending: enqueue.isPending };
+}
+
+export type UploadDraftController = ReturnType<typeof useUploadDraft>;

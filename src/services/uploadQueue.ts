@@ -1,0 +1,235 @@
+// Gallery uploads. Each file is copied and recorded before it is sent, and sent under its own
+// idempotency key, so a restart neither loses nor repeats it.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand';
+
+import type { Adapters } from '@/device/adapters';
+import { ApiError, hasErrorCode, hasErrorStatus } from '@/network/apiError';
+import { uploadMedia } from '@/network/generated';
+import { createIdempotencyHeaders } from '@/network/idempotency';
+import { sendMultipart } from '@/network/multipart';
+import { getSession } from '@/stores/sessionStore';
+
+import { getFileName, prepareUpload, type PickedFile } from './mediaPicker';
+
+const REFUSAL_STATUSES = [403, 404, 409, 413, 422];
+const MIN_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export interface TaggedDog {
+  id: string;
+  name: string;
+}
+
+export interface TaggedFile extends PickedFile {
+  dogs: TaggedDog[];
+}
+
+export interface QueuedUpload extends Omit<TaggedFile, 'uri'> {
+  batchId: string;
+  /** The last attempt's error. A refused upload waits for the user; any other is retried. */
+  failure?: Pick<ApiError, 'code' | 'status' | 'details'> & { isRefusal: boolean };
+}
+
+interface UploadQueueState {
+  uploads: QueuedUpload[];
+  active: { id: string; progress: number } | null;
+  /** The uploads sent since the queue was last empty. */
+  sentCount: number;
+}
+
+export const uploadQueueStore = createStore<UploadQueueState>()(() => ({
+  uploads: [],
+  active: null,
+  sentCount: 0,
+}));
+
+type QueueAdapters = Pick<Adapters, 'fileParts' | 'uploadFileStore'>;
+
+function toFailure(error: unknown): NonNullable<QueuedUpload['failure']> {
+  if (!(error instanceof ApiError)) {
+    return { code: 'unreadable_file', status: null, details: {}, isRefusal: true };
+  }
+  const { code, status, details } = error;
+  return { code, status, details, isRefusal: hasErrorStatus(error, ...REFUSAL_STATUSES) };
+}
+
+/** The queue of one user, from sign-in until the session ends. */
+export class UploadQueue {
+  private readonly storageKey: string;
+  private loading?: Promise<void>;
+  private isStopped = false;
+  private isSending = false;
+  private controller?: AbortController;
+  private retryDelayMs = MIN_RETRY_DELAY_MS;
+  private retryTimeoutId?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly userId: string,
+    private readonly adapters: QueueAdapters,
+    /** Called when the queue has sent all that it can. */
+    private readonly onIdle: () => void,
+  ) {
+    this.storageKey = `uploadQueue:${userId}`;
+  }
+
+  /** Resolves once every file is stored on the phone. Otherwise it rejects and queues none. */
+  async enqueue(files: TaggedFile[]): Promise<void> {
+    await this.load();
+    const batchId = randomUUID();
+    const added = files.map(({ uri: _uri, ...file }) => ({ ...file, batchId }));
+    try {
+      for (const file of files)
+        await this.adapters.uploadFileStore.save(getFileName(file), file.uri);
+      if (uploadQueueStore.getState().uploads.length === 0) this.setState({ sentCount: 0 });
+      await this.updateUploads((uploads) => [...uploads, ...added]);
+    } catch (error) {
+      await this.remove(added);
+      throw error;
+    }
+    void this.resume();
+  }
+
+  /** Cancels `removed` and deletes their files. */
+  async remove(removed: Pick<QueuedUpload, 'id' | 'mimeType'>[]): Promise<void> {
+    const ids = new Set<string | undefined>(removed.map(({ id }) => id));
+    if (ids.has(uploadQueueStore.getState().active?.id)) this.controller?.abort();
+    await this.updateUploads((uploads) => uploads.filter(({ id }) => !ids.has(id)));
+    if (this.isStopped) return;
+    for (const upload of removed) await this.adapters.uploadFileStore.remove(getFileName(upload));
+  }
+
+  /** Sends failed uploads again, for `dogs` if given. */
+  async retry(uploadIds: string[], dogs?: TaggedDog[]): Promise<void> {
+    await this.updateUploads((uploads) =>
+      uploads.map((upload) =>
+        uploadIds.includes(upload.id)
+          ? { ...upload, dogs: dogs ?? upload.dogs, failure: undefined }
+          : upload,
+      ),
+    );
+    void this.resume();
+  }
+
+  /** Sends uploads one at a time, until none is left or one fails for a temporary reason. */
+  async resume(): Promise<void> {
+    if (this.isSending) return;
+    this.isSending = true;
+    clearTimeout(this.retryTimeoutId);
+    const { sentCount } = uploadQueueStore.getState();
+    try {
+      await this.load();
+      for (let upload = this.getNextUpload(); upload; upload = this.getNextUpload()) {
+        await this.attempt(upload);
+        this.retryDelayMs = MIN_RETRY_DELAY_MS;
+      }
+    } catch {
+      if (!this.isStopped) this.retryTimeoutId = setTimeout(() => this.resume(), this.retryDelayMs);
+      this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    } finally {
+      this.isSending = false;
+      this.setState({ active: null });
+    }
+    if (uploadQueueStore.getState().sentCount > sentCount) this.onIdle();
+  }
+
+  /** Stops sending. The stored queue stays for the user's next session. */
+  stop(): void {
+    this.setState(uploadQueueStore.getInitialState());
+    this.isStopped = true;
+    this.controller?.abort();
+    clearTimeout(this.retryTimeoutId);
+  }
+
+  async discard(): Promise<void> {
+    await this.load();
+    await this.remove(uploadQueueStore.getState().uploads);
+    await AsyncStorage.removeItem(this.storageKey);
+  }
+
+  private setState(state: Partial<UploadQueueState>): void {
+    if (!this.isStopped) uploadQueueStore.setState(state);
+  }
+
+  private async load(): Promise<void> {
+    this.loading ??= AsyncStorage.getItem(this.storageKey).then((storedText) =>
+      this.setState({ uploads: JSON.parse(storedText ?? '[]') }),
+    );
+    await this.loading.catch((error: unknown) => {
+      this.loading = undefined;
+      throw error;
+    });
+  }
+
+  private async updateUploads(update: (uploads: QueuedUpload[]) => QueuedUpload[]): Promise<void> {
+    if (this.isStopped) return;
+    const uploads = update(uploadQueueStore.getState().uploads);
+    this.setState({ uploads });
+    await AsyncStorage.setItem(this.storageKey, JSON.stringify(uploads));
+  }
+
+  private getNextUpload(): QueuedUpload | undefined {
+    if (this.isStopped || getSession()?.userId !== this.userId) return undefined;
+    if (!onlineManager.isOnline()) return undefined;
+    return uploadQueueStore.getState().uploads.find(({ failure }) => !failure?.isRefusal);
+  }
+
+  /** Rejects if `upload` should be retried later. */
+  private async attempt(upload: QueuedUpload): Promise<void> {
+    try {
+      await this.send(upload);
+    } catch (error) {
+      if (!uploadQueueStore.getState().uploads.some(({ id }) => id === upload.id)) return;
+      // A key is recorded only with a success, so an earlier attempt at this upload did arrive.
+      if (!hasErrorCode(error, 'idempotency_key_reused')) return this.recordFailure(upload, error);
+    }
+    this.setState({ active: null, sentCount: uploadQueueStore.getState().sentCount + 1 });
+    await this.remove([upload]);
+  }
+
+  private async recordFailure(upload: QueuedUpload, error: unknown): Promise<void> {
+    const failure = toFailure(error);
+    // It moves to the end, so that one file that keeps failing does not block the others.
+    await this.updateUploads((uploads) => [
+      ...uploads.filter(({ id }) => id !== upload.id),
+      { ...upload, failure },
+    ]);
+    if (!failure.isRefusal) throw error;
+  }
+
+  private async send(upload: QueuedUpload): Promise<void> {
+    const { id, batchId, dogs } = upload;
+    const controller = new AbortController();
+    const onProgress = (progress: number) => this.setState({ active: { id, progress } });
+    this.controller = controller;
+    onProgress(0);
+    const uri = await this.adapters.uploadFileStore.getUri(getFileName(upload));
+    const file = await this.adapters.fileParts.create(await prepareUpload({ ...upload, uri }));
+    const body = { file, batchId, dogIds: dogs.map((dog) => dog.id) };
+    await sendMultipart((options) => uploadMedia({ body, ...options }), {
+      headers: createIdempotencyHeaders(id),
+      controller,
+      onProgress,
+    });
+  }
+}
+
+let activeQueue: UploadQueue | undefined;
+
+/** Makes `queue` the one that screens use, and resumes it. Returns a function that stops it. */
+export function startUploadQueue(queue: UploadQueue): () => void {
+  const unsubscribeFromOnline = onlineManager.subscribe(() => queue.resume());
+  activeQueue = queue;
+  void queue.resume();
+  return function stopUploadQueue(): void {
+    unsubscribeFromOnline();
+    queue.stop();
+  };
+}
+
+export function getUploadQueue(): UploadQueue {
+  if (!activeQueue) throw new Error('getUploadQueue was called before startUploadQueue');
+  return activeQueue;
+}
