@@ -5,6 +5,7 @@ from logging.config import dictConfig
 from typing import Literal
 
 from flask import Flask
+from flask_mail import Mail
 from pydantic import ValidationError
 
 from sallang.app import create_app
@@ -49,6 +50,7 @@ def create_production_app(
         socket_origins=(settings.public_url,),
     )
     app = create_app(settings, adapters)
+    Mail(app)
     init_request_logs(app)
     return app
 

@@ -4,7 +4,8 @@ import smtplib
 import ssl
 
 import httpx
-from flask_mail import Connection, Mail, Message
+from flask import current_app
+from flask_mail import Connection, Message
 
 from sallang.core.adapters import DeliveryError
 from sallang.core.settings import ProductionSettings
@@ -16,7 +17,7 @@ class VerifiedConnection(Connection):
     """Flask-Mail's own connection sets no timeout and verifies no certificate."""
 
     def __init__(self, settings: ProductionSettings) -> None:
-        super().__init__(Mail().init_mail({}))  # type: ignore[arg-type]
+        super().__init__(current_app.extensions["mail"])
         self._settings = settings
 
     def configure_host(self) -> smtplib.SMTP:
