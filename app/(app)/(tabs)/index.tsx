@@ -1,22 +1,19 @@
-import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-
-import { TabHeader } from '@/components/navigation';
-import { IconButton, ScrollScreen } from '@/components/ui';
-import { useCurrentUser } from '@/hooks/currentUser';
+import { HomeContent } from '@/components/home/HomeContent';
+import { HomeGreeting } from '@/components/home/HomeGreeting';
+import { HomeSkeleton } from '@/components/home/HomeSkeleton';
+import { QueryView, ScrollScreen } from '@/components/ui';
+import { useHome } from '@/hooks/home';
 
 export default function HomeRoute() {
-  const { t } = useTranslation('settings');
-  const router = useRouter();
-  const { displayName } = useCurrentUser();
-  const header = (
-    <TabHeader title={displayName}>
-      <IconButton
-        icon="settings-outline"
-        label={t('title')}
-        onPress={() => router.push('/settings')}
-      />
-    </TabHeader>
+  const query = useHome();
+  return (
+    <ScrollScreen
+      header={<HomeGreeting unreadCounts={query.data?.unreadCounts} />}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<HomeSkeleton />}>
+        {(home) => <HomeContent home={home} />}
+      </QueryView>
+    </ScrollScreen>
   );
-  return <ScrollScreen header={header} />;
 }
