@@ -132,7 +132,9 @@ def test_stalled_push_gateway_loses_no_write_or_push(deployment, load, wait_for_
     wait_for_media_pushes()
 
 
-@pytest.mark.parametrize("identifier", ["stalled@example.com", "+821020009999"], ids=["smtp", "sms"])
+@pytest.mark.parametrize(
+    "identifier", ["stalled@example.com", "+821020009999"], ids=["smtp", "sms"]
+)
 def test_stalled_code_sender_returns_503_until_it_recovers(deployment, load, identifier):
     with load.run(), stall_gateways(deployment):
         response = request_code(deployment, identifier)

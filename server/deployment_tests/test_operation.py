@@ -56,7 +56,10 @@ def test_video_worker_makes_a_video_playable(venue, guardian):
 
 def test_chat_message_crosses_web_workers(deployment, venue, guardian, stack):
     first_worker, second_worker = deployment.list_web_workers()
-    staff_token, guardian_token = venue.admin_session["accessToken"], guardian.session["accessToken"]
+    staff_token, guardian_token = (
+        venue.admin_session["accessToken"],
+        guardian.session["accessToken"],
+    )
     staff_socket = connect_socket_to_worker(stack, deployment, staff_token, first_worker)
     guardian_socket = connect_socket_to_worker(stack, deployment, guardian_token, second_worker)
     received_messages = []

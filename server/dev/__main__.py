@@ -58,14 +58,21 @@ def start_background_jobs(stack: ExitStack) -> None:
     Thread(target=beat.start, daemon=True).start()
 
 
+def interrupt_once(*_arguments: object) -> None:
+    """Unwind the stack, which drops a temporary database. A second signal must not abort that."""
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    signal.signal(signal.SIGTERM, signal.SIG_IGN)
+    raise KeyboardInterrupt
+
+
 def run_server() -> None:
     arguments = parse_arguments()
     settings = DevSettings()
     public_url = f"http://{arguments.host}:{settings.port}"
     origin = settings.preview_origin
     preview_origins = (origin, origin.replace("localhost", "127.0.0.1"))
-    # Unwind on SIGTERM as on Ctrl-C, so that a temporary database is dropped.
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    signal.signal(signal.SIGINT, interrupt_once)
+    signal.signal(signal.SIGTERM, interrupt_once)
 
     with ExitStack() as stack:
         storage = open_storage(stack, settings.database_url, arguments.temporary)
