@@ -11,16 +11,19 @@ export interface NotificationPermission {
   request(): Promise<NotificationPermissionStatus>;
 }
 
-export const NOTIFICATION_CHANNEL_IDS = ['default', 'reminders'] as const;
+/** The server sends each push to the channel that is named after its category. */
+const PUSH_CHANNEL_IDS = ['media','care','booking','chat','health','comment','voucher','family','announcement'] as const;
 
 /** Creates or renames the Android channels; a no-op on iOS. */
 export async function createNotificationChannels(): Promise<void> {
-  for (const channelId of NOTIFICATION_CHANNEL_IDS) {
-    await Notifications.setNotificationChannelAsync(channelId, {
-      name: i18n.t(`notificationChannels.${channelId}`),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
+  const channels = [
+    ...PUSH_CHANNEL_IDS.map((id) => ({ id, name: i18n.t(`notifications:categories.${id}.title`) })),
+    { id: 'reminders', name: i18n.t('notificationChannels.reminders') },
+  ];
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Promise.all(
+    channels.map(({ id, name }) => Notifications.setNotificationChannelAsync(id, { name, importance })),
+  );
 }
 
 function toStatus(response: Notifications.NotificationPermissionsStatus) {

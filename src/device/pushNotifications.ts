@@ -1,5 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
+import { createNotificationChannels } from './notificationPermission';
+
 export interface PushToken {
   token: string;
   platform: 'ios' | 'android';
@@ -8,15 +10,15 @@ export interface PushToken {
 export type NotificationData = Record<string, unknown>;
 
 export interface NotificationListeners {
-  /** A push or a local reminder arrived while the app was in the foreground. */
-  onReceive: (data: NotificationData) => void;
+  /** Decides whether a push or a local reminder is shown while the app is in the foreground. */
+  shouldPresent: (data: NotificationData) => boolean;
   /** The user tapped a push or a local reminder, including one that started the app. */
   onOpen: (data: NotificationData) => void;
   onTokenChange: (token: PushToken) => void;
 }
 
 export interface PushNotifications {
-  /** Rejects in a build without push credentials. */
+  /** Also creates the Android channels that pushes name. Rejects in a build without push credentials. */
   getToken(): Promise<PushToken>;
   /** Invalidates the token and removes delivered notifications. */
   unregister(): Promise<void>;
@@ -34,21 +36,25 @@ function getNotificationData(notification: Notifications.Notification): Notifica
 
 export const pushNotifications: PushNotifications = {
   async getToken() {
+    await createNotificationChannels();
     return toPushToken(await Notifications.getDevicePushTokenAsync());
   },
   async unregister() {
     await Notifications.dismissAllNotificationsAsync();
     await Notifications.unregisterForNotificationsAsync();
   },
-  subscribe({ onReceive, onOpen, onTokenChange }) {
+  subscribe({ shouldPresent, onOpen, onTokenChange }) {
     // Without a handler nothing is shown while the app is in the foreground.
     Notifications.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: true,
-        shouldSetBadge: false,
-      }),
+      handleNotification: async (notification) => {
+        const isPresented = shouldPresent(getNotificationData(notification));
+        return {
+          shouldShowBanner: isPresented,
+          shouldShowList: isPresented,
+          shouldPlaySound: isPresented,
+          shouldSetBadge: false,
+        };
+      },
     });
 
     function handleResponse(response: Notifications.NotificationResponse): void {
@@ -60,12 +66,12 @@ export const pushNotifications: PushNotifications = {
     if (launchResponse) handleResponse(launchResponse);
 
     const subscriptions = [
-      Notifications.addNotificationReceivedListener((notification) =>
-        onReceive(getNotificationData(notification)),
-      ),
       Notifications.addNotificationResponseReceivedListener(handleResponse),
       Notifications.addPushTokenListener((token) => onTokenChange(toPushToken(token))),
     ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    return () => {
+      Notifications.setNotificationHandler(null);
+      subscriptions.forEach((subscription) => subscription.remove());
+    };
   },
 };

@@ -12,6 +12,7 @@ class NotificationEvent(ResponseSchema):
     """The payload of the `notification:new` socket event."""
 
     type: NotificationType
+    category: NotificationCategory
 
 
 class NotificationResponse(ResponseSchema):

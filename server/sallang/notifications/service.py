@@ -114,7 +114,8 @@ def notify_users(
         "text": truncate_text(text) if isinstance(text, str) else text,
         "additional_count": additional_count or None,
     }
-    route_template = TYPE_DEFINITIONS[notification_type].route_template
+    definition = TYPE_DEFINITIONS[notification_type]
+    default_route = definition.route_template.format(dog_id=dog_id, subject_id=subject_id)
     now = get_current_time()
     user_ids = [] if isinstance(recipients, Select) else list(recipients)
     rows = db.session.execute(
@@ -126,7 +127,7 @@ def notify_users(
             "new_type": notification_type,
             "new_dog_id": dog_id,
             "new_actor_id": actor_id if "actor" in list_placeholders(notification_type) else None,
-            "new_route": route or route_template.format(dog_id=dog_id, subject_id=subject_id),
+            "new_route": route or default_route,
             "new_parameters": {key: item for key, item in parameters.items() if item is not None},
             "new_deduplication_key": deduplication_key,
             "new_is_read": notification_type in PUSH_ONLY_TYPES,
@@ -139,6 +140,7 @@ def notify_users(
     if notification_type in STAFF_BOARD_TYPES:
         rooms.append(STAFF_ROOM)
     if notification_type not in PUSH_ONLY_TYPES:
-        emit_after_commit("notification:new", NotificationEvent(type=notification_type), rooms)
+        event = NotificationEvent(type=notification_type, category=definition.category)
+        emit_after_commit("notification:new", event, rooms)
     if new_ids := [notification_id for _, notification_id in rows if notification_id]:
         enqueue_after_commit(deliver_pushes, new_ids)

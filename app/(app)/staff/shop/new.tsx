@@ -1,0 +1,5 @@
+import { ShopItemForm } from '@/components/shop/ShopItemForm';
+
+export default function NewShopItemRoute() {
+  return <ShopItemForm />;
+}

@@ -1,0 +1,95 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card, EmptyState, Icon, PagedList, Row, showToast, Skeleton, Stack, Text, Touchable } from '@/components/ui';
+import { sizes } from '@/design';
+import { useShopItems } from '@/hooks/shop';
+import { useFormatters } from '@/i18n/useFormatters';
+import type { ShopItemResponse } from '@/network/generated';
+
+import { ShopItemImage } from './ShopItemImage';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
+
+function ShopItemCard({ item }: { item: ShopItemResponse }) {
+  const { t } = useTranslation('shop');
+  const price = useFormatters().formatKrw(item.priceKrw);
+  const openLink = () => openBrowserAsync(item.linkUrl).catch(() => showToast(t('openFailed'), 'error'));
+  return (
+    <Touchable role="link" aria-label={`${item.name}, ${price}`} onPress={openLink} style={styles.cell}>
+      <Card padding="sm" gap="xs" style={styles.grow}>
+        <ShopItemImage image={item.image} />
+        <Stack gap="xs" padding="xs" justify="space-between" style={styles.grow}>
+          <Text numberOfLines={3}>{item.name}</Text>
+          <Row justify="space-between">
+            <Text variant="figure">{price}</Text>
+            <Icon name="open-outline" size={sizes.iconSmall} color="textSecondary" />
+          </Row>
+        </Stack>
+      </Card>
+    </Touchable>
+  );
+}
+
+function ShopGridSkeleton() {
+  return (
+    <Stack>
+      {[0, 1].map((rowIndex) => (
+        <Row key={rowIndex} gap="md">
+          {[0, 1].map((columnIndex) => (
+            <Card key={columnIndex} padding="sm" flex>
+              <Skeleton height={sizes.illustration} />
+              <Skeleton width="60%" />
+            </Card>
+          ))}
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+/** Splits `items` into rows, whose cards then share one height. */
+function splitIntoRows(items: ShopItemResponse[], columnCount: number): ShopItemResponse[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, index) =>
+    items.slice(index * columnCount, (index + 1) * columnCount),
+  );
+}
+
+export function ShopGrid() {
+  const { t } = useTranslation('shop');
+  const items = useShopItems();
+  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const rows = splitIntoRows(items.data ?? [], columnCount);
+  return (
+    <PagedList
+      query={items}
+      data={rows}
+      keyExtractor={(row) => row.map(({ id }) => id).join()}
+      renderItem={({ item: row }) => (
+        <Row gap="md" align="stretch">
+          {row.map((item, index) => (
+            <ShopItemCard key={index} item={item} />
+          ))}
+          {row.length < columnCount && <View style={styles.cell} />}
+        </Row>
+      )}
+      ListHeaderComponent={
+        rows.length > 0 ? (
+          <Card variant="hero" gap="xs">
+            <Text variant="heading" color="onHero" role="heading">
+              {t('heading')}
+            </Text>
+            <Text variant="caption" color="onHeroSecondary">
+              {t('note')}
+            </Text>
+          </Card>
+        ) : null
+      }
+      skeleton={<ShopGridSkeleton />}
+      empty={<EmptyState picture="shop" message={t('empty')} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ cell: { flex: 1 }, grow: { flexGrow: 1 } });

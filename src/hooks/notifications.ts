@@ -1,0 +1,89 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useAdapters } from '@/device/AdapterContext';
+import { useLanguage } from '@/i18n/useLanguage';
+import {
+  listNotifications,
+  listNotificationSettings,
+  markNotificationsRead,
+  updateNotificationSetting,
+  type NotificationSetting,
+} from '@/network/generated';
+import { queryClient } from '@/query/queryClient';
+
+import { homeKeys } from './home';
+import { useApiMutation } from './useApiMutation';
+import { useCursorList } from './useCursorList';
+
+export const notificationKeys = {
+  inboxes: ['notifications', 'inbox'] as const,
+  inbox: (language: string) => ['notifications', 'inbox', language] as const,
+  settings: ['notifications', 'settings'] as const,
+  permission: ['notifications', 'permission'] as const,
+};
+
+/** Marks what it loads as read on the server. The items keep `isRead` until the next fetch. */
+export function useNotificationInbox() {
+  const inbox = useCursorList({
+    queryKey: notificationKeys.inbox(useLanguage()),
+    fetchPage: (cursor) => listNotifications({ query: { cursor } }),
+    staleTime: 0,
+  });
+  const isFocused = useIsFocused();
+  const throughId = inbox.data?.find(({ isRead }) => !isRead)?.id;
+
+  useEffect(() => {
+    if (!isFocused || throughId === undefined) return;
+    // A failure needs no message: the items stay unread until the inbox is next opened.
+    markNotificationsRead({ body: { throughId } }).then(
+      () => queryClient.invalidateQueries({ queryKey: homeKeys.all }),
+      () => undefined,
+    );
+  }, [isFocused, throughId]);
+
+  return inbox;
+}
+
+export function useNotificationSettings() {
+  return useQuery({
+    queryKey: notificationKeys.settings,
+    queryFn: async () => (await listNotificationSettings()).data.items,
+  });
+}
+
+function cacheSetting(setting: NotificationSetting): void {
+  queryClient.setQueryData<NotificationSetting[]>(notificationKeys.settings, (settings) =>
+    settings?.map((item) => (item.category === setting.category ? setting : item)),
+  );
+}
+
+export function useUpdateNotificationSetting() {
+  return useApiMutation({
+    mutationFn: (body: NotificationSetting, { headers }) =>
+      updateNotificationSetting({ body, headers }),
+    // A scope sends quick successive changes in order.
+    scope: { id: 'notificationSettings' },
+    onMutate: async (setting) => {
+      await queryClient.cancelQueries({ queryKey: notificationKeys.settings });
+      cacheSetting(setting);
+    },
+    onError: (_error, setting) => cacheSetting({ ...setting, isEnabled: !setting.isEnabled }),
+  });
+}
+
+/** The system permission. It is read again when the user returns from the phone's Settings. */
+export function useNotificationPermission() {
+  const { notificationPermission } = useAdapters();
+  const { data: status } = useQuery({
+    queryKey: notificationKeys.permission,
+    queryFn: () => notificationPermission.getStatus(),
+    staleTime: 0,
+  });
+  const { mutate } = useMutation({
+    mutationFn: () => notificationPermission.request(),
+    onSuccess: (newStatus) => queryClient.setQueryData(notificationKeys.permission, newStatus),
+  });
+  return { status, requestPermission: () => mutate() };
+}
