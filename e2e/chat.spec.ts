@@ -21,7 +21,11 @@ async function recordFrames(page: Page): Promise<string[]> {
   return frames;
 }
 
-test('acceptance check 12: a grooming message reaches the staff inbox and the reply reaches the user', async ({ api, createUser, openApp }) => {
+test('acceptance check 12: a grooming message reaches the staff inbox and the reply reaches the user', async ({
+  api,
+  createUser,
+  openApp,
+}) => {
   const guardian = await createUser();
   const staff = await createUser({ role: 'staff', displayName: 'Hana' });
   const guardianPage = await openApp(guardian, '/chat');
@@ -31,7 +35,9 @@ test('acceptance check 12: a grooming message reaches the staff inbox and the re
 
   await guardianPage.getByRole('radio', { name: 'Grooming' }).click();
   await sendMessage(guardianPage, 'Is <b>Friday</b> free? 🐶');
-  await staffPage.getByRole('button', { name: /Jiwoo, 1 unread, Grooming, Is <b>Friday<\/b> free\? 🐶/ }).click();
+  await staffPage
+    .getByRole('button', { name: /Jiwoo, 1 unread, Grooming, Is <b>Friday<\/b> free\? 🐶/ })
+    .click();
   await expect(guardianPage.getByText('Read', { exact: true })).toBeVisible();
   await sendMessage(staffPage, 'Yes, at 14:00.');
 
@@ -41,16 +47,23 @@ test('acceptance check 12: a grooming message reaches the staff inbox and the re
   expect(staffFrames.join()).toMatch(/thread:unread.*thread:read/);
   await expect
     .poll(() => api.listOutbox())
-    .toContainEqual(expect.objectContaining({ recipient: guardian.id, text: 'Hana at Sallang: Yes, at 14:00.' }));
+    .toContainEqual(
+      expect.objectContaining({ recipient: guardian.id, text: 'Hana at Sallang: Yes, at 14:00.' }),
+    );
 });
 
-test('replies sent while the socket is down appear once and in order', async ({ createUser, openApp }) => {
+test('replies sent while the socket is down appear once and in order', async ({
+  createUser,
+  openApp,
+}) => {
   const guardian = await createUser();
   const staff = await createUser({ role: 'staff' });
   const { threadId } = await guardian.api.post('/chat/messages', { text: 'Hello' });
   const page = await openApp(guardian, '/chat');
   let isSocketDown = true;
-  await page.routeWebSocket(/socket\.io/, (socket) => isSocketDown ? socket.close() : socket.connectToServer());
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    isSocketDown ? socket.close() : socket.connectToServer(),
+  );
   await page.reload();
   await expect(page.getByText('Hello', { exact: true })).toBeVisible();
 
@@ -74,7 +87,11 @@ test('sending offline shows the toast and keeps the draft', async ({ createUser,
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Hello');
 });
 
-test('a booking from the link is attached to the next message', async ({ api, createUser, openApp }) => {
+test('a booking from the link is attached to the next message', async ({
+  api,
+  createUser,
+  openApp,
+}) => {
   const guardian = await createUser();
   const dog = await guardian.api.post('/dogs', DOG);
   const booking = await api.post('/dev/bookings', { dogId: dog.id });
@@ -86,7 +103,10 @@ test('a booking from the link is attached to the next message', async ({ api, cr
   await expect(page).toHaveURL(`/bookings/${booking.id}`);
 });
 
-test('the history opens at the newest message and loads older pages on scroll', async ({ createUser, openApp }) => {
+test('the history opens at the newest message and loads older pages on scroll', async ({
+  createUser,
+  openApp,
+}) => {
   const guardian = await createUser();
   for (let index = 1; index <= 70; index += 1) {
     await guardian.api.post('/chat/messages', { text: `Message ${index}.` });
@@ -102,7 +122,11 @@ test('the history opens at the newest message and loads older pages on scroll', 
   }).toPass({ intervals: [100] });
 });
 
-test('a confirmed booking appears in the open inbox and opens from it', async ({ api, createUser, openApp }) => {
+test('a confirmed booking appears in the open inbox and opens from it', async ({
+  api,
+  createUser,
+  openApp,
+}) => {
   const guardian = await createUser();
   const staff = await createUser({ role: 'staff' });
   const dog = await guardian.api.post('/dogs', DOG);

@@ -9,7 +9,9 @@ test('an item that staff add opens its link for a guardian', async ({ createUser
   await staffPage.getByRole('button', { name: 'Save' }).click();
   await expect(staffPage.getByRole('button', { name: /Squeaky ball ₩6,900/ })).toBeVisible();
   const page = await openApp(await createUser(), '/shop');
-  await page.context().route('https://shop.example.com/**', (route) => route.fulfill({ body: 'Seller' }));
+  await page
+    .context()
+    .route('https://shop.example.com/**', (route) => route.fulfill({ body: 'Seller' }));
 
   const popup = page.waitForEvent('popup');
   await page.getByRole('link', { name: 'Squeaky ball, ₩6,900' }).click();

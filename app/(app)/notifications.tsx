@@ -9,7 +9,11 @@ export default function NotificationsRoute() {
   const { t } = useTranslation('notifications');
   const router = useRouter();
   const settingsButton = (
-    <IconButton icon="options-outline" label={t('settingsTitle')} onPress={() => router.push('/settings/notifications')} />
+    <IconButton
+      icon="options-outline"
+      label={t('settingsTitle')}
+      onPress={() => router.push('/settings/notifications')}
+    />
   );
   return (
     <Screen header={<NavigationHeader title={t('title')} trailing={settingsButton} />}>

@@ -12,7 +12,17 @@ export interface NotificationPermission {
 }
 
 /** The server sends each push to the channel that is named after its category. */
-const PUSH_CHANNEL_IDS = ['media','care','booking','chat','health','comment','voucher','family','announcement'] as const;
+const PUSH_CHANNEL_IDS = [
+  'media',
+  'care',
+  'booking',
+  'chat',
+  'health',
+  'comment',
+  'voucher',
+  'family',
+  'announcement',
+] as const;
 
 /** Creates or renames the Android channels; a no-op on iOS. */
 export async function createNotificationChannels(): Promise<void> {
@@ -22,7 +32,9 @@ export async function createNotificationChannels(): Promise<void> {
   ];
   const importance = Notifications.AndroidImportance.HIGH;
   await Promise.all(
-    channels.map(({ id, name }) => Notifications.setNotificationChannelAsync(id, { name, importance })),
+    channels.map(({ id, name }) =>
+      Notifications.setNotificationChannelAsync(id, { name, importance }),
+    ),
   );
 }
 

@@ -28,7 +28,10 @@ test('request creates the named channels before it shows the prompt', async () =
   await notificationPermission.request();
 
   const { setNotificationChannelAsync, requestPermissionsAsync } = native;
-  expect(setNotificationChannelAsync).toHaveBeenCalledWith('media', { name: 'Photos and videos', importance: 6 });
+  expect(setNotificationChannelAsync).toHaveBeenCalledWith('media', {
+    name: 'Photos and videos',
+    importance: 6,
+  });
   expect(Math.max(...setNotificationChannelAsync.mock.invocationCallOrder)).toBeLessThan(
     requestPermissionsAsync.mock.invocationCallOrder[0],
   );

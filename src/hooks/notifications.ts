@@ -1,8 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useAdapters } from '@/device/AdapterContext';
 import { useLanguage } from '@/i18n/useLanguage';
 import {
   listNotifications,
@@ -21,7 +20,6 @@ export const notificationKeys = {
   inboxes: ['notifications', 'inbox'] as const,
   inbox: (language: string) => ['notifications', 'inbox', language] as const,
   settings: ['notifications', 'settings'] as const,
-  permission: ['notifications', 'permission'] as const,
 };
 
 /** Marks what it loads as read on the server. The items keep `isRead` until the next fetch. */
@@ -71,19 +69,4 @@ export function useUpdateNotificationSetting() {
     },
     onError: (_error, setting) => cacheSetting({ ...setting, isEnabled: !setting.isEnabled }),
   });
-}
-
-/** The system permission. It is read again when the user returns from the phone's Settings. */
-export function useNotificationPermission() {
-  const { notificationPermission } = useAdapters();
-  const { data: status } = useQuery({
-    queryKey: notificationKeys.permission,
-    queryFn: () => notificationPermission.getStatus(),
-    staleTime: 0,
-  });
-  const { mutate } = useMutation({
-    mutationFn: () => notificationPermission.request(),
-    onSuccess: (newStatus) => queryClient.setQueryData(notificationKeys.permission, newStatus),
-  });
-  return { status, requestPermission: () => mutate() };
 }

@@ -70,7 +70,9 @@ function updatePendingMessages(update: (messages: PendingMessage[]) => PendingMe
 }
 
 function setStatus(status: PendingMessage['status'], isMatch: (item: PendingMessage) => boolean) {
-  updatePendingMessages((items) => items.map((item) => (isMatch(item) ? { ...item, status } : item)));
+  updatePendingMessages((items) =>
+    items.map((item) => (isMatch(item) ? { ...item, status } : item)),
+  );
 }
 
 function findPendingMessage(messageId: string): PendingMessage | undefined {
@@ -102,7 +104,9 @@ async function deliverMessage(messageId: string, listeners: OutboxListeners): Pr
     removePendingMessage(id);
   } catch (error) {
     // After a connection failure the thread's later messages wait too, which keeps their order.
-    setStatus('failed', (item) => (isClientError(error) ? item.id === id : item.threadId === threadId));
+    setStatus('failed', (item) =>
+      isClientError(error) ? item.id === id : item.threadId === threadId,
+    );
     listeners.onError(error);
   }
 }
@@ -119,15 +123,13 @@ export function sendDraft({ bookingId, ...context }: MessageContext, listeners: 
     ...draft.images.map((image) => ({ text: null, image })),
     ...(text ? [{ text, image: null }] : []),
   ];
-  const messages = contents.map(
-    (content, index): PendingMessage => ({
-      ...context,
-      ...content,
-      id: randomUUID(),
-      bookingId: index === 0 ? bookingId : undefined,
-      status: 'sending',
-    }),
-  );
+  const messages = contents.map((content, index): PendingMessage => ({
+    ...context,
+    ...content,
+    id: randomUUID(),
+    bookingId: index === 0 ? bookingId : undefined,
+    status: 'sending',
+  }));
   updatePendingMessages((pendingMessages) => [...pendingMessages, ...messages]);
   updateDraft(context.threadId, () => EMPTY_DRAFT);
   enqueueDeliveries(messages, listeners);

@@ -1,6 +1,8 @@
 import type { ChatMessageResponse, ChatThreadResponse } from '@/network/generated';
 
-export function buildChatMessage(overrides: Partial<ChatMessageResponse> = {}): ChatMessageResponse {
+export function buildChatMessage(
+  overrides: Partial<ChatMessageResponse> = {},
+): ChatMessageResponse {
   const sequence = overrides.sequence ?? 1;
   return {
     id: `message-${sequence}`,
@@ -20,7 +22,13 @@ export function buildChatMessage(overrides: Partial<ChatMessageResponse> = {}): 
 }
 
 export function buildChatReply(sequence: number, text: string): ChatMessageResponse {
-  return buildChatMessage({ sequence, text, senderId: 'staff-1', senderName: 'Hana', isFromStaff: true });
+  return buildChatMessage({
+    sequence,
+    text,
+    senderId: 'staff-1',
+    senderName: 'Hana',
+    isFromStaff: true,
+  });
 }
 
 export function buildChatThread(overrides: Partial<ChatThreadResponse> = {}): ChatThreadResponse {

@@ -4,7 +4,13 @@ import type { NotificationPermissionStatus } from '@/device/notificationPermissi
 import type { NotificationData, NotificationListeners } from '@/device/pushNotifications';
 import type { NotificationResponse } from '@/network/generated';
 import { endSession } from '@/services/session';
-import { createErrorResponse, createPage, createTestAdapters, mockApi, renderRoute } from '@/testing';
+import {
+  createErrorResponse,
+  createPage,
+  createTestAdapters,
+  mockApi,
+  renderRoute,
+} from '@/testing';
 import { getFakeSocket } from '@/testing/fakeSocket';
 
 const NOTIFICATION: NotificationResponse = {
@@ -70,7 +76,10 @@ test('a foreground push is presented unless its screen is open', async () => {
   const { adapters } = await renderRoute('/shop');
   const [{ shouldPresent }] = jest.mocked(adapters.pushNotifications.subscribe).mock.calls[0];
 
-  expect([shouldPresent({ route: '/shop' }), shouldPresent({ route: '/chat' })]).toEqual([false, true]);
+  expect([shouldPresent({ route: '/shop' }), shouldPresent({ route: '/chat' })]).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test('opening the inbox marks its notifications as read', async () => {
@@ -110,7 +119,9 @@ test('a toggle that the server refuses is restored', async () => {
 
   await screen.findByText('Something went wrong. Please try again.');
   expect(requests[0].body).toEqual({ category: 'media', isEnabled: false });
-  await waitFor(() => expect(screen.getByRole('switch', { name: 'Photos and videos' })).toBeChecked());
+  await waitFor(() =>
+    expect(screen.getByRole('switch', { name: 'Photos and videos' })).toBeChecked(),
+  );
 });
 
 test('the system prompt appears only after the user asks for it', async () => {

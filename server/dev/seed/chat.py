@@ -29,7 +29,13 @@ CUSTOMER_THREAD_ROWS = (
     (6, "grooming", 48, ("오늘 미용할 때 발톱도 같이 부탁드려요!",), None),
     (9, "booking", 170, ("Could Cookie stay an hour longer?",), "Of course. See you later!"),
     (10, "hotel", 1300, ("まるはご飯を食べていますか？",), "はい、残さず食べました。"),
-    (3, "other", 4400, ("주차는 어디에 하면 되나요?",), "건물 뒤편에 두 시간 무료로 하실 수 있어요."),
+    (
+        3,
+        "other",
+        4400,
+        ("주차는 어디에 하면 되나요?",),
+        "건물 뒤편에 두 시간 무료로 하실 수 있어요.",
+    ),
 )
 
 
@@ -96,7 +102,9 @@ def seed_customer_threads(accounts: DemoAccounts) -> None:
             insert_reply(accounts.staff, messages[0].thread_id, age_minutes - 4, reply)
 
 
-def notify_of_booking(recipients: Any, notification_type: NotificationType, booking: Booking) -> None:
+def notify_of_booking(
+    recipients: Any, notification_type: NotificationType, booking: Booking
+) -> None:
     notify_users(
         recipients,
         notification_type,

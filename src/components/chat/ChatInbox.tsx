@@ -3,7 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
-import { Badge, Card, ChipGroup, CountBadge, EmptyState, PagedList, Row, Stack, Text, UserAvatar } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  ChipGroup,
+  CountBadge,
+  EmptyState,
+  PagedList,
+  Row,
+  Stack,
+  Text,
+  UserAvatar,
+} from '@/components/ui';
 import { useChatInbox } from '@/hooks/chat';
 import { useNow } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -24,7 +35,9 @@ function ThreadListItem({ thread, now }: { thread: ChatThreadResponse; now: Date
   return (
     <Card
       padding="md"
-      aria-label={[customerName, dogNames, unreadLabel, topic, preview, time].filter(Boolean).join(', ')}
+      aria-label={[customerName, dogNames, unreadLabel, topic, preview, time]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => router.push(`/staff/chats/${thread.id}`)}
     >
       <Row gap="md" align="flex-start">

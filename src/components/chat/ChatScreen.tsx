@@ -9,7 +9,11 @@ export function ChatScreen({ header, children }: PropsWithChildren<{ header: Rea
   // The keyboard covers the bottom inset that the composer already reserves.
   const keyboardOffset = -useBottomInset();
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.screen}
+    >
       <Screen header={header}>{children}</Screen>
     </KeyboardAvoidingView>
   );

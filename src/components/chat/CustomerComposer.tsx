@@ -54,7 +54,9 @@ export function CustomerComposer({ initialBookingId, initialTopic }: CustomerCom
         value={topic}
         onChange={setSelectedTopic}
       />
-      {bookingId !== undefined && <AttachedBooking bookingId={bookingId} onRemove={removeBooking} />}
+      {bookingId !== undefined && (
+        <AttachedBooking bookingId={bookingId} onRemove={removeBooking} />
+      )}
     </MessageComposer>
   );
 }

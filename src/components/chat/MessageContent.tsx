@@ -30,7 +30,11 @@ export function MessageContent({ row, onOpenImage }: MessageContentProps) {
   return (
     <Stack gap="xs" align={isOutgoing ? 'flex-end' : 'flex-start'} style={styles.content}>
       {booking && (
-        <Card padding="md" style={styles.card} onPress={() => router.push(`/bookings/${booking.id}`)}>
+        <Card
+          padding="md"
+          style={styles.card}
+          onPress={() => router.push(`/bookings/${booking.id}`)}
+        >
           <Row>
             <ChatBookingSummary booking={booking} />
             <Icon name="chevron-forward" size={sizes.iconSmall} color="textSecondary" />

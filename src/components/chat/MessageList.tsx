@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
+import { ImageViewer } from '@/components/images/ImageViewer';
 import { Notice, QueryView, Skeleton, Spinner, Stack } from '@/components/ui';
 import { sizes, spacing } from '@/design';
 import { useChatMessages, useChatThread, usePendingMessages, useThreadSync } from '@/hooks/chat';
@@ -10,7 +11,6 @@ import { useToday } from '@/hooks/useNow';
 import { getErrorMessage } from '@/network/errorMessage';
 import type { StoredImage } from '@/network/generated';
 
-import { ChatImageViewer } from './ChatImageViewer';
 import { MessageListItem } from './MessageListItem';
 import { buildMessageRows, type MessageRow } from './messageRows';
 
@@ -87,7 +87,12 @@ export function MessageList({ threadId, empty, footer }: MessageListProps) {
         keyExtractor={({ id }) => id}
         getItemType={({ image }) => (image ? 'image' : 'text')}
         renderItem={({ item }) => (
-          <MessageListItem row={item} threadId={threadId} today={today} onOpenImage={setOpenImage} />
+          <MessageListItem
+            row={item}
+            threadId={threadId}
+            today={today}
+            onOpenImage={setOpenImage}
+          />
         )}
         maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onScroll={({ nativeEvent }) => trackPosition(nativeEvent)}
@@ -110,7 +115,13 @@ export function MessageList({ threadId, empty, footer }: MessageListProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <ChatImageViewer image={openImage} onClose={() => setOpenImage(undefined)} />
+      {openImage && (
+        <ImageViewer
+          images={[openImage]}
+          initialIndex={0}
+          onClose={() => setOpenImage(undefined)}
+        />
+      )}
     </View>
   );
 }

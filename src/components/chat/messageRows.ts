@@ -4,8 +4,7 @@ import type { PendingMessage } from '@/services/chatOutbox';
 
 export type MessageStatus = 'sending' | 'failed' | 'sent' | 'read';
 
-export interface MessageRow
-  extends Pick<ChatMessageResponse, 'id' | 'text' | 'image' | 'booking'> {
+export interface MessageRow extends Pick<ChatMessageResponse, 'id' | 'text' | 'image' | 'booking'> {
   /** Written by the viewer's side: the customer, or any staff member. */
   isOutgoing: boolean;
   /** Set on the first of a staff member's consecutive messages. */
@@ -55,7 +54,8 @@ export function buildMessageRows(sources: RowSources): MessageRow[] {
     const date = toVenueDate(message.sentAt);
     const time = toVenueTime(message.sentAt);
     const isGroupStart = !isSameGroup(previous, message);
-    const sharesTimeWithNext = next && isSameGroup(message, next) && toVenueTime(next.sentAt) === time;
+    const sharesTimeWithNext =
+      next && isSameGroup(message, next) && toVenueTime(next.sentAt) === time;
     return {
       ...message,
       isOutgoing: message.isFromStaff === isStaffView,
@@ -68,16 +68,14 @@ export function buildMessageRows(sources: RowSources): MessageRow[] {
     };
   });
 
-  const pendingRows = pendingMessages.map(
-    ({ id, text, image, status }): MessageRow => ({
-      id,
-      text,
-      image,
-      status,
-      booking: null,
-      isOutgoing: true,
-      isGroupStart: false,
-    }),
-  );
+  const pendingRows = pendingMessages.map(({ id, text, image, status }): MessageRow => ({
+    id,
+    text,
+    image,
+    status,
+    booking: null,
+    isOutgoing: true,
+    isGroupStart: false,
+  }));
   return [...storedRows.reverse(), ...pendingRows];
 }

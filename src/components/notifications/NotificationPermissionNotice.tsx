@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { useAdapters } from '@/device/AdapterContext';
-import { useNotificationPermission } from '@/hooks/notifications';
+import { useNotificationPermission } from '@/hooks/notificationPermission';
 
 interface NotificationPermissionNoticeProps {
   /** What the user gains on this screen by allowing notifications. */
@@ -15,14 +15,14 @@ interface NotificationPermissionNoticeProps {
 export function NotificationPermissionNotice(props: NotificationPermissionNoticeProps) {
   const { t } = useTranslation(['notifications', 'ui']);
   const { systemSettings } = useAdapters();
-  const { status, requestPermission } = useNotificationPermission();
+  const { status, request } = useNotificationPermission();
 
   if (status === 'undetermined') {
     return (
       <Notice
         icon="notifications"
         message={t(`permission.reasons.${props.reason}`)}
-        action={{ label: t('permission.allow'), onPress: requestPermission }}
+        action={{ label: t('permission.allow'), onPress: request }}
       />
     );
   }

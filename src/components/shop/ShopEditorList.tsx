@@ -1,7 +1,17 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, EmptyState, IconButton, PagedList, Row, Stack, Text, Touchable } from '@/components/ui';
+import {
+  Badge,
+  Card,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { sizes, spacing } from '@/design';
 import { useReorderShopItems, useStaffShopItems } from '@/hooks/shop';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -33,13 +43,27 @@ function ShopEditorRow({ item, isFirst, isLast, onMove }: ShopEditorRowProps) {
               </Text>
               <Row wrap>
                 <Text variant="caption">{formatKrw(item.priceKrw)}</Text>
-                {!item.visible && <Badge tone="neutral" icon="eye-off" label={t('editor.hidden')} />}
+                {!item.visible && (
+                  <Badge tone="neutral" icon="eye-off" label={t('editor.hidden')} />
+                )}
               </Row>
             </Stack>
           </Row>
         </Touchable>
-        <IconButton icon="arrow-up" variant="plain" label={t('editor.moveUp', { name })} disabled={isFirst} onPress={() => onMove(-1)} />
-        <IconButton icon="arrow-down" variant="plain" label={t('editor.moveDown', { name })} disabled={isLast} onPress={() => onMove(1)} />
+        <IconButton
+          icon="arrow-up"
+          variant="plain"
+          label={t('editor.moveUp', { name })}
+          disabled={isFirst}
+          onPress={() => onMove(-1)}
+        />
+        <IconButton
+          icon="arrow-down"
+          variant="plain"
+          label={t('editor.moveDown', { name })}
+          disabled={isLast}
+          onPress={() => onMove(1)}
+        />
       </Row>
     </Card>
   );

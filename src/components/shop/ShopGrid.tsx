@@ -2,9 +2,21 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card, EmptyState, Icon, PagedList, Row, showToast, Skeleton, Stack, Text, Touchable } from '@/components/ui';
+import {
+  Card,
+  EmptyState,
+  Icon,
+  PagedList,
+  Row,
+  showToast,
+  Skeleton,
+  Stack,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { sizes } from '@/design';
 import { useShopItems } from '@/hooks/shop';
+import { useVenue } from '@/hooks/venue';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { ShopItemResponse } from '@/network/generated';
 
@@ -15,9 +27,15 @@ const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
 function ShopItemCard({ item }: { item: ShopItemResponse }) {
   const { t } = useTranslation('shop');
   const price = useFormatters().formatKrw(item.priceKrw);
-  const openLink = () => openBrowserAsync(item.linkUrl).catch(() => showToast(t('openFailed'), 'error'));
+  const openLink = () =>
+    openBrowserAsync(item.linkUrl).catch(() => showToast(t('openFailed'), 'error'));
   return (
-    <Touchable role="link" aria-label={`${item.name}, ${price}`} onPress={openLink} style={styles.cell}>
+    <Touchable
+      role="link"
+      aria-label={`${item.name}, ${price}`}
+      onPress={openLink}
+      style={styles.cell}
+    >
       <Card padding="sm" gap="xs" style={styles.grow}>
         <ShopItemImage image={item.image} />
         <Stack gap="xs" padding="xs" justify="space-between" style={styles.grow}>
@@ -57,8 +75,9 @@ function splitIntoRows(items: ShopItemResponse[], columnCount: number): ShopItem
 }
 
 export function ShopGrid() {
-  const { t } = useTranslation('shop');
+  const { t } = useTranslation(['shop', 'venue']);
   const items = useShopItems();
+  const registrationNumber = useVenue().data?.businessRegistrationNumber;
   const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
   const rows = splitIntoRows(items.data ?? [], columnCount);
   return (
@@ -84,6 +103,13 @@ export function ShopGrid() {
               {t('note')}
             </Text>
           </Card>
+        ) : null
+      }
+      ListFooterComponent={
+        rows.length > 0 && registrationNumber ? (
+          <Text variant="caption" align="center">
+            {`${t('venue:registrationNumber')} ${registrationNumber}`}
+          </Text>
         ) : null
       }
       skeleton={<ShopGridSkeleton />}

@@ -5,7 +5,16 @@ import { useTranslation } from 'react-i18next';
 
 import { ImageInput } from '@/components/images/ImageInput';
 import { NavigationHeader, useGoBack } from '@/components/navigation';
-import { Button, confirmAction, FormScreen, FormSwitchRow, FormTextField, ListCard, showToast, useDiscardGuard } from '@/components/ui';
+import {
+  Button,
+  confirmAction,
+  FormScreen,
+  FormSwitchRow,
+  FormTextField,
+  ListCard,
+  showToast,
+  useDiscardGuard,
+} from '@/components/ui';
 import { useDeleteShopItem, useSaveShopItem } from '@/hooks/shop';
 import type { ShopItemResponse } from '@/network/generated';
 import { applyFieldErrors } from '@/validation/fieldErrors';
@@ -28,7 +37,13 @@ function DeleteItemButton({ item, onDeleted }: { item: ShopItemResponse; onDelet
   }
 
   return (
-    <Button variant="dangerTinted" icon="trash-outline" label={t('editor.delete')} loading={deleteItem.isPending} onPress={confirmDeletion} />
+    <Button
+      variant="dangerTinted"
+      icon="trash-outline"
+      label={t('editor.delete')}
+      loading={deleteItem.isPending}
+      onPress={confirmDeletion}
+    />
   );
 }
 
@@ -66,15 +81,49 @@ export function ShopItemForm({ item }: { item?: ShopItemResponse }) {
 
   return (
     <FormScreen
-      header={<NavigationHeader title={t(item ? 'editor.edit' : 'editor.add')} fallbackHref={LIST_HREF} />}
-      footer={<Button label={t('common:actions.save')} loading={saveItem.isPending} disabled={isUploading} onPress={submitForm} />}
+      header={
+        <NavigationHeader title={t(item ? 'editor.edit' : 'editor.add')} fallbackHref={LIST_HREF} />
+      }
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          loading={saveItem.isPending}
+          disabled={isUploading}
+          onPress={submitForm}
+        />
+      }
     >
-      <ImageInput label={t('fields.image')} value={images.field.value} onChange={images.field.onChange} onUploadingChange={setIsUploading} />
+      <ImageInput
+        label={t('fields.image')}
+        value={images.field.value}
+        onChange={images.field.onChange}
+        onUploadingChange={setIsUploading}
+      />
       <FormTextField control={control} name="name" label={t('fields.name')} />
-      <FormTextField control={control} name="priceKrw" label={t('fields.price')} suffix={t('fields.priceUnit')} keyboardType="number-pad" />
-      <FormTextField control={control} name="linkUrl" label={t('fields.link')} hint={t('fields.linkHint')} icon="link-outline" keyboardType="url" autoCapitalize="none" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="priceKrw"
+        label={t('fields.price')}
+        suffix={t('fields.priceUnit')}
+        keyboardType="number-pad"
+      />
+      <FormTextField
+        control={control}
+        name="linkUrl"
+        label={t('fields.link')}
+        hint={t('fields.linkHint')}
+        icon="link-outline"
+        keyboardType="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <ListCard>
-        <FormSwitchRow control={control} name="visible" label={t('fields.visible')} description={t('fields.visibleHint')} />
+        <FormSwitchRow
+          control={control}
+          name="visible"
+          label={t('fields.visible')}
+          description={t('fields.visibleHint')}
+        />
       </ListCard>
       {item && <DeleteItemButton item={item} onDeleted={() => closeForm(t('editor.deleted'))} />}
     </FormScreen>

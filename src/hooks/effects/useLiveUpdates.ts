@@ -5,15 +5,39 @@ import type { NotificationCategory } from '@/network/generated';
 import { createRefetchScheduler } from '@/services/refetchScheduler';
 import { startSocket } from '@/services/socket';
 
+import { announcementKeys } from '../announcements';
+import { bookingKeys } from '../bookings';
+import { careKeys } from '../care';
+import { careLogKeys } from '../careLogs';
 import { cacheMessage, chatKeys, listThreadViews } from '../chat';
 import { currentUserKeys } from '../currentUser';
+import { diaryKeys } from '../diaryEntries';
+import { familyKeys } from '../family';
 import { homeKeys } from '../home';
+import { mediaKeys } from '../media';
 import { notificationKeys } from '../notifications';
+import { postKeys } from '../posts';
+import { rewardKeys } from '../rewards';
 import { unreadCountKeys } from '../unreadCounts';
+import { venueKeys } from '../venue';
 
-/** What a notification of each category changes, besides Home and the inbox. */
-const QUERY_KEYS_BY_CATEGORY: Partial<Record<NotificationCategory, QueryKey[]>> = {
-  media: [],
+// A booking change can return a voucher, grant bones, and start or end a stay's doses.
+const BOOKING_KEYS = [bookingKeys.all, rewardKeys.all, careKeys.all, mediaKeys.all];
+
+/** What a notification of each category changes, besides Home and the inbox. `bookingKeys` covers the staff board. */
+const QUERY_KEYS_BY_CATEGORY: Record<NotificationCategory, QueryKey[]> = {
+  media: [mediaKeys.all, bookingKeys.all],
+  care: [careLogKeys.all, bookingKeys.all],
+  booking: BOOKING_KEYS,
+  staff_booking: BOOKING_KEYS,
+  health: [careKeys.all, diaryKeys.all, bookingKeys.all],
+  comment: [postKeys.all],
+  voucher: [rewardKeys.all],
+  family: [familyKeys.all],
+  announcement: [announcementKeys.all, venueKeys.all],
+  // Chat has its own events.
+  chat: [],
+  staff_chat: [],
 };
 
 const NOTIFICATION_KEYS = [homeKeys.all, notificationKeys.inboxes];
