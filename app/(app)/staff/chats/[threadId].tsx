@@ -1,38 +1,32 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ChatScreen } from '@/components/chat/ChatScreen';
-import { CustomerPanel } from '@/components/chat/CustomerPanel';
 import { MessageComposer } from '@/components/chat/MessageComposer';
 import { MessageList } from '@/components/chat/MessageList';
+import { CustomerBar } from '@/components/customers/CustomerBar';
 import { NavigationHeader } from '@/components/navigation';
-import { EmptyState, IconButton, isUnavailableError, UnavailableState } from '@/components/ui';
+import { EmptyState, isUnavailableError, UnavailableState } from '@/components/ui';
+import { sizes, spacing } from '@/design';
 import { useChatThread } from '@/hooks/chat';
 
 export default function ChatThreadRoute() {
   const { t } = useTranslation('chat');
-  const router = useRouter();
   const { threadId } = useLocalSearchParams<{ threadId: string }>();
   const { data: thread, error } = useChatThread(threadId);
   const title = thread?.customerName ?? t('inbox.title');
-  const customerButton = thread && (
-    <IconButton
-      icon="person-outline"
-      label={t('customer.open')}
-      onPress={() => router.push(`/staff/customers/${thread.userId}`)}
-    />
-  );
   return (
     <ChatScreen
       header={
-        <NavigationHeader title={title} trailing={customerButton} fallbackHref="/staff/chats" />
+        <NavigationHeader title={title} fallbackHref="/staff/chats" />
       }
     >
       {isUnavailableError(error) ? (
         <UnavailableState />
       ) : (
         <>
-          {thread && <CustomerPanel thread={thread} />}
+          {thread && <View style={styles.customerBar}><CustomerBar customerId={thread.userId} /></View>}
           <MessageList
             threadId={threadId}
             empty={<EmptyState picture="chat" message={t('noMessages')} />}
@@ -43,3 +37,7 @@ export default function ChatThreadRoute() {
     </ChatScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  customerBar: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs },
+});
