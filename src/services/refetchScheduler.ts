@@ -2,7 +2,7 @@ import { hashKey, type QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from '@/query/queryClient';
 
-const MIN_INTERVAL_MS = 500;
+const MIN_INTERVAL_MS = 800;
 
 export type ScheduleRefetch = (queryKey: QueryKey) => void;
 

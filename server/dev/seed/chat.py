@@ -11,7 +11,7 @@ from dev.seed.accounts import DemoAccounts
 from sallang.bookings.models import Booking, BookingStatus
 from sallang.chat.models import ChatMessage, ChatThread
 from sallang.chat.schemas import ChatMessageCreate, ChatMessageResponse, ChatReadRequest
-from sallang.chat.sending import send_message
+from sallang.chat.sending import store_message
 from sallang.chat.threads import mark_thread_read
 from sallang.core.clock import get_current_time
 from sallang.core.database import db
@@ -59,7 +59,7 @@ def complete_pending_notifications(age_minutes: int, *, is_read: bool) -> None:
 def insert_message(
     sender: User, age_minutes: int, text: str | None, **fields: Any
 ) -> ChatMessageResponse:
-    message = send_message(to_current_user(sender), ChatMessageCreate(text=text, **fields))
+    message = store_message(to_current_user(sender), ChatMessageCreate(text=text, **fields))
     sent_at = get_past_instant(age_minutes)
     db.session.get_one(ChatMessage, message.id).sent_at = sent_at
     db.session.get_one(ChatThread, message.thread_id).last_message_at = sent_at

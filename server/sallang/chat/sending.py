@@ -90,9 +90,8 @@ def notify_other_side(message: ChatMessageResponse) -> None:
     )
 
 
-def send_message(user: CurrentUser, request: ChatMessageCreate) -> ChatMessageResponse:
+def store_message(user: CurrentUser, request: ChatMessageCreate) -> ChatMessageResponse:
     """Sending the same `request.id` again returns the stored message and has no other effect."""
-    enforce_rate_limit("send_chat_message", "60/minute", user.id)
     thread = lock_or_create_thread(user, request.thread_id)
     attach_images(user.id, [request.image_key], field="imageKey")
     if request.booking_id:
@@ -118,3 +117,8 @@ def send_message(user: CurrentUser, request: ChatMessageCreate) -> ChatMessageRe
     emit_thread_state(thread)
     notify_other_side(message)
     return message
+
+
+def send_message(user: CurrentUser, request: ChatMessageCreate) -> ChatMessageResponse:
+    enforce_rate_limit("send_chat_message", "60/minute", user.id)
+    return store_message(user, request)

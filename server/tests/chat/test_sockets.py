@@ -60,6 +60,14 @@ def test_event_error_equals_http_error(connect_socket, owner, payload):
     assert ack == {"error": {"status": 422, **response.json}}
 
 
+def test_61st_event_in_one_minute_is_rate_limited(connect_socket, owner, rate_limits):
+    socket = connect_socket(owner)
+
+    acks = [socket.emit("message:send", {"text": "Hello"}, callback=True) for _ in range(61)]
+
+    assert ("data" in acks[59], acks[60]["error"]["code"]) == (True, "rate_limited")
+
+
 def test_failed_event_is_rolled_back(connect_socket, owner, staff):
     connect_socket(owner).emit("message:send", {"text": "Hello", "bookingId": str(uuid4())})
 

@@ -17,16 +17,16 @@ export default function ChatThreadRoute() {
   const { data: thread, error } = useChatThread(threadId);
   const title = thread?.customerName ?? t('inbox.title');
   return (
-    <ChatScreen
-      header={
-        <NavigationHeader title={title} fallbackHref="/staff/chats" />
-      }
-    >
+    <ChatScreen header={<NavigationHeader title={title} fallbackHref="/staff/chats" />}>
       {isUnavailableError(error) ? (
         <UnavailableState />
       ) : (
         <>
-          {thread && <View style={styles.customerBar}><CustomerBar customerId={thread.userId} /></View>}
+          {thread && (
+            <View style={styles.customerBar}>
+              <CustomerBar customerId={thread.userId} />
+            </View>
+          )}
           <MessageList
             threadId={threadId}
             empty={<EmptyState picture="chat" message={t('noMessages')} />}
