@@ -72,10 +72,12 @@ export const specialDateSchema = z
     hours: hasHours ? hours : null,
   }));
 
+export type SpecialDateFormValues = z.input<typeof specialDateSchema>;
+
 export function toSpecialDateFormValues(
   specialDate: SpecialDateResponse | undefined,
   regularHours: TimeRangeResponse,
-): z.input<typeof specialDateSchema> {
+): SpecialDateFormValues {
   const hasPeak = Boolean(specialDate?.peakSurchargeKrw);
   return {
     date: specialDate?.date ?? '',

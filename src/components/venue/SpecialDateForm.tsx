@@ -19,7 +19,7 @@ import { useToday } from '@/hooks/useNow';
 import { useDeleteSpecialDate, useSaveSpecialDate } from '@/hooks/venue';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { SpecialDateRequest, VenueResponse } from '@/network/generated';
-import { specialDateSchema, toSpecialDateFormValues } from '@/validation/venue';
+import { specialDateSchema, toSpecialDateFormValues, type SpecialDateFormValues } from '@/validation/venue';
 
 import { HalfHourField } from './HalfHourField';
 
@@ -33,7 +33,7 @@ export function SpecialDateForm({ venue, date }: { venue: VenueResponse; date?: 
   const deleteSpecialDate = useDeleteSpecialDate();
   const findSpecialDate = (day?: string) => venue.specialDates.find((item) => item.date === day);
   const existing = findSpecialDate(date);
-  const form = useForm({
+  const form = useForm<SpecialDateFormValues, unknown, SpecialDateRequest>({
     resolver: zodResolver(specialDateSchema),
     defaultValues: toSpecialDateFormValues(existing, venue.hours.weekend),
   });

@@ -1,0 +1,190 @@
+"""The staff board of one day, and the pending requests of all dates."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from datetime import date, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    Boolean,
+    DateTime,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    exists,
+    func,
+    or_,
+    select,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from sallang.bookings.models import (
+    ACTIVE_STATUSES,
+    Booking,
+    BookingStatus,
+    has_status,
+    overlaps_period,
+)
+from sallang.bookings.occupancy import count_dogs_per_unit, list_unit_indexes
+from sallang.bookings.periods import Period
+from sallang.bookings.queries import SELECT_BOOKING_SUMMARIES, build_optional_dog, get_summary_fields
+from sallang.care_logs.models import DailyCareLog
+from sallang.care_records.alerts import CARE_ALERT_COLUMNS, build_care_alerts
+from sallang.core.clock import get_venue_date, to_venue_instant
+from sallang.core.database import db
+from sallang.core.pagination import PageQuery, Paginator
+from sallang.media.models import Media
+from sallang.staff_dashboard.schemas import (
+    BoardBooking,
+    PendingRequest,
+    PendingRequestPage,
+    ServiceOccupancy,
+    StaffBoard,
+)
+from sallang.venue.models import Service, ServiceCapacity
+
+# More requests than this would push the day's bookings off the first screen.
+BOARD_REQUEST_COUNT = 2
+
+IS_REQUESTED = has_status(BookingStatus.REQUESTED)
+IS_CHECKED_IN = has_status(BookingStatus.CHECKED_IN)
+REQUEST_ID = func.coalesce(Booking.group_id, Booking.id)
+DAY_START_AT = bindparam("day_start_at", type_=DateTime(timezone=True))
+DAY_END_AT = bindparam("day_end_at", type_=DateTime(timezone=True))
+
+HAS_MEDIA = exists().where(
+    Media.dog_id == Booking.dog_id, Media.created_at >= bindparam("today_start_at")
+)
+HAS_CARE_LOG = exists().where(
+    DailyCareLog.dog_id == Booking.dog_id, DailyCareLog.date == bindparam("today")
+)
+SELECT_BOARD_BOOKINGS = SELECT_BOOKING_SUMMARIES.add_columns(
+    Booking.user_id,
+    Booking.note,
+    Booking.checked_in_at,
+    *CARE_ALERT_COLUMNS,
+    and_(IS_CHECKED_IN, HAS_MEDIA.correlate(Booking)).label("has_media"),
+    and_(IS_CHECKED_IN, HAS_CARE_LOG.correlate(Booking)).label("has_care_log"),
+).order_by(Booking.start_at, Booking.id)
+
+REQUESTS = (
+    select(REQUEST_ID.label("id"), func.min(Booking.start_at).label("start_at"))
+    .where(IS_REQUESTED)
+    .group_by(REQUEST_ID)
+    .subquery()
+)
+REQUEST_PAGINATOR = Paginator(
+    select(REQUESTS.c.id), REQUESTS.c.start_at, REQUESTS.c.id, is_descending=False
+)
+IS_IN_REQUESTS = and_(IS_REQUESTED, any_(bindparam("request_ids", type_=ARRAY(Uuid))) == REQUEST_ID)
+SELECT_REQUEST_BOOKINGS = SELECT_BOARD_BOOKINGS.where(IS_IN_REQUESTS)
+
+SELECT_REQUEST_IDS = select(REQUESTS.c.id).order_by(REQUESTS.c.start_at, REQUESTS.c.id)
+SELECT_CAPACITIES_AND_REQUESTS = select(
+    ServiceCapacity.service,
+    ServiceCapacity.capacity,
+    select(func.count()).select_from(REQUESTS).label("request_count"),
+    func.array(SELECT_REQUEST_IDS.limit(BOARD_REQUEST_COUNT).scalar_subquery()).label("request_ids"),
+)
+IS_BOOKED_FOR_DAY = and_(
+    overlaps_period(DAY_START_AT, DAY_END_AT),
+    or_(has_status(*ACTIVE_STATUSES), Booking.checked_out_at >= DAY_START_AT),
+)
+# Today's board also lists a dog that came early or has not been picked up.
+IS_IN_CARE_TODAY = and_(IS_CHECKED_IN, bindparam("is_today", type_=Boolean))
+# Each branch of the union has its own index.
+BOARD_BOOKING_IDS = union_all(
+    *(
+        select(Booking.id).where(condition).correlate(None)
+        for condition in (IS_BOOKED_FOR_DAY, IS_IN_CARE_TODAY, IS_IN_REQUESTS)
+    )
+)
+SELECT_BOARD = SELECT_BOARD_BOOKINGS.where(
+    Booking.id == any_(func.array(BOARD_BOOKING_IDS.scalar_subquery()))
+)
+
+
+def build_board_booking(row: Any) -> BoardBooking:
+    return BoardBooking(
+        **get_summary_fields(row, build_optional_dog(row)),
+        user_id=row.user_id,
+        note=row.note,
+        alerts=build_care_alerts(row),
+        has_media=row.has_media,
+        has_care_log=row.has_care_log,
+    )
+
+
+def load_board_bookings(statement: Any, **parameters: object) -> list[BoardBooking]:
+    today = get_venue_date()
+    rows = db.session.execute(
+        statement, {**parameters, "today": today, "today_start_at": to_venue_instant(today)}
+    )
+    return [build_board_booking(row) for row in rows]
+
+
+def group_requests(request_ids: list[UUID], bookings: Iterable[BoardBooking]) -> list[PendingRequest]:
+    bookings_by_request_id = defaultdict(list)
+    for booking in bookings:
+        if booking.status == BookingStatus.REQUESTED:
+            bookings_by_request_id[booking.group_id or booking.id].append(booking)
+    return [
+        PendingRequest(id=request_id, bookings=bookings_by_request_id[request_id])
+        for request_id in request_ids
+        if request_id in bookings_by_request_id
+    ]
+
+
+def count_peak_dogs(service: Service, bookings: Iterable[BoardBooking], day: Period) -> int:
+    periods = [Period(item.start_at, item.end_at) for item in bookings if item.service == service]
+    dog_counts = count_dogs_per_unit(service, periods)
+    day_indexes = list_unit_indexes(service, *day)
+    # A daycare period counts both of its dates, so the next date's index is dropped.
+    indexes = day_indexes[:1] if service == Service.DAYCARE else day_indexes
+    return max(dog_counts.get(index, 0) for index in indexes)
+
+
+def get_board(board_date: date) -> StaffBoard:
+    today = get_venue_date()
+    day = Period(to_venue_instant(board_date), to_venue_instant(board_date + timedelta(days=1)))
+    capacity_rows = db.session.execute(SELECT_CAPACITIES_AND_REQUESTS).all()
+    request_ids = capacity_rows[0].request_ids
+    bookings = load_board_bookings(
+        SELECT_BOARD,
+        day_start_at=day.start_at,
+        day_end_at=day.end_at,
+        is_today=board_date == today,
+        request_ids=request_ids,
+    )
+    items = [
+        booking
+        for booking in bookings
+        if booking.status != BookingStatus.REQUESTED
+        or (booking.start_at < day.end_at and booking.end_at > day.start_at)
+    ]
+    # A completed booking frees its capacity, but a past day shows how full it was.
+    counted_items = [item for item in items if board_date < today or item.status in ACTIVE_STATUSES]
+    return StaffBoard(
+        date=board_date,
+        occupancy=[
+            ServiceOccupancy(
+                service=row.service,
+                dog_count=count_peak_dogs(row.service, counted_items, day),
+                capacity=row.capacity,
+            )
+            for row in capacity_rows
+        ],
+        items=items,
+        requests=group_requests(request_ids, bookings),
+        request_count=capacity_rows[0].request_count,
+    )
+
+
+def list_pending_requests(query: PageQuery) -> PendingRequestPage:
+    rows, next_cursor = REQUEST_PAGINATOR.fetch_page(query)
+    request_ids = [row.id for row in rows]
+    bookings = load_board_bookings(SELECT_REQUEST_BOOKINGS, request_ids=request_ids)
+    return PendingRequestPage(items=group_requests(request_ids, bookings), next_cursor=next_cursor)

@@ -1,0 +1,51 @@
+import datetime as dt
+from uuid import UUID
+
+from sallang.bookings.schemas import BookingSummary
+from sallang.care_records.schemas import CareAlerts
+from sallang.core.pagination import Page
+from sallang.core.schemas import CalendarDate, RequestSchema, ResponseSchema
+from sallang.venue.models import Service
+
+
+class BoardQuery(RequestSchema):
+    date: CalendarDate | None = None
+
+
+class BoardBooking(BookingSummary):
+    """`hasMedia` and `hasCareLog` refer to today, and are false unless the dog is checked in."""
+
+    user_id: UUID | None
+    note: str
+    alerts: CareAlerts
+    has_media: bool
+    has_care_log: bool
+
+
+class PendingRequest(ResponseSchema):
+    """The unanswered bookings of one request. `id` is their `groupId`, or the one booking's id."""
+
+    id: UUID
+    bookings: list[BoardBooking]
+
+
+class PendingRequestPage(Page[PendingRequest]):
+    pass
+
+
+class ServiceOccupancy(ResponseSchema):
+    """`dogCount` is the day's peak for the playroom and for grooming."""
+
+    service: Service
+    dog_count: int
+    capacity: int
+
+
+class StaffBoard(ResponseSchema):
+    """`requests` holds the earliest few of the `requestCount` pending requests of all dates."""
+
+    date: dt.date
+    occupancy: list[ServiceOccupancy]
+    items: list[BoardBooking]
+    requests: list[PendingRequest]
+    request_count: int
