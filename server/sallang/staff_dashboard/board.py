@@ -30,7 +30,11 @@ from sallang.bookings.models import (
 )
 from sallang.bookings.occupancy import count_dogs_per_unit, list_unit_indexes
 from sallang.bookings.periods import Period
-from sallang.bookings.queries import SELECT_BOOKING_SUMMARIES, build_optional_dog, get_summary_fields
+from sallang.bookings.queries import (
+    SELECT_BOOKING_SUMMARIES,
+    build_optional_dog,
+    get_summary_fields,
+)
 from sallang.care_logs.models import DailyCareLog
 from sallang.care_records.alerts import CARE_ALERT_COLUMNS, build_care_alerts
 from sallang.core.clock import get_venue_date, to_venue_instant
@@ -87,7 +91,9 @@ SELECT_CAPACITIES_AND_REQUESTS = select(
     ServiceCapacity.service,
     ServiceCapacity.capacity,
     select(func.count()).select_from(REQUESTS).label("request_count"),
-    func.array(SELECT_REQUEST_IDS.limit(BOARD_REQUEST_COUNT).scalar_subquery()).label("request_ids"),
+    func.array(SELECT_REQUEST_IDS.limit(BOARD_REQUEST_COUNT).scalar_subquery()).label(
+        "request_ids"
+    ),
 )
 IS_BOOKED_FOR_DAY = and_(
     overlaps_period(DAY_START_AT, DAY_END_AT),
@@ -126,7 +132,9 @@ def load_board_bookings(statement: Any, **parameters: object) -> list[BoardBooki
     return [build_board_booking(row) for row in rows]
 
 
-def group_requests(request_ids: list[UUID], bookings: Iterable[BoardBooking]) -> list[PendingRequest]:
+def group_requests(
+    request_ids: list[UUID], bookings: Iterable[BoardBooking]
+) -> list[PendingRequest]:
     bookings_by_request_id = defaultdict(list)
     for booking in bookings:
         if booking.status == BookingStatus.REQUESTED:

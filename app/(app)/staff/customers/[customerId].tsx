@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { CustomerPage } from '@/components/customers/CustomerPage';
+import { CustomerPrimaryAction } from '@/components/customers/CustomerPrimaryAction';
+import { NavigationHeader } from '@/components/navigation';
+import { QueryView, Screen } from '@/components/ui';
+import { useCustomer } from '@/hooks/customers';
+
+export default function CustomerRoute() {
+  const { t } = useTranslation('customers');
+  const { customerId } = useLocalSearchParams<{ customerId: string }>();
+  const customer = useCustomer(customerId);
+  return (
+    <Screen
+      header={<NavigationHeader title={t('customer')} fallbackHref="/staff/customers" />}
+      footer={customer.data && <CustomerPrimaryAction customer={customer.data} />}
+    >
+      <QueryView query={customer}>
+        {(data) => <CustomerPage customer={data} onRefresh={customer.refetch} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NavigationHeader } from '@/components/navigation';
+import { StaffMemberList } from '@/components/staff/StaffMemberList';
+import { StaffMemberSheet } from '@/components/staff/StaffMemberSheet';
+import { Button, QueryView, ScrollScreen } from '@/components/ui';
+import { useStaffMemberList } from '@/hooks/staffMembers';
+
+export default function TeamRoute() {
+  const { t } = useTranslation('staff');
+  const members = useStaffMemberList();
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <ScrollScreen
+      header={<NavigationHeader title={t('menu.team')} fallbackHref="/staff/menu" />}
+      footer={
+        members.isSuccess && (
+          <Button label={t('team.add')} icon="add" onPress={() => setIsAdding(true)} />
+        )
+      }
+      onRefresh={members.refetch}
+    >
+      <QueryView query={members}>{(data) => <StaffMemberList members={data} />}</QueryView>
+      {isAdding && <StaffMemberSheet onClose={() => setIsAdding(false)} />}
+    </ScrollScreen>
+  );
+}

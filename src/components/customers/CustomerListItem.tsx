@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Card, DogAvatar, Row, RowContent, UserAvatar } from '@/components/ui';
+import type { CustomerSummary } from '@/network/generated';
+
+export function CustomerListItem({ customer }: { customer: CustomerSummary }) {
+  const { t } = useTranslation('customers');
+  const { id, displayName, dogs, phone, hasLogin } = customer;
+  const dogNames = dogs.map(({ name }) => name).join(', ');
+  return (
+    <Card padding="md" onPress={() => router.push(`/staff/customers/${id}`)}>
+      <Row gap="md">
+        <RowContent
+          title={displayName}
+          subtitle={[dogNames, phone?.displayNumber].filter(Boolean).join(' · ')}
+          leading={dogs[0] ? <DogAvatar dog={dogs[0]} /> : <UserAvatar name={displayName} />}
+          trailing={!hasLogin && <Badge label={t('noLogin')} tone="neutral" />}
+        />
+      </Row>
+    </Card>
+  );
+}

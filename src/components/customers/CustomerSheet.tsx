@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { EditorSheet } from '@/components/staff/EditorSheet';
+import { FormTextField } from '@/components/ui';
+import { useSaveCustomer } from '@/hooks/customers';
+import type { CustomerSummary } from '@/network/generated';
+import { customerSchema } from '@/validation/staff';
+
+interface CustomerSheetProps {
+  /** Undefined for a new customer. */
+  customer?: CustomerSummary;
+  onClose: () => void;
+}
+
+/** The dog form opens above the customer page, to which it returns. */
+function openFirstDogForm({ id }: CustomerSummary) {
+  router.push(`/staff/customers/${id}`);
+  router.push(`/dogs/new?ownerId=${id}`);
+}
+
+export function CustomerSheet({ customer, onClose }: CustomerSheetProps) {
+  const { t } = useTranslation('customers');
+  const saveCustomer = useSaveCustomer(customer?.id);
+  const form = useForm({
+    resolver: zodResolver(customerSchema),
+    defaultValues: {
+      displayName: customer?.displayName ?? '',
+      contactPhone: customer?.phone?.displayNumber ?? '',
+    },
+  });
+  return (
+    <EditorSheet
+      title={t(customer ? 'edit' : 'add')}
+      form={form}
+      mutation={saveCustomer}
+      onClose={onClose}
+      {...(!customer && { onSaved: openFirstDogForm, submitButton: { label: t('saveAndAddDog') } })}
+    >
+      <FormTextField control={form.control} name="displayName" label={t('name')} autoComplete="off" />
+      <FormTextField
+        control={form.control}
+        name="contactPhone"
+        label={t('phone')}
+        hint={t('phoneHint')}
+        icon="call-outline"
+        keyboardType="phone-pad"
+        autoComplete="off"
+      />
+    </EditorSheet>
+  );
+}

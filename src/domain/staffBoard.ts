@@ -1,0 +1,58 @@
+import { differenceInMinutes } from 'date-fns';
+
+import type { BoardBooking, BookingStatus, StaffBoard } from '@/network/generated';
+
+import { countCalendarDays, toVenueDate } from './venueTime';
+
+export const BOARD_FILTERS = ['all', 'requests', 'arriving', 'inCare', 'done'] as const;
+export type BoardFilter = (typeof BOARD_FILTERS)[number];
+
+/** A stay's row offers Check out from this long before its end. */
+const CHECK_OUT_LEAD_MIN = 60;
+
+const STATUS_ORDER: BookingStatus[] = ['requested', 'confirmed', 'checked_in', 'completed'];
+
+export function isStay({ service }: Pick<BoardBooking, 'service'>): boolean {
+  return service === 'daycare' || service === 'hotel';
+}
+
+export function isCheckOutDue(booking: BoardBooking, now: Date): boolean {
+  return !isStay(booking) || differenceInMinutes(booking.endAt, now) <= CHECK_OUT_LEAD_MIN;
+}
+
+/** The 1-based day or night of the stay on `date`. */
+export function getStayPosition(booking: BoardBooking, date: string): number {
+  return Math.max(1, countCalendarDays(booking.startAt, date) + 1);
+}
+
+/** On today's board, a dog that was due on an earlier day is still expected. */
+export function isArriving(booking: BoardBooking, date: string, today: string): boolean {
+  return booking.status === 'confirmed' && (date === today || toVenueDate(booking.startAt) === date);
+}
+
+function getNextEventTime({ status, startAt, endAt }: BoardBooking): number {
+  return Date.parse(status === 'requested' || status === 'confirmed' ? startAt : endAt);
+}
+
+function compareBookings(first: BoardBooking, second: BoardBooking): number {
+  return (
+    STATUS_ORDER.indexOf(first.status) - STATUS_ORDER.indexOf(second.status) ||
+    getNextEventTime(first) - getNextEventTime(second)
+  );
+}
+
+/** The rows under each filter. `all` omits the bookings that a request card already shows. */
+export function groupBoardBookings(
+  { date, items, requests }: StaffBoard,
+  today: string,
+): Record<BoardFilter, BoardBooking[]> {
+  const bookings = [...items].sort(compareBookings);
+  const cardBookingIds = requests.flatMap((request) => request.bookings.map(({ id }) => id));
+  return {
+    all: bookings.filter(({ id }) => !cardBookingIds.includes(id)),
+    requests: [],
+    arriving: bookings.filter((booking) => isArriving(booking, date, today)),
+    inCare: bookings.filter(({ status }) => status === 'checked_in'),
+    done: bookings.filter(({ status }) => status === 'completed'),
+  };
+}
