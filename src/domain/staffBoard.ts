@@ -1,11 +1,19 @@
 import { differenceInMinutes } from 'date-fns';
 
-import type { BoardBooking, BookingStatus, StaffBoard } from '@/network/generated';
+import type { BoardBooking, BookingStatus, PendingRequest, StaffBoard } from '@/network/generated';
 
 import { countCalendarDays, toVenueDate } from './venueTime';
 
 export const BOARD_FILTERS = ['all', 'requests', 'arriving', 'inCare', 'done'] as const;
 export type BoardFilter = (typeof BOARD_FILTERS)[number];
+
+type BookingGroups = Record<Exclude<BoardFilter, 'requests'>, BoardBooking[]>;
+
+export type BoardEntry = { key: string } & (
+  | { type: 'request'; booking: BoardBooking; bookings: BoardBooking[] }
+  | { type: 'moreRequests'; count: number }
+  | { type: 'booking'; booking: BoardBooking; isFirst: boolean; isLast: boolean }
+);
 
 /** A stay's row offers Check out from this long before its end. */
 const CHECK_OUT_LEAD_MIN = 60;
@@ -27,7 +35,9 @@ export function getStayPosition(booking: BoardBooking, date: string): number {
 
 /** On today's board, a dog that was due on an earlier day is still expected. */
 export function isArriving(booking: BoardBooking, date: string, today: string): boolean {
-  return booking.status === 'confirmed' && (date === today || toVenueDate(booking.startAt) === date);
+  return (
+    booking.status === 'confirmed' && (date === today || toVenueDate(booking.startAt) === date)
+  );
 }
 
 function getNextEventTime({ status, startAt, endAt }: BoardBooking): number {
@@ -45,14 +55,39 @@ function compareBookings(first: BoardBooking, second: BoardBooking): number {
 export function groupBoardBookings(
   { date, items, requests }: StaffBoard,
   today: string,
-): Record<BoardFilter, BoardBooking[]> {
+): BookingGroups {
   const bookings = [...items].sort(compareBookings);
   const cardBookingIds = requests.flatMap((request) => request.bookings.map(({ id }) => id));
   return {
     all: bookings.filter(({ id }) => !cardBookingIds.includes(id)),
-    requests: [],
     arriving: bookings.filter((booking) => isArriving(booking, date, today)),
     inCare: bookings.filter(({ status }) => status === 'checked_in'),
     done: bookings.filter(({ status }) => status === 'completed'),
   };
+}
+
+function toRequestEntries({ id, bookings }: PendingRequest): BoardEntry[] {
+  const [booking] = bookings;
+  return booking ? [{ type: 'request', key: `request-${id}`, booking, bookings }] : [];
+}
+
+/** `allRequests` is loaded only under the `requests` filter. */
+export function listBoardEntries(
+  filter: BoardFilter,
+  board: StaffBoard,
+  groups: BookingGroups,
+  allRequests: PendingRequest[] = [],
+): BoardEntry[] {
+  if (filter === 'requests') return allRequests.flatMap(toRequestEntries);
+  const rows = groups[filter].map((booking, index, { length }): BoardEntry => ({
+    type: 'booking',
+    key: booking.id,
+    booking,
+    isFirst: index === 0,
+    isLast: index === length - 1,
+  }));
+  if (filter !== 'all') return rows;
+  const count = board.requestCount - board.requests.length;
+  const links: BoardEntry[] = count > 0 ? [{ type: 'moreRequests', key: 'more', count }] : [];
+  return [...board.requests.flatMap(toRequestEntries), ...links, ...rows];
 }

@@ -47,8 +47,14 @@ function NoteSheet({ customerId, onClose }: { customerId: string; onClose: () =>
   const createNote = useCreateCustomerNote(customerId);
   const form = useForm({ resolver: zodResolver(customerNoteSchema), defaultValues: { body: '' } });
   return (
-    <EditorSheet title={t('add')} form={form} mutation={createNote} onClose={onClose}>
-      <FormTextField control={form.control} name="body" label={t('label')} hint={t('hint')} multiline />
+    <EditorSheet title={t('add')} form={form} onSave={createNote.mutateAsync} onClose={onClose}>
+      <FormTextField
+        control={form.control}
+        name="body"
+        label={t('label')}
+        hint={t('hint')}
+        multiline
+      />
     </EditorSheet>
   );
 }

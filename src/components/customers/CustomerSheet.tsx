@@ -35,11 +35,16 @@ export function CustomerSheet({ customer, onClose }: CustomerSheetProps) {
     <EditorSheet
       title={t(customer ? 'edit' : 'add')}
       form={form}
-      mutation={saveCustomer}
+      onSave={saveCustomer.mutateAsync}
       onClose={onClose}
       {...(!customer && { onSaved: openFirstDogForm, submitButton: { label: t('saveAndAddDog') } })}
     >
-      <FormTextField control={form.control} name="displayName" label={t('name')} autoComplete="off" />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t('name')}
+        autoComplete="off"
+      />
       <FormTextField
         control={form.control}
         name="contactPhone"

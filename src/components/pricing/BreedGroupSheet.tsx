@@ -35,7 +35,7 @@ export function BreedGroupSheet({ group, onClose }: BreedGroupSheetProps) {
       <EditorSheet
         title={t(group ? 'edit' : 'add')}
         form={form}
-        mutation={saveBreedGroup}
+        onSave={saveBreedGroup.mutateAsync}
         onClose={onClose}
       >
         <FormTextField control={form.control} name="name" label={t('name')} />

@@ -45,7 +45,7 @@ export function ServicePriceSheet({ service, priceList, onClose }: ServicePriceS
     <EditorSheet
       title={t('prices.editService', { service: t(`common:services.${service}`) })}
       form={form}
-      mutation={updatePriceRules}
+      onSave={updatePriceRules.mutateAsync}
       onClose={onClose}
     >
       {rules.map(({ sizeClass }, index) => (

@@ -1,4 +1,3 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -35,18 +34,19 @@ export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps
 interface EditorScreenProps<Values extends FieldValues, Output> extends PropsWithChildren {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
-  mutation: Pick<UseMutationResult<unknown, Error, Output>, 'mutate' | 'isPending'>;
+  /** A mutation's `mutateAsync`, which shows its own error toast. */
+  onSave: (values: Output) => Promise<unknown>;
   /** Resolves to false to keep the form open without saving. */
   confirmSave?: (values: Output) => Promise<boolean>;
   /** Renders a header control. `close` leaves the screen without the discard question. */
   renderTrailing?: (close: () => void) => ReactNode;
 }
 
-/** A form screen that saves through `mutation`, shows its field errors and then goes back. */
+/** A form screen that saves through `onSave`, shows its field errors and then goes back. */
 export function EditorScreen<Values extends FieldValues, Output>(
   props: EditorScreenProps<Values, Output>,
 ) {
-  const { title, form, mutation, confirmSave, renderTrailing, children } = props;
+  const { title, form, onSave, confirmSave, renderTrailing, children } = props;
   const { t } = useTranslation();
   const goBack = useGoBack('/staff/menu');
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
@@ -58,13 +58,13 @@ export function EditorScreen<Values extends FieldValues, Output>(
 
   const submit = form.handleSubmit(async (values) => {
     if (confirmSave && !(await confirmSave(values))) return;
-    mutation.mutate(values, {
-      onSuccess: () => {
-        showToast(t('saved'));
-        close();
-      },
-      onError: (error) => applyFieldErrors(error, form.setError),
-    });
+    try {
+      await onSave(values);
+      showToast(t('saved'));
+      close();
+    } catch (error) {
+      applyFieldErrors(error, form.setError);
+    }
   });
 
   return (
@@ -76,7 +76,9 @@ export function EditorScreen<Values extends FieldValues, Output>(
           trailing={renderTrailing?.(close)}
         />
       }
-      footer={<Button label={t('actions.save')} loading={mutation.isPending} onPress={submit} />}
+      footer={
+        <Button label={t('actions.save')} loading={form.formState.isSubmitting} onPress={submit} />
+      }
     >
       {children}
     </FormScreen>

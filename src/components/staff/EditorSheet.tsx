@@ -1,5 +1,4 @@
-import type { UseMutationResult } from '@tanstack/react-query';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,31 +8,31 @@ import { applyFieldErrors } from '@/validation/fieldErrors';
 interface EditorSheetProps<Values extends FieldValues, Output, Result> extends PropsWithChildren {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
-  mutation: Pick<UseMutationResult<Result, Error, Output>, 'mutate' | 'isPending'>;
+  /** A mutation's `mutateAsync`, which shows its own error toast. */
+  onSave: (values: Output) => Promise<Result>;
   onClose: () => void;
   /** Replaces the "Saved" toast. */
   onSaved?: (result: Result) => void;
   submitButton?: Pick<ButtonProps, 'label' | 'variant'>;
-  secondaryAction?: ReactNode;
 }
 
-/** A form sheet, open while mounted, that saves through `mutation` and then closes. */
+/** A form sheet, open while mounted, that saves through `onSave` and then closes. */
 export function EditorSheet<Values extends FieldValues, Output, Result>(
   props: EditorSheetProps<Values, Output, Result>,
 ) {
-  const { title, form, mutation, onClose, onSaved, submitButton, secondaryAction } = props;
+  const { title, form, onSave, onClose, onSaved, submitButton } = props;
   const { t } = useTranslation();
 
-  const submit = form.handleSubmit((values) =>
-    mutation.mutate(values, {
-      onSuccess: (result) => {
-        onClose();
-        if (onSaved) onSaved(result);
-        else showToast(t('saved'));
-      },
-      onError: (error) => applyFieldErrors(error, form.setError),
-    }),
-  );
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      const result = await onSave(values);
+      onClose();
+      if (onSaved) onSaved(result);
+      else showToast(t('saved'));
+    } catch (error) {
+      applyFieldErrors(error, form.setError);
+    }
+  });
 
   return (
     <Sheet
@@ -42,15 +41,12 @@ export function EditorSheet<Values extends FieldValues, Output, Result>(
       onClose={onClose}
       isDirty={form.formState.isDirty}
       footer={
-        <>
-          <Button
-            label={t('actions.save')}
-            {...submitButton}
-            loading={mutation.isPending}
-            onPress={submit}
-          />
-          {secondaryAction}
-        </>
+        <Button
+          label={t('actions.save')}
+          {...submitButton}
+          loading={form.formState.isSubmitting}
+          onPress={submit}
+        />
       }
     >
       {props.children}

@@ -19,7 +19,7 @@ export function StaffMemberSheet({ onClose }: { onClose: () => void }) {
     <EditorSheet
       title={t('team.add')}
       form={form}
-      mutation={addStaffMember}
+      onSave={addStaffMember.mutateAsync}
       onClose={onClose}
       submitButton={{ label: t('common:actions.add') }}
     >

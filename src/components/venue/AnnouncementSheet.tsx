@@ -25,7 +25,7 @@ export function AnnouncementSheet({ announcement, onClose }: AnnouncementSheetPr
     <EditorSheet
       title={t(announcement ? 'edit' : 'add')}
       form={form}
-      mutation={saveAnnouncement}
+      onSave={saveAnnouncement.mutateAsync}
       onClose={onClose}
     >
       <FormTextField control={form.control} name="title" label={t('headline')} />

@@ -16,7 +16,7 @@ export function CapacityForm({ capacity }: { capacity: CapacityResponse }) {
   const form = useForm({ defaultValues: capacity });
 
   return (
-    <EditorScreen title={t('capacity.title')} form={form} mutation={updateCapacity}>
+    <EditorScreen title={t('capacity.title')} form={form} onSave={updateCapacity.mutateAsync}>
       {SERVICES.map((service) => (
         <Card key={service} gap="xs" aria-label={t(`common:services.${service}`)}>
           <Row gap="md">

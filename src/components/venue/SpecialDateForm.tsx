@@ -19,7 +19,11 @@ import { useToday } from '@/hooks/useNow';
 import { useDeleteSpecialDate, useSaveSpecialDate } from '@/hooks/venue';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { SpecialDateRequest, VenueResponse } from '@/network/generated';
-import { specialDateSchema, toSpecialDateFormValues, type SpecialDateFormValues } from '@/validation/venue';
+import {
+  specialDateSchema,
+  toSpecialDateFormValues,
+  type SpecialDateFormValues,
+} from '@/validation/venue';
 
 import { HalfHourField } from './HalfHourField';
 
@@ -57,7 +61,7 @@ export function SpecialDateForm({ venue, date }: { venue: VenueResponse; date?: 
     <EditorScreen
       title={t('editTitle')}
       form={form}
-      mutation={saveSpecialDate}
+      onSave={saveSpecialDate.mutateAsync}
       confirmSave={confirmReplacement}
       renderTrailing={(close) =>
         existing && (

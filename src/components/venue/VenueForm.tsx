@@ -24,7 +24,7 @@ export function VenueForm({ venue }: { venue: VenueResponse }) {
   const { control } = form;
 
   return (
-    <EditorScreen title={t('editor.title')} form={form} mutation={updateVenue}>
+    <EditorScreen title={t('editor.title')} form={form} onSave={updateVenue.mutateAsync}>
       {HOURS_NAMES.map((hoursName) => (
         <Section key={hoursName} title={t(hoursName)}>
           <Card>

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, DateTimePrompt, IconButton, Row } from '@/components/ui';
+import { createThemedStyles, radius, spacing } from '@/design';
+import { addCalendarDays } from '@/domain/venueTime';
+
+interface BoardToolbarProps {
+  date: string;
+  today: string;
+  onChangeDate: (date: string) => void;
+}
+
+/** Day navigation, and the shortcuts to today's doses and report cards. */
+export function BoardToolbar({ date, today, onChangeDate }: BoardToolbarProps) {
+  const { t } = useTranslation('staff', { keyPrefix: 'board' });
+  const styles = useStyles();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const iconProps = { variant: 'plain', color: 'primary' } as const;
+  const linkProps = { variant: 'plain', size: 'small', style: styles.link } as const;
+  return (
+    <Row justify="space-between" gap="none" wrap>
+      <Row gap="none" style={styles.dayControls}>
+        <IconButton
+          {...iconProps}
+          icon="chevron-back"
+          label={t('previousDay')}
+          onPress={() => onChangeDate(addCalendarDays(date, -1))}
+        />
+        <IconButton
+          {...iconProps}
+          icon="calendar-outline"
+          label={t('chooseDay')}
+          onPress={() => setIsPickerOpen(true)}
+        />
+        <IconButton
+          {...iconProps}
+          icon="chevron-forward"
+          label={t('nextDay')}
+          onPress={() => onChangeDate(addCalendarDays(date, 1))}
+        />
+      </Row>
+      {date === today ? (
+        <Row gap="sm">
+          <Button
+            {...linkProps}
+            label={t('doses')}
+            icon="medkit-outline"
+            onPress={() => router.push('/staff/doses')}
+          />
+          <Button
+            {...linkProps}
+            label={t('careLogs')}
+            icon="document-text-outline"
+            onPress={() => router.push('/staff/care-logs')}
+          />
+        </Row>
+      ) : (
+        <Button {...linkProps} label={t('backToToday')} onPress={() => onChangeDate(today)} />
+      )}
+      {isPickerOpen && (
+        <DateTimePrompt
+          mode="date"
+          title={t('chooseDay')}
+          initialValue={date}
+          onSelect={onChangeDate}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dayControls: { borderRadius: radius.full, backgroundColor: colors.primaryTint },
+  link: { paddingHorizontal: spacing.xxs, gap: spacing.xs },
+}));

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useBookingFormatters } from '@/components/bookings/useBookingFormatters';
+import { getStayPosition, isStay } from '@/domain/staffBoard';
+import { toVenueDate } from '@/domain/venueTime';
+import { useFormatters } from '@/i18n/useFormatters';
+import type { BoardBooking } from '@/network/generated';
+
+/** Returns a line such as "Hotel · night 2 of 3 · no photo yet". */
+export function useBoardSubtitle(booking: BoardBooking, date: string, now: Date): string {
+  const { t } = useTranslation(['staff', 'common']);
+  const { formatTime, formatDateTime } = useFormatters();
+  const { formatTimeRange, formatUnits } = useBookingFormatters();
+  const { service, status, startAt, endAt, unitCount, alerts } = booking;
+  const isToday = date === toVenueDate(now);
+  const isInCare = isToday && status === 'checked_in';
+  const [startDate, endDate] = [toVenueDate(startAt), toVenueDate(endAt)];
+
+  function describeSchedule(): string {
+    if (isInCare && now > new Date(endAt)) {
+      const time = endDate === date ? formatTime(endAt) : formatDateTime(endAt, 'monthDay');
+      return t('board.overdue', { time });
+    }
+    if (!isInCare && startDate === endDate) return formatTimeRange(booking);
+    if (endDate === date) return t('board.until', { time: formatTime(endAt) });
+    if (startDate === date && status !== 'checked_in') {
+      const unit = service === 'hotel' ? 'night' : 'day';
+      return `${formatTime(startAt)} · ${formatUnits(unit, unitCount)}`;
+    }
+    if (startDate === endDate) return t('board.until', { time: formatDateTime(endAt, 'monthDay') });
+    const position = { current: getStayPosition(booking, date), total: unitCount };
+    return t(service === 'hotel' ? 'board.nightOfStay' : 'board.dayOfStay', position);
+  }
+
+  return [
+    t(`common:services.${service}`),
+    describeSchedule(),
+    isToday && alerts.nextDoseTime && t('board.medicine', { time: alerts.nextDoseTime }),
+    isInCare && alerts.hasAllergies && t('board.allergies'),
+    isInCare && isStay(booking) && !booking.hasMedia && t('board.noPhoto'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
