@@ -4,6 +4,7 @@ import {
   createCustomer,
   createCustomerNote,
   createOwnerInvite,
+  deleteCustomer,
   deleteCustomerNote,
   getCustomer,
   listCustomerBookings,
@@ -13,6 +14,7 @@ import {
   type CustomerRequest,
 } from '@/network/generated';
 
+import { bookingKeys } from './bookings';
 import { useApiMutation } from './useApiMutation';
 import { useCursorList } from './useCursorList';
 
@@ -44,7 +46,7 @@ export function useCustomer(customerId: string | null | undefined) {
 
 export function useCustomerBookingList(customerId: string, scope: 'upcoming' | 'past') {
   return useCursorList({
-    queryKey: ['bookings', 'customer', customerId, scope],
+    queryKey: [...bookingKeys.all, 'customer', customerId, scope],
     fetchPage: (cursor) =>
       listCustomerBookings({ path: { customer_id: customerId }, query: { scope, cursor } }),
   });
@@ -60,6 +62,14 @@ export function useSaveCustomer(customerId: string | undefined) {
       return response.data;
     },
     invalidates,
+  });
+}
+
+export function useDeleteCustomer() {
+  return useApiMutation({
+    mutationFn: (customerId: string, { headers }) =>
+      deleteCustomer({ path: { customer_id: customerId }, headers }),
+    invalidates: [customerKeys.all, bookingKeys.all],
   });
 }
 

@@ -10,11 +10,13 @@ import {
   type PriceRuleUpdate,
 } from '@/network/generated';
 
+import { bookingKeys } from './bookings';
 import { useApiMutation } from './useApiMutation';
 
 export const pricingKeys = { all: ['pricing'] as const };
 
-const invalidates = [pricingKeys.all];
+// The bookings' keys include the estimates.
+const invalidates = [pricingKeys.all, bookingKeys.all];
 
 export function usePriceList() {
   return useQuery({ queryKey: pricingKeys.all, queryFn: async () => (await getPriceList()).data });

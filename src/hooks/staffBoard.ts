@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getStaffBoard, listPendingRequests } from '@/network/generated';
 
+import { bookingKeys } from './bookings';
 import { useCursorList } from './useCursorList';
 
 /** Socket events refresh the board at once; this interval covers a lost event. */
@@ -9,8 +10,8 @@ const BOARD_REFRESH_MS = 60_000;
 
 // Under the bookings' root key, so that every booking change refetches them.
 const staffBoardKeys = {
-  day: (date: string) => ['bookings', 'board', date] as const,
-  requests: ['bookings', 'board', 'requests'] as const,
+  day: (date: string) => [...bookingKeys.all, 'board', date] as const,
+  requests: [...bookingKeys.all, 'board', 'requests'] as const,
 };
 
 export function useStaffBoard(date: string) {

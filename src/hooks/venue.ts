@@ -13,6 +13,7 @@ import {
 } from '@/network/generated';
 import { persistentQueryOptions } from '@/query/persistence';
 
+import { bookingKeys } from './bookings';
 import { pricingKeys } from './pricing';
 import { useApiMutation } from './useApiMutation';
 
@@ -25,7 +26,7 @@ export const venueKeys = {
 };
 
 // Slots, estimates and the board's occupancy all depend on the venue's settings.
-const invalidates = [venueKeys.all, pricingKeys.all, ['bookings']];
+const invalidates = [venueKeys.all, pricingKeys.all, bookingKeys.all];
 
 export function useVenue() {
   return useQuery({

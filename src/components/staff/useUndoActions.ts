@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCapacityOverride } from '@/components/bookings/useCapacityOverride';
 import { confirmAction, showToast } from '@/components/ui';
 import { useUndoCheckIn, useUndoCheckOut } from '@/hooks/bookingActions';
 import { hasErrorCode } from '@/network/apiError';
 import type { BookingSummary } from '@/network/generated';
 
-function isCapacityError(error: unknown): boolean {
-  return hasErrorCode(error, 'capacity_full');
-}
-
 /** Each action asks first, because it notifies the guardian. */
 export function useUndoActions({ id: bookingId, dog }: BookingSummary) {
   const { t } = useTranslation('staff');
   const checkInUndo = useUndoCheckIn();
-  const checkOutUndo = useUndoCheckOut({ isErrorHandled: isCapacityError });
+  const checkOutUndo = useUndoCheckOut({
+    isErrorHandled: (error) => hasErrorCode(error, 'capacity_full'),
+  });
+  const confirmOverride = useCapacityOverride();
   const onSuccess = () => showToast(t('done.undone'));
 
   async function undoCheckIn() {
@@ -25,13 +25,10 @@ export function useUndoActions({ id: bookingId, dog }: BookingSummary) {
   }
 
   async function offerCapacityOverride(error: Error) {
-    if (!isCapacityError(error)) return;
-    const isConfirmed = await confirmAction({
-      title: t('undo.fullTitle'),
-      message: t('undo.fullMessage'),
-      confirmLabel: t('actions.undoCheckOut'),
-    });
-    if (isConfirmed) checkOutUndo.mutate({ bookingId, overrideCapacity: true }, { onSuccess });
+    if (!hasErrorCode(error, 'capacity_full')) return;
+    if (await confirmOverride(error.details.dates as string[])) {
+      checkOutUndo.mutate({ bookingId, overrideCapacity: true }, { onSuccess });
+    }
   }
 
   async function undoCheckOut() {

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { CustomerDeleteButton } from '@/components/customers/CustomerDeleteButton';
 import { CustomerPage } from '@/components/customers/CustomerPage';
 import { CustomerPrimaryAction } from '@/components/customers/CustomerPrimaryAction';
 import { NavigationHeader } from '@/components/navigation';
@@ -13,7 +14,15 @@ export default function CustomerRoute() {
   const customer = useCustomer(customerId);
   return (
     <Screen
-      header={<NavigationHeader title={t('customer')} fallbackHref="/staff/customers" />}
+      header={
+        <NavigationHeader
+          title={t('customer')}
+          fallbackHref="/staff/customers"
+          trailing={
+            customer.data?.hasLogin === false && <CustomerDeleteButton customer={customer.data} />
+          }
+        />
+      }
       footer={customer.data && <CustomerPrimaryAction customer={customer.data} />}
     >
       <QueryView query={customer}>

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/navigation';
 import { IconButton } from '@/components/ui';
 import { countCalendarDays } from '@/domain/venueTime';
-import { useStaffUnreadCount } from '@/hooks/chat';
+import { useStaffChatUnreadCount } from '@/hooks/unreadCounts';
 import { useFormatters } from '@/i18n/useFormatters';
 
 export function BoardHeader({ date, today }: { date: string; today: string }) {
   const { t } = useTranslation('staff');
   const { formatDate, formatDayHeading } = useFormatters();
-  const unreadCount = useStaffUnreadCount();
+  const unreadCount = useStaffChatUnreadCount();
   const isNearToday = Math.abs(countCalendarDays(today, date)) <= 1;
   return (
     <TabHeader
