@@ -11,7 +11,7 @@ from pydantic.alias_generators import to_camel
 from werkzeug.local import LocalProxy
 
 from sallang.core.idempotency import run_idempotently
-from sallang.core.request_parsing import StrictFlaskPlugin
+from sallang.core.request_parsing import StrictFlaskPlugin, buffer_request_body
 from sallang.core.schemas import ErrorResponse
 from sallang.core.transactions import (
     Callback,
@@ -100,7 +100,7 @@ def define_endpoint(
         def dispatch_request(path_arguments: dict[str, Any]) -> Response:
             # A slow client must not hold a database connection while it sends its body.
             if not is_upload and request.method != "GET":
-                request.get_data()
+                buffer_request_body(request)
             user_id = authenticate() if authenticate else None
             if is_upload:
                 commit_transaction()

@@ -8,6 +8,7 @@ from pydantic_core import from_json
 from spectree.plugins.base import Context
 from spectree.plugins.flask_plugin import FlaskPlugin
 from werkzeug.datastructures import CombinedMultiDict, MultiDict
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from sallang.core.errors import InvalidInputError
 
@@ -46,6 +47,13 @@ def validate_input(schema: type[BaseModel], value: object) -> Any:
             f"{field or 'body'}: {detail['message']}" for field, detail in field_errors.items()
         )
         raise InvalidInputError("invalid_input", message, {"fields": field_errors}) from error
+
+
+def buffer_request_body(request: Request) -> None:
+    body = request.get_data()
+    # Werkzeug truncates a chunked body at the limit instead of refusing it.
+    if request.content_length is None and len(body) == request.max_content_length:
+        raise RequestEntityTooLarge
 
 
 def parse_json_body(request: Request) -> object:

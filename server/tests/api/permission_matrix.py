@@ -9,14 +9,14 @@ OK = "ok"
 EXAMPLE_NAMES_BY_OUTCOMES = {
     # Public.
     (OK, OK, OK, OK, OK, OK): """
-        getHealth listSignInMethods requestCode verifyCode
+        getHealth listSignInMethods requestCode verifyCode listBreeds
     """,
     # Any signed-in user, on public data or on their own.
     (401, OK, OK, OK, OK, OK): """
         refreshSession signOut getHome getProfile updateProfile recordConsents
         withdrawCrashReportConsent listNotifications markNotificationsRead getUnreadCounts
         listNotificationSettings updateNotificationSetting registerPushToken listBookingSlots
-        getBookingAvailability listBookings listBreeds listDogs createDog listReminders uploadImage
+        getBookingAvailability listBookings listDogs createDog listReminders uploadImage
         createStamp getBoneSummary listBoneTransactions listVouchers getMeadow createVirtualDog
         listPosts listPosts:friends listPosts:search createPost getPost likePost unlikePost
         listComments createComment listBlockedUsers unblockUser sendChatMessage getVenue
@@ -35,7 +35,7 @@ EXAMPLE_NAMES_BY_OUTCOMES = {
         saveSpecialDate deleteSpecialDate createAnnouncement updateAnnouncement deleteAnnouncement
         pushAnnouncement updatePriceList createBreedGroup updateBreedGroup deleteBreedGroup
         getStaffBoard listStaffShopItems createShopItem updateShopItem deleteShopItem
-        reorderShopItems
+        reorderShopItems listVenueDoses recordVenueDose
     """,
     # Admins.
     (401, 403, 403, 403, 403, OK): """
@@ -43,21 +43,25 @@ EXAMPLE_NAMES_BY_OUTCOMES = {
     """,
     # The dog's members, and staff.
     (401, 404, OK, OK, OK, OK): """
-        getDog getBooking listDogMedia listDogCareLogs
+        getDog getBooking listDogMedia listDogCareLogs getCareSheet getBookingCare
     """,
     # The dog's members.
     (401, 404, OK, OK, 403, 403): """
-        getDogFamily listDiaryEntries performCareAction removeDogMember
+        listDiaryEntries performCareAction removeDogMember listDoseRecords recordHomeDose
+    """,
+    # The dog's members, who alone learn of each other.
+    (401, 404, OK, OK, 404, 404): """
+        getDogFamily
     """,
     # The dog's owner.
     (401, 404, 403, OK, 403, 403): """
         updateDog deleteDog createInvite estimateBooking requestBooking requestBooking:group
         createDiaryEntry updateDiaryEntry deleteDiaryEntry createReminder updateReminder
-        deleteReminder updateMeadowDog
+        deleteReminder updateMeadowDog saveCareSheet
     """,
     # The dog's owner, and staff.
     (401, 404, 403, OK, OK, OK): """
-        cancelBooking cancelBookingGroup
+        cancelBooking cancelBookingGroup replaceStayMedicines deleteDoseRecord
     """,
     # The user to whom it belongs.
     (401, 404, 404, OK, 404, 404): """

@@ -9,6 +9,7 @@ from dev.operations.definitions import (
 )
 from sallang.core.clock import to_venue_instant
 
+CANCELLATION = {"reason": "Our plans changed."}
 CONFIRMED = ("confirmBooking",)
 CHECKED_IN = ("checkInBooking",)
 
@@ -48,7 +49,7 @@ EXAMPLES = {
     "requestBooking:group": Example("owner", build_group_booking),
     "listBookings": Example("owner", query={"scope": "past"}),
     "getBooking": Example("owner"),
-    "cancelBooking": Example("owner"),
+    "cancelBooking": Example("owner", CANCELLATION),
     "confirmBooking": Example("staff"),
     "rejectBooking": Example("staff", {"reason": "We are short of teachers."}),
     "checkInBooking": Example("staff", requires=CONFIRMED),
@@ -59,7 +60,7 @@ EXAMPLES = {
     "rescheduleBooking": Example("staff", lambda context: build_period(context, 12)),
     "confirmBookingGroup": Example("staff", path=build_group_path),
     "rejectBookingGroup": Example("staff", path=build_group_path),
-    "cancelBookingGroup": Example("owner", path=build_group_path),
+    "cancelBookingGroup": Example("owner", CANCELLATION, path=build_group_path),
     "estimateCustomerBooking": Example("staff", build_booking),
     "bookForCustomer": Example("staff", build_booking),
 }

@@ -9,7 +9,12 @@ from dev.operations.definitions import (
 )
 
 DOG = {"name": "두부", "breed": "maltese", "sex": "male", "neutered": True, "weightKg": 3.4}
-REMINDER = {"kind": "medicine", "label": "Heart pill", "times": ["08:00"], "days": [1, 3, 5]}
+REMINDER = {
+    "kind": "medicine",
+    "label": "Heart pill",
+    "times": ["08:00"],
+    "days": [1, 2, 3, 4, 5, 6, 7],
+}
 
 
 def build_weight_entry(context: ExampleContext) -> Values:

@@ -12,7 +12,7 @@ def build_dog_ids(context: ExampleContext) -> Values:
 
 PATH_PARAMETERS: PathParameters = {
     "media_id": lambda context: context.get_result("uploadMedia")["items"][0]["id"],
-    "care_log_id": lambda context: context.get_result("createCareLogs")["items"][0]["id"],
+    "care_log_id": lambda context: context.get_result("listDogCareLogs")["items"][0]["id"],
 }
 
 EXAMPLES = {
@@ -32,5 +32,5 @@ EXAMPLES = {
     ),
     "updateCareLog": Example("staff", {**CARE_LOG, "note": "Napped by the window."}),
     "deleteCareLog": Example("staff"),
-    "listDogCareLogs": Example("owner"),
+    "listDogCareLogs": Example("owner", requires=("createCareLogs",)),
 }

@@ -1,0 +1,138 @@
+import pytest
+from sqlalchemy import select
+
+from dev.booking_factories import insert_booking
+from sallang.bookings.models import Booking
+from sallang.core.database import db
+from tests.support.images import list_stored_files, upload_image
+from tests.support.media import list_gallery, upload_media
+
+# Together, these fill the tables that can hold a guardian's data.
+ACTIVITY_EXAMPLE_NAMES = """
+    recordConsents registerPushToken updateNotificationSetting createDiaryEntry saveCareSheet
+    createInvite recordHomeDose recordVenueDose uploadImage uploadMedia createCareLogs
+    checkOutBooking createStamp selectVoucherService createVirtualDog performCareAction
+    purchaseDecoration likePost reportComment blockUser sendChatMessage:reply createCustomerNote
+    getCustomer
+""".split()  # noqa: SIM905
+
+
+def dump_database():
+    return {
+        table.name: repr(db.session.execute(select(table)).all())
+        for table in db.metadata.sorted_tables
+    }
+
+
+def list_tables_containing(commit, values):
+    return [name for name, text in commit(dump_database).items() if any(v in text for v in values)]
+
+
+@pytest.fixture
+def active_scenario(create_scenario):
+    scenario = create_scenario()
+    for example_name in ACTIVITY_EXAMPLE_NAMES:
+        scenario.get_result(example_name)
+    return scenario
+
+
+def test_every_foreign_key_to_users_or_dogs_has_a_deletion_policy():
+    keys_without_policy = [
+        str(foreign_key.parent)
+        for table in db.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.column.table.name in ("users", "dogs")
+        and foreign_key.ondelete not in ("CASCADE", "SET NULL")
+    ]
+
+    assert keys_without_policy == []
+
+
+def test_delete_account_leaves_no_personal_data_in_any_row(active_scenario, commit):
+    owner = active_scenario.accounts["owner"]
+    identities = [str(owner.user_id), str(active_scenario.dog_id), owner.auth_id, "owner name"]
+    typed_texts = [
+        "Bori",
+        "구름",
+        "20001234",
+        "Chicken",
+        "Heart pill",
+        "산책로",
+        "고마워요",
+        "미용 예약",
+    ]
+    assert len(list_tables_containing(commit, identities + typed_texts)) > 20
+
+    active_scenario.get_result("deleteAccount")
+
+    assert list_tables_containing(commit, identities + typed_texts) == []
+
+
+def test_delete_account_leaves_no_file(active_scenario, media_directory):
+    assert list_stored_files(media_directory)
+
+    active_scenario.get_result("deleteAccount")
+
+    assert list_stored_files(media_directory) == []
+
+
+def test_delete_account_revokes_the_session(owner):
+    owner.delete("/me")
+
+    assert owner.get("/me").status_code == 401
+
+
+def test_delete_account_cancels_an_open_booking(owner, dog, commit):
+    booking = commit(insert_booking, dog.id)
+
+    owner.delete("/me")
+
+    stored_booking = commit(db.session.get, Booking, booking.id)
+    assert (stored_booking.status, stored_booking.user_id) == ("cancelled", None)
+
+
+def test_delete_account_is_refused_while_a_dog_is_checked_in(owner, dog, commit):
+    commit(insert_booking, dog.id, status="checked_in")
+
+    response = owner.delete("/me").json
+
+    assert (response["code"], response["details"]) == ("dog_checked_in", {"dogName": "Bori"})
+
+
+def test_deleting_a_family_member_keeps_the_dog(owner, dog, family_member):
+    family_member.delete("/me")
+
+    assert owner.get(f"/dogs/{dog.id}").status_code == 200
+
+
+def test_deleting_a_teacher_keeps_the_media_they_uploaded(owner, dog, staff, commit, client):
+    commit(insert_booking, dog.id, status="checked_in")
+    upload_media(staff, [dog])
+
+    staff.delete("/me")
+
+    assert client.get(list_gallery(owner, dog)[0]["url"]).status_code == 200
+
+
+def test_deleting_an_account_keeps_a_photo_that_shows_another_dog(
+    owner, dog, stranger, create_dog, staff, commit, client
+):
+    dogs = [dog, create_dog(stranger)]
+    bookings = [commit(insert_booking, item.id, status="checked_in") for item in dogs]
+    upload_media(staff, dogs)
+    staff.post(f"/bookings/{bookings[0].id}/check-out")
+
+    assert owner.delete("/me").status_code == 204
+    assert client.get(list_gallery(stranger, dogs[1])[0]["url"]).status_code == 200
+
+
+def test_deleting_an_account_keeps_another_users_unattached_image(owner, stranger, media_directory):
+    upload_image(stranger)
+
+    owner.delete("/me")
+
+    assert list_stored_files(media_directory)
+
+
+def test_staff_cannot_delete_a_customer_who_has_a_login(staff, owner):
+    assert staff.delete(f"/staff/customers/{owner.id}").json["code"] == "customer_has_login"
