@@ -6,12 +6,12 @@ A first attempt costs one statement and holds no lock while the route runs.
 """
 
 import hashlib
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from datetime import timedelta
 from uuid import UUID
 
 from flask import Response, request
-from sqlalchemy import ForeignKey, delete, insert, or_
+from sqlalchemy import ForeignKey, delete, insert, or_, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.orm.exc import StaleDataError
@@ -19,11 +19,15 @@ from sqlalchemy.orm.exc import StaleDataError
 from sallang.core.clock import get_current_time
 from sallang.core.database import CreationTime, Model, db
 from sallang.core.errors import ApiError, InvalidInputError
+from sallang.core.schemas import ErrorResponse
 from sallang.core.tasks import define_task
 from sallang.core.transactions import roll_back_transaction
 
 MAX_KEY_LENGTH = 128
 RETENTION = timedelta(days=30)
+ERASED_RESPONSE_BODY = ErrorResponse(
+    code="already_applied", message="the request was applied and its response erased", details={}
+).model_dump_json()
 
 
 class IdempotencyRecord(Model):
@@ -93,10 +97,18 @@ def run_idempotently(user_id: UUID, key: str, run_route: Callable[[], Response])
     return response
 
 
-def delete_responses_containing(resource_ids: list[UUID]) -> None:
-    """Responses stored for other users, such as staff, can hold a deleted resource's data."""
+def erase_stored_responses(user_ids: Sequence[UUID], resource_ids: Sequence[UUID]) -> None:
+    """Erase the responses sent to `user_ids`, and those that name one of `resource_ids`.
+
+    The keys stay, so that a retry is refused instead of being applied twice.
+    """
     conditions = [IdempotencyRecord.response_body.contains(str(item)) for item in resource_ids]
-    db.session.execute(delete(IdempotencyRecord).where(or_(*conditions)))
+    db.session.execute(
+        update(IdempotencyRecord)
+        .where(IdempotencyRecord.response_body.not_in(["", ERASED_RESPONSE_BODY]))
+        .where(or_(IdempotencyRecord.user_id.in_(user_ids), *conditions))
+        .values(response_status=409, response_body=ERASED_RESPONSE_BODY)
+    )
 
 
 @define_task(schedule=timedelta(hours=1))

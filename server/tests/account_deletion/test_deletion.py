@@ -136,3 +136,12 @@ def test_deleting_an_account_keeps_another_users_unattached_image(owner, strange
 
 def test_staff_cannot_delete_a_customer_who_has_a_login(staff, owner):
     assert staff.delete(f"/staff/customers/{owner.id}").json["code"] == "customer_has_login"
+
+
+def test_staff_retry_after_an_account_deletion_is_not_applied_twice(staff, owner):
+    request = {"json": {"displayName": "Seojun"}, "headers": {"Idempotency-Key": "key-1"}}
+    staff.post("/staff/customers", **request)
+
+    owner.delete("/me")
+
+    assert staff.post("/staff/customers", **request).json["code"] == "already_applied"

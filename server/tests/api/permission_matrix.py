@@ -57,11 +57,11 @@ EXAMPLE_NAMES_BY_OUTCOMES = {
     (401, 404, 403, OK, 403, 403): """
         updateDog deleteDog createInvite estimateBooking requestBooking requestBooking:group
         createDiaryEntry updateDiaryEntry deleteDiaryEntry createReminder updateReminder
-        deleteReminder updateMeadowDog saveCareSheet
+        deleteReminder updateMeadowDog saveCareSheet replaceStayMedicines deleteDoseRecord
     """,
     # The dog's owner, and staff.
     (401, 404, 403, OK, OK, OK): """
-        cancelBooking cancelBookingGroup replaceStayMedicines deleteDoseRecord
+        cancelBooking cancelBookingGroup
     """,
     # The user to whom it belongs.
     (401, 404, 404, OK, 404, 404): """

@@ -1,4 +1,5 @@
 import { HomeMediaSection } from '@/components/media/HomeMediaSection';
+import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
 import { StampCard } from '@/components/rewards/StampCard';
 import { Stack } from '@/components/ui';
 import { PinnedAnnouncementCard } from '@/components/venue/PinnedAnnouncementCard';
@@ -15,6 +16,7 @@ export function HomeContent({ home }: { home: HomeResponse }) {
       <StampCard card={home.stampCard} />
       {home.announcement && <PinnedAnnouncementCard announcement={home.announcement} />}
       <HomeMediaSection media={home.media} />
+      {home.upcomingBookings.length > 0 && <NotificationPermissionNotice reason="media" />}
       {hasDogs && <UpcomingSection home={home} />}
       {hasDogs && <DogStrip dogs={home.dogs} />}
       <HomeShortcuts voucherCount={home.stampCard.activeVoucherCount} />
