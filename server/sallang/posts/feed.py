@@ -1,13 +1,11 @@
 """Reads posts: two statements a page, one for the posts and one for their images."""
 
-import re
-import unicodedata
 from collections import defaultdict
 from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Text, Uuid, all_, any_, bindparam, func, select
+from sqlalchemy import Row, Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from sallang.core.database import db
@@ -54,15 +52,7 @@ SELECT_POSTS = (
 )
 SELECT_POST = SELECT_POSTS.where(Post.id == bindparam("post_id"))
 SELECT_BOARD_POSTS = SELECT_POSTS.where(Post.board == bindparam("board"))
-# The bigram index finds the candidates; the patterns confirm that each word occurs.
-SELECT_MATCHING_POSTS = SELECT_BOARD_POSTS.where(
-    Post.search_bigrams.contains(func.extract_bigrams(func.lower(bindparam("search", type_=Text)))),
-    Post.search_text.like(
-        all_(func.string_to_array(func.lower(bindparam("patterns", type_=Text)), " "))
-    ),
-)
 BOARD_PAGINATOR = Paginator(SELECT_BOARD_POSTS, Post.created_at, Post.id)
-SEARCH_PAGINATOR = Paginator(SELECT_MATCHING_POSTS, Post.created_at, Post.id)
 
 SELECT_IMAGES = (
     select(PostImage.post_id, *STORED_IMAGE_COLUMNS)
@@ -105,21 +95,8 @@ def build_post_responses(rows: Sequence[Row[Any]]) -> list[PostResponse]:
     ]
 
 
-def build_like_pattern(word: str) -> str:
-    escaped_word = re.sub(r"[\\%_]", r"\\\g<0>", word)
-    return f"%{escaped_word}%"
-
-
 def list_posts(viewer_id: UUID, query: PostListQuery) -> PostPage:
-    words = unicodedata.normalize("NFKC", query.search).split()
-    paginator = SEARCH_PAGINATOR if words else BOARD_PAGINATOR
-    rows, next_cursor = paginator.fetch_page(
-        query,
-        viewer_id=viewer_id,
-        board=query.board,
-        search=" ".join(words),
-        patterns=" ".join(map(build_like_pattern, words)),
-    )
+    rows, next_cursor = BOARD_PAGINATOR.fetch_page(query, viewer_id=viewer_id, board=query.board)
     return PostPage(items=build_post_responses(rows), next_cursor=next_cursor)
 
 

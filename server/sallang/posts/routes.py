@@ -19,6 +19,7 @@ from sallang.posts.schemas import (
     PostUpdate,
     VisitorDogPage,
 )
+from sallang.posts.search import search_posts
 from sallang.users.access import get_current_user, staff_endpoint, user_endpoint
 
 POST_RATE_LIMIT = "60/hour"
@@ -31,7 +32,8 @@ blueprint.register_blueprint(moderation_routes.blueprint)
 @blueprint.get("/posts")
 @user_endpoint()
 def list_posts(query: PostListQuery) -> PostPage:
-    return feed.list_posts(get_current_user().id, query)
+    viewer_id = get_current_user().id
+    return search_posts(viewer_id, query) if query.search else feed.list_posts(viewer_id, query)
 
 
 @blueprint.post("/posts")

@@ -37,6 +37,16 @@ def test_search_matches_every_word_as_a_literal_substring(owner, search, expecte
     assert list_post_bodies(owner, search=search) == [BODIES[index] for index in expected_indexes]
 
 
+def test_search_for_a_frequent_word_pages_through_every_match(owner):
+    for body in ["Walk"] * 7 + ["Bath"]:
+        create_post(owner, body)
+
+    first_page = owner.get("/posts?search=walk&limit=4").json
+
+    assert [item["body"] for item in first_page["items"]] == ["Walk"] * 4
+    assert list_post_bodies(owner, search="walk", cursor=first_page["nextCursor"]) == ["Walk"] * 3
+
+
 def test_search_follows_an_edit(owner):
     owner.patch(create_post(owner, "kibble"), json={"body": "harness"})
 
