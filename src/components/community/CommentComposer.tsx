@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { FormTextField, IconButton, useDiscardGuard } from '@/components/ui';
+import { FormTextField, IconButton, Row, useDiscardGuard } from '@/components/ui';
 import { sizes } from '@/design';
 import { useCreateComment } from '@/hooks/comments';
 import { commentSchema } from '@/validation/posts';
@@ -40,26 +40,27 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps) {
   return (
     <>
       <SuspensionNotice />
-      <FormTextField
-        control={control}
-        name="body"
-        multiline
-        hideLabel
-        label={t('comments.write')}
-        placeholder={t('comments.write')}
-        readOnly={createComment.isPending}
-        style={styles.input}
-        trailing={
-          <IconButton
-            icon="arrow-up"
-            variant="primary"
-            label={t('comments.send')}
-            disabled={!hasDraft}
-            loading={createComment.isPending}
-            onPress={sendComment}
-          />
-        }
-      />
+      <Row>
+        <FormTextField
+          control={control}
+          name="body"
+          flex
+          multiline
+          hideLabel
+          label={t('comments.write')}
+          placeholder={t('comments.write')}
+          readOnly={createComment.isPending}
+          style={styles.input}
+        />
+        <IconButton
+          icon="arrow-up"
+          variant="primary"
+          label={t('comments.send')}
+          disabled={!hasDraft}
+          loading={createComment.isPending}
+          onPress={sendComment}
+        />
+      </Row>
     </>
   );
 }

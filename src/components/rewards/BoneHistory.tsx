@@ -31,8 +31,8 @@ function BoneBalanceCard({ summary }: { summary: BoneSummaryResponse }) {
   const { t } = useTranslation('rewards');
   const { formatNumber } = useFormatters();
   const earningRules = [
-    { label: t('bones.reason.stamp'), amount: summary.bonesPerStamp },
-    { label: t('bones.reason.booking'), amount: summary.bonesPerCompletedStay },
+    { label: t('bones.perStamp'), amount: summary.bonesPerStamp },
+    { label: t('bones.perStay'), amount: summary.bonesPerCompletedStay },
   ];
   return (
     <Card variant="hero">

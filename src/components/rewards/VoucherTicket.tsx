@@ -60,7 +60,7 @@ export function VoucherTicket({
   const { service, status } = voucher;
   const { icon, tone } = service ? SERVICE_STYLES[service] : UNSELECTED_STYLE;
   const isSpent = status === 'used' || status === 'expired';
-  const date = formatDate(voucher.usedAt ?? voucher.expiresAt, 'withYear');
+  const date = formatDate(voucher.usedAt ?? voucher.expiresAt, isSpent ? 'withYear' : 'short');
   return (
     <Card gap="sm" style={styles.ticket}>
       <Row gap="md">
