@@ -9,9 +9,12 @@ export function applyBrowserPolyfills(): void {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
 
-  // Korean wraps between words, and the language selects the Japanese or Chinese glyph forms.
+  // Korean wraps between words, and a multiline input grows with its text.
   const style = document.createElement('style');
-  style.textContent = 'html:lang(ko) { word-break: keep-all }';
+  style.textContent = `
+    html:lang(ko) { word-break: keep-all }
+    textarea { field-sizing: content }
+  `;
   document.head.append(style);
   i18n.on('languageChanged', (language) => {
     document.documentElement.lang = language;

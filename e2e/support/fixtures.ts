@@ -50,9 +50,11 @@ export const test = base.extend<TestFixtures, { hasDemoData: boolean; servers: S
 
   api: async ({ servers, hasDemoData }, provide) => {
     const api = new ApiClient(servers.apiUrl);
-    await api.post('/dev/reset');
-    // The demo data is dated relative to the real day.
-    await api.put('/dev/clock', { now: hasDemoData ? null : START_TIME });
+    // The demo data is for tests that only read, and is dated relative to the real day.
+    if (!hasDemoData) {
+      await api.post('/dev/reset');
+      await api.put('/dev/clock', { now: START_TIME });
+    }
     await provide(api);
   },
 

@@ -19,18 +19,20 @@ const LIST_PATH_BY_PARAMETER: Record<string, string> = {
   customerId: '/staff/customers',
   dogId: '/dogs',
   itemId: '/staff/shop-items',
+  mediaId: '/dogs/[dogId]/media',
   postId: '/posts?board=community',
   threadId: '/staff/chat-threads',
 };
 
 const QUERY_BY_PATTERN: Record<string, string> = { '/code': '?identifier=010-1234-5678' };
 
+const STAFF_ROUTE_FILE = /\/(staff|reschedule)[./]/;
 const ROUTE_PARAMETER = /\[(\w+)\]/;
 
 function selectLogin(filePath: string): RouteLogin {
   if (filePath.startsWith('onboarding')) return 'new';
   if (!filePath.startsWith('(app)')) return 'none';
-  return /\/staff[./]/.test(filePath) ? 'admin' : 'guardian';
+  return STAFF_ROUTE_FILE.test(filePath) ? 'admin' : 'guardian';
 }
 
 /** Lists every route file under app/, so that a new route is covered without an edit here. */
@@ -57,14 +59,22 @@ export function buildRouteUrl({ pattern }: AppRoute, parameterValue = ''): strin
   return pattern.replace(ROUTE_PARAMETER, parameterValue) + (QUERY_BY_PATTERN[pattern] ?? '');
 }
 
-/** Returns the route's URL in the demo data. Throws if its parameter has no value there. */
-export async function resolveRouteUrl(route: AppRoute, apiUrl: string): Promise<string> {
-  const parameter = route.pattern.match(ROUTE_PARAMETER)?.[1];
-  if (!parameter) return buildRouteUrl(route);
+/** Replaces the parameter in `pattern`, if it has one, with an id from the demo data. */
+async function resolvePattern(pattern: string, apiUrl: string): Promise<string> {
+  const parameter = pattern.match(ROUTE_PARAMETER)?.[1];
+  if (!parameter) return pattern;
   const listPath = LIST_PATH_BY_PARAMETER[parameter];
   if (!listPath) throw new Error(`LIST_PATH_BY_PARAMETER has no entry for ${parameter}`);
-  const api = new ApiClient(apiUrl, getRouteIdentifier(route.login) ?? undefined);
-  const [item] = (await api.get(listPath)).items;
-  if (!item) throw new Error(`GET ${listPath} returned no item for ${route.pattern}`);
-  return buildRouteUrl(route, item.id);
+  const login = listPath.startsWith('/staff') ? 'admin' : 'guardian';
+  const api = new ApiClient(apiUrl, getLoginIdentifier(login));
+  const { items } = await api.get(await resolvePattern(listPath, apiUrl));
+  // An editable item can also be opened in its edit route.
+  const item = items.find(({ canEdit }: { canEdit?: boolean }) => canEdit) ?? items[0];
+  if (!item) throw new Error(`GET ${listPath} returned no item for ${pattern}`);
+  return pattern.replace(ROUTE_PARAMETER, item.id);
+}
+
+/** Returns the route's URL in the demo data. Throws if its parameter has no value there. */
+export async function resolveRouteUrl(route: AppRoute, apiUrl: string): Promise<string> {
+  return buildRouteUrl({ ...route, pattern: await resolvePattern(route.pattern, apiUrl) });
 }

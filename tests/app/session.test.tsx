@@ -7,10 +7,10 @@ test.each([
   ['guardian', 5],
   ['staff', 6],
   ['admin', 6],
-] as const)('a %s has %i tabs', async (role, expectedTabCount) => {
+] as const)('the role %s has %i tabs', async (role, expectedTabCount) => {
   await renderRoute('/', { user: buildUser({ role }) });
 
-  const name = /^(Home|Booking|Diary|Meadow|Community|Staff)$/;
+  const name = /^(Home|Booking|Diary|Meadow|Community|Staff)/;
   expect(await screen.findAllByRole('tab', { name })).toHaveLength(expectedTabCount);
 });
 

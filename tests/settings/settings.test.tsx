@@ -45,6 +45,16 @@ test('consenting to crash reports enables the reporter', async () => {
   await waitFor(() => expect(adapters.crashReporter.setEnabled).toHaveBeenLastCalledWith(true));
 });
 
+test("a denied notification permission shows a banner that opens the phone's Settings", async () => {
+  const getStatus = async () => 'denied' as const;
+  const notificationPermission = { getStatus, request: getStatus };
+  const { adapters } = await renderRoute('/settings', { adapters: { notificationPermission } });
+
+  await pressButton('Open Settings');
+
+  expect(adapters.systemSettings.open).toHaveBeenCalled();
+});
+
 test('a saved display name shows in Settings', async () => {
   mockApi('PATCH /me', buildUser({ displayName: 'Mina' }));
   await renderRoute('/settings');

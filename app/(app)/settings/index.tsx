@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
+import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
 import { AboutSettings } from '@/components/settings/AboutSettings';
 import { AccountSettings } from '@/components/settings/AccountSettings';
 import { AppSettings } from '@/components/settings/AppSettings';
@@ -14,6 +15,7 @@ export default function SettingsRoute() {
   return (
     <ScrollScreen header={<NavigationHeader title={t('title')} />}>
       <ProfileCard />
+      <NotificationPermissionNotice reason="general" showsDenied />
       <FamilySettings />
       <AppSettings />
       <PrivacySettings />
