@@ -11,6 +11,7 @@ export const MAX_TRIGGER_COUNT = 64;
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export type Reminder = LocalRecord<ReminderResponse>;
+export type Schedule = Pick<ReminderResponse, 'times' | 'days' | 'endDate'>;
 
 interface PlannedTrigger<Trigger = LocalTrigger> {
   reminder: Reminder;
@@ -29,7 +30,7 @@ export function toLocalDate(instant: Date): string {
   return format(instant, 'yyyy-MM-dd');
 }
 
-export function hasEnded({ endDate }: Pick<Reminder, 'endDate'>, day: Date): boolean {
+export function hasEnded({ endDate }: Schedule, day: Date): boolean {
   return endDate !== null && endDate < toLocalDate(day);
 }
 

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { hasErrorCode } from '@/network/apiError';
 import {
   deleteDoseRecord,
   getBookingCare,
@@ -63,6 +64,7 @@ export function useReplaceStayMedicines(bookingId: string) {
     },
     onSuccess: (care) => queryClient.setQueryData(careKeys.booking(bookingId), care),
     invalidates: [careKeys.venueDoses, STAFF_BOARD_KEY],
+    isErrorHandled: (error) => hasErrorCode(error, 'time_outside_stay'),
   });
 }
 
@@ -83,8 +85,8 @@ export function useDoseRecords(dogId: string, date: string) {
   });
 }
 
-/** Returns a function that resolves once the dose lists are current, which ends the spinner. */
-function useRefetchDoses() {
+/** Returns a function that resolves once the dose lists are current. */
+export function useRefetchDoses() {
   const queryClient = useQueryClient();
   return function refetchDoses() {
     void queryClient.invalidateQueries({ queryKey: STAFF_BOARD_KEY });

@@ -2,6 +2,7 @@
 // queued write must be checked offline.
 import { z } from 'zod';
 
+import { toLocalDate } from '@/domain/reminderSchedule';
 import { toVenueDate } from '@/domain/venueTime';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG, roundWeight } from '@/domain/weight';
 import { i18n } from '@/i18n';
@@ -41,5 +42,9 @@ export const scheduleFields = {
     .array(z.number())
     .min(1, { error: () => i18n.t('diary:validation.dayRequired') })
     .transform((days) => [...days].sort()),
-  endDate: dateField.nullable(),
+  endDate: dateField
+    .refine((date) => date >= toLocalDate(new Date()), {
+      error: () => i18n.t('diary:validation.dateInPast'),
+    })
+    .nullable(),
 };

@@ -14,7 +14,10 @@ export default function DiaryRoute() {
   const query = useDogList();
   const dogs = query.data ?? [];
   const dog = dogs.find(({ id }) => id === dogId) ?? dogs[0];
-  if (dog) return <DiaryScreen dogs={dogs} dog={dog} sectionName={section} />;
+  if (dog) {
+    const isFallback = dogId !== undefined && dogId !== dog.id && !query.isFetching;
+    return <DiaryScreen dogs={dogs} dog={dog} sectionName={section} isFallback={isFallback} />;
+  }
   return (
     <ScrollScreen header={<TabHeader title={t('tabs.diary')} />} onRefresh={query.refetch}>
       <RefusedWriteNotices />

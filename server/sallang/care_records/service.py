@@ -113,7 +113,12 @@ def get_booking_care(user: CurrentUser, booking_id: UUID) -> BookingCareResponse
 def validate_medicines(booking: Booking, medicines: list[StayMedicineFields]) -> None:
     if len({medicine.schedule_id for medicine in medicines}) < len(medicines):
         raise InvalidInputError("invalid_input", "each scheduleId must be unique", field="items")
+    # A saved schedule is not checked again, so that a changed stay blocks no other edit.
+    saved_medicines = db.session.scalars(SELECT_STAY_MEDICINES, {"booking_id": booking.id})
+    saved_schedules = [(saved.times, saved.days, saved.end_date) for saved in saved_medicines]
     for index, medicine in enumerate(medicines):
+        if (medicine.times, medicine.days, medicine.end_date) in saved_schedules:
+            continue
         covered_times = list_times_within_stay(booking, medicine, get_current_time())
         if uncovered_times := sorted(set(medicine.times) - set(covered_times)):
             raise InvalidInputError(

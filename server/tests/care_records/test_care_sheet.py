@@ -1,5 +1,10 @@
-import pytest
+from datetime import timedelta
 
+import pytest
+from sqlalchemy import update
+
+from sallang.bookings.models import Booking
+from sallang.core.database import db
 from tests.support.care_records import get_care, insert_stay, put_medicine
 from tests.support.diary import add_vaccination, post_reminder
 
@@ -124,6 +129,14 @@ def test_replace_medicines_returns_422_for_time_outside_stay(owner, dog, commit)
     response = put_medicine(owner, daycare, times=["13:00", "20:00"])
 
     assert (response.status_code, response.json["details"]["time"]) == (422, "20:00")
+
+
+def test_replace_medicines_keeps_saved_time_after_stay_is_shortened(owner, stay, commit):
+    put_medicine(owner, stay, times=["20:00"])
+    shortening = update(Booking).values(end_at=stay.start_at + timedelta(hours=2))
+    commit(db.session.execute, shortening)
+
+    assert put_medicine(owner, stay, times=["20:00"], label="Eye drops").status_code == 200
 
 
 def test_replace_medicines_returns_409_after_stay(owner, dog, commit):

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, confirmAction, IconButton, InlineNote, Row, Stack, Text } from '@/components/ui';
 import { playHaptic, sizes, spacing } from '@/design';
@@ -68,12 +69,9 @@ export function DoseRow({
   const describeRecord = useDescribeRecord();
   const recording = useRecordDose();
   return (
-    <Row
-      gap="md"
-      style={{ minHeight: sizes.touchTarget + spacing.xl, paddingVertical: spacing.sm }}
-    >
+    <Row gap="md" style={styles.row}>
       {leading ?? (
-        <Text variant="figure" color={record ? 'textSecondary' : 'primary'}>
+        <Text variant="figure" color={record ? 'textSecondary' : 'primary'} style={styles.time}>
           {dose.time}
         </Text>
       )}
@@ -100,3 +98,8 @@ export function DoseRow({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget + spacing.xl, paddingVertical: spacing.sm },
+  time: { minWidth: sizes.control, flexShrink: 0 },
+});

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { useFormatSchedule } from '@/components/diary/ScheduleFields';
+import { useFormatSchedule } from '@/components/diary/useFormatSchedule';
 import { IconTile, ListRow } from '@/components/ui';
 import type { StayMedicineResponse } from '@/network/generated';
 

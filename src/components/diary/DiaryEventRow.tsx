@@ -9,11 +9,17 @@ import { useDescribeEvent } from './useDescribeEvent';
 
 export const ENTRY_ICONS = {
   birthday: { icon: 'gift', tone: 'warning' },
-  dday: { icon: 'heart', tone: 'danger' },
+  anniversary: { icon: 'heart', tone: 'danger' },
+  dday: { icon: 'flag', tone: 'primary' },
   vaccine: { icon: 'shield-checkmark', tone: 'success' },
   vet: { icon: 'medkit', tone: 'hotel' },
   weight: { icon: 'scale', tone: 'primary' },
 } as const;
+
+function getEventIcon({ entry }: DiaryEvent) {
+  if (!entry) return ENTRY_ICONS.birthday;
+  return ENTRY_ICONS[entry.repeatsYearly ? 'anniversary' : entry.type];
+}
 
 function getCountdownColor({ kind, remainingDayCount }: DiaryEvent): ColorName {
   if (remainingDayCount >= 0) return 'primary';
@@ -33,7 +39,7 @@ export function CountdownRow({ event, showsDogName, showsMemo, onPress }: Countd
     <RecordRow
       title={showsDogName && event.entry ? `${title} · ${event.dog.name}` : title}
       subtitle={showsMemo && event.entry?.memo ? `${detail}\n${event.entry.memo}` : detail}
-      leading={<IconTile {...ENTRY_ICONS[event.entry?.type ?? 'birthday']} />}
+      leading={<IconTile {...getEventIcon(event)} />}
       trailing={
         <Text variant="figure" color={getCountdownColor(event)}>
           {formatCountdown(event.remainingDayCount)}

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TabHeader } from '@/components/navigation';
-import { DogSwitcher, Screen, SegmentedControl } from '@/components/ui';
+import { DogSwitcher, Notice, Screen, SegmentedControl, Stack } from '@/components/ui';
 import { sizes, spacing } from '@/design';
 import type { DogResponse } from '@/network/generated';
 
@@ -23,10 +23,12 @@ interface DiaryScreenProps {
   dogs: DogResponse[];
   dog: DogResponse;
   sectionName?: string;
+  /** The route names a dog that the user no longer has, so `dog` is another one. */
+  isFallback: boolean;
 }
 
 /** The dog and the sub-tab are route parameters, so that a notification can select them. */
-export function DiaryScreen({ dogs, dog, sectionName }: DiaryScreenProps) {
+export function DiaryScreen({ dogs, dog, sectionName, isFallback }: DiaryScreenProps) {
   const { t } = useTranslation(['diary', 'common', 'dogs']);
   const router = useRouter();
   const section = SECTIONS.find(({ name }) => name === sectionName) ?? SECTIONS[0];
@@ -45,13 +47,23 @@ export function DiaryScreen({ dogs, dog, sectionName }: DiaryScreenProps) {
         </TabHeader>
       }
     >
-      <View style={styles.sectionTabs}>
+      <Stack style={styles.sectionTabs}>
+        {isFallback && (
+          <Notice
+            tone="warning"
+            message={t('dogUnavailable', { name: dog.name })}
+            action={{
+              label: t('refusal.dismiss'),
+              onPress: () => router.setParams({ dogId: dog.id }),
+            }}
+          />
+        )}
         <SegmentedControl
           options={SECTIONS.map(({ name }) => ({ value: name, label: t(`sections.${name}`) }))}
           value={section.name}
           onChange={(name) => router.setParams({ section: name })}
         />
-      </View>
+      </Stack>
       <section.Content key={dog.id} dog={dog} />
     </Screen>
   );

@@ -56,7 +56,7 @@ export function WeightFields({ form: { control } }: FieldsProps) {
       <FormTextField
         control={control}
         name="valueKg"
-        label={t('entryTypes.weight')}
+        label={t('sections.weight')}
         suffix="kg"
         inputMode="decimal"
       />

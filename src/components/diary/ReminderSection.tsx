@@ -5,6 +5,7 @@ import { HomeDoseList } from '@/components/care/HomeDoseList';
 import { Badge, IconTile, Switch } from '@/components/ui';
 import type { RecordWrite } from '@/domain/recordWrites';
 import { hasEnded, type Reminder } from '@/domain/reminderSchedule';
+import { useRefetchDoses } from '@/hooks/care';
 import { useNotificationPermission } from '@/hooks/notificationPermission';
 import { queueRecordWrite } from '@/hooks/recordWrites';
 import { reminderWrite, useReminders } from '@/hooks/reminders';
@@ -15,7 +16,7 @@ import { DiaryList } from './DiaryList';
 import { RecordRow } from './RecordRow';
 import { ExactAlarmRow, ReminderNotices } from './ReminderNotices';
 import { ReminderSheet } from './ReminderSheet';
-import { useFormatSchedule } from './ScheduleFields';
+import { useFormatSchedule } from './useFormatSchedule';
 
 const KIND_ICONS = {
   meal: { icon: 'restaurant', tone: 'warning' },
@@ -55,6 +56,7 @@ export function ReminderSection({ dog }: { dog: DogResponse }) {
   const { t } = useTranslation('diary');
   const now = useNow();
   const { query, reminders } = useReminders();
+  const refetchDoses = useRefetchDoses();
   const permission = useNotificationPermission();
   const [form, setForm] = useState<{ reminder?: Reminder }>();
   const dogReminders = reminders.filter(({ dogId }) => dogId === dog.id);
@@ -77,7 +79,7 @@ export function ReminderSection({ dog }: { dog: DogResponse }) {
     <>
       <DiaryList
         dog={dog}
-        query={query}
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchDoses()]) }}
         items={dogReminders}
         getKey={(reminder) => reminder.id}
         renderRow={(reminder) => (

@@ -4,22 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  Chip,
   DateTimePrompt,
   Field,
   FormDateInput,
-  FormMultiChoiceField,
   Row,
   TimeInput,
 } from '@/components/ui';
-import { ISO_WEEKDAYS, toLocalDate } from '@/domain/reminderSchedule';
+import { ISO_WEEKDAYS, toLocalDate, type Schedule } from '@/domain/reminderSchedule';
 import { useNow } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
-import type { ReminderResponse } from '@/network/generated';
 import { MAX_DATE, MAX_TIME_COUNT } from '@/validation/diaryFields';
 
 const DEFAULT_ADDED_TIME = '18:00';
-
-export type Schedule = Pick<ReminderResponse, 'times' | 'days' | 'endDate'>;
 
 interface TimeListProps {
   times: string[];
@@ -70,6 +67,35 @@ function TimeList({ times, error, onChange }: TimeListProps) {
   );
 }
 
+interface WeekdayListProps {
+  days: number[];
+  error?: string;
+  onChange: (days: number[]) => void;
+}
+
+function WeekdayList({ days, error, onChange }: WeekdayListProps) {
+  const { t } = useTranslation('diary');
+  const { formatWeekday } = useFormatters();
+  return (
+    <Field label={t('form.days')} error={error}>
+      <Row wrap gap="xs">
+        {ISO_WEEKDAYS.map((day) => (
+          <Chip
+            key={day}
+            role="checkbox"
+            label={formatWeekday(day, 'narrow')}
+            aria-label={formatWeekday(day, 'long')}
+            selected={days.includes(day)}
+            onPress={() =>
+              onChange(days.includes(day) ? days.filter((other) => other !== day) : [...days, day])
+            }
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
 /** The times, weekdays and end date of a reminder or a stay medicine. */
 export function ScheduleFields<Values extends Schedule, Output>({
   control,
@@ -77,20 +103,19 @@ export function ScheduleFields<Values extends Schedule, Output>({
   control: Control<Values, unknown, Output>;
 }) {
   const { t } = useTranslation('diary');
-  const { formatWeekday } = useFormatters();
-  const { field, fieldState } = useController({ control, name: 'times' as FieldPath<Values> });
+  const times = useController({ control, name: 'times' as FieldPath<Values> });
+  const days = useController({ control, name: 'days' as FieldPath<Values> });
   return (
     <>
       <TimeList
-        times={field.value as string[]}
-        error={fieldState.error?.message}
-        onChange={field.onChange}
+        times={times.field.value as string[]}
+        error={times.fieldState.error?.message}
+        onChange={times.field.onChange}
       />
-      <FormMultiChoiceField
-        control={control}
-        name={'days' as FieldPath<Values>}
-        label={t('form.days')}
-        options={ISO_WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }))}
+      <WeekdayList
+        days={days.field.value as number[]}
+        error={days.fieldState.error?.message}
+        onChange={days.field.onChange}
       />
       <FormDateInput
         control={control}
@@ -102,20 +127,4 @@ export function ScheduleFields<Values extends Schedule, Output>({
       />
     </>
   );
-}
-
-/** Returns a function that formats a schedule as "08:00, 20:00 · Every day · until 5 Mar". */
-export function useFormatSchedule(): (schedule: Schedule) => string {
-  const { t } = useTranslation('diary');
-  const { formatDate, formatWeekday } = useFormatters();
-  return function formatSchedule({ times, days, endDate }) {
-    const weekdays = days.map((day) => formatWeekday(day)).join(', ');
-    return [
-      times.join(', '),
-      days.length === ISO_WEEKDAYS.length ? t('reminders.everyDay') : weekdays,
-      endDate && t('reminders.until', { date: formatDate(endDate, 'monthDay') }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
-  };
 }

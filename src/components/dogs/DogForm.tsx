@@ -78,7 +78,9 @@ export function DogForm({ title, dog, onSubmit, onSaved }: DogFormProps) {
       <DogPhotoInput
         value={photo}
         onChange={(value) => form.setValue('photo', value, { shouldDirty: true })}
-        appearance={dog && dog.breed === breed ? dog.appearance : (breedAppearance ?? DEFAULT_APPEARANCE)}
+        appearance={
+          dog && dog.breed === breed ? dog.appearance : (breedAppearance ?? DEFAULT_APPEARANCE)
+        }
         upload={upload}
       />
       <DogFields control={control} />

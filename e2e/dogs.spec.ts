@@ -1,0 +1,41 @@
+import { expect, test } from './support/fixtures';
+
+test('acceptance check 1: a first dog of 8.2 kg is size M, and Home has no media', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser(), '/');
+
+  await page.getByRole('button', { name: /Add my dog/ }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Bori');
+  await page.getByRole('button', { name: 'Breed' }).click();
+  await page.getByLabel('Search or type a breed').fill('몰티즈');
+  await page.getByRole('button', { name: 'Maltese' }).click();
+  await page.getByRole('textbox', { name: 'Weight' }).fill('8.2');
+  await page.getByRole('radio', { name: 'Girl' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('Size M')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(
+    page.getByText('No photos yet — they appear when your dog is in care.'),
+  ).toBeVisible();
+});
+
+test('the profile leads to the diary, which has the weight saved on the profile', async ({
+  createUser,
+  openApp,
+}) => {
+  const guardian = await createUser();
+  const fields = { name: 'Bori', breed: 'mixed', sex: 'female', weightKg: 8.2 };
+  const dog = await guardian.api.post('/dogs', fields);
+  const page = await openApp(guardian, `/dogs/${dog.id}`);
+
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByRole('textbox', { name: 'Weight' }).fill('15,1');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: /^Diary/ }).click();
+  await page.getByRole('tab', { name: 'Weight' }).click();
+
+  await expect(page.getByRole('button', { name: /15\.1 kg/ })).toBeVisible();
+});
