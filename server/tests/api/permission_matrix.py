@@ -34,8 +34,9 @@ EXAMPLE_NAMES_BY_OUTCOMES = {
         liftSuspension listVisitorDogs listChatThreads updateVenue getCapacity updateCapacity
         saveSpecialDate deleteSpecialDate createAnnouncement updateAnnouncement deleteAnnouncement
         pushAnnouncement updatePriceList createBreedGroup updateBreedGroup deleteBreedGroup
-        getStaffBoard listStaffShopItems createShopItem updateShopItem deleteShopItem
-        reorderShopItems listVenueDoses recordVenueDose
+        getStaffBoard getStaffBoard:tomorrow
+        listStaffShopItems createShopItem updateShopItem deleteShopItem
+        reorderShopItems listPendingRequests listVenueDoses recordVenueDose
     """,
     # Admins.
     (401, 403, 403, 403, 403, OK): """

@@ -1,5 +1,6 @@
 """The venue, prices, the staff board and the shop."""
 
+from datetime import timedelta
 from uuid import uuid4
 
 from dev.operations.definitions import (
@@ -58,6 +59,10 @@ EXAMPLES = {
     "updateBreedGroup": Example("staff", build_breed_group, path=build_breed_group_path),
     "deleteBreedGroup": Example("staff", path=build_breed_group_path),
     "getStaffBoard": Example("staff", query=lambda context: {"date": context.free_date}),
+    "getStaffBoard:tomorrow": Example(
+        "staff", query=lambda context: {"date": context.today + timedelta(days=1)}
+    ),
+    "listPendingRequests": Example("staff"),
     "listShopItems": Example("owner"),
     "listStaffShopItems": Example("staff"),
     "createShopItem": Example("staff", SHOP_ITEM),
