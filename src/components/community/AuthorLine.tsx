@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Badge, Row, Stack, Text, UserAvatar } from '@/components/ui';
 import { sizes, spacing } from '@/design';
@@ -40,7 +41,11 @@ export function AuthorLine({ content, badgeLabel, trailing }: AuthorLineProps) {
           <Text variant="bodyStrong" numberOfLines={1}>
             {author.displayName}
           </Text>
-          {label && <Badge label={label} />}
+          {label && (
+            <View>
+              <Badge label={label} />
+            </View>
+          )}
         </Row>
         <Text variant="caption">{useContentAge(content)}</Text>
       </Stack>

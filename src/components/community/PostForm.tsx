@@ -9,6 +9,7 @@ import { ImageInput } from '@/components/images/ImageInput';
 import { NavigationHeader, useGoBack } from '@/components/navigation';
 import { Button, FormScreen, FormTextField, InlineNote, useDiscardGuard } from '@/components/ui';
 import { showToast, sizes } from '@/design';
+import { useIsStaff } from '@/hooks/currentUser';
 import { useSavePost } from '@/hooks/posts';
 import type { Board, PostResponse } from '@/network/generated';
 import { MAX_POST_IMAGE_COUNT, MAX_POST_LENGTH, postSchema } from '@/validation/posts';
@@ -29,6 +30,7 @@ export function PostForm({ title, board, dogs, post }: PostFormProps) {
   const { t } = useTranslation(['community', 'common']);
   const router = useRouter();
   const goBack = useGoBack('/community');
+  const isStaff = useIsStaff();
   const savePost = useSavePost(post?.id);
   const [isUploading, setIsUploading] = useState(false);
   const onlyDog = dogs?.length === 1 ? dogs[0] : undefined;
@@ -49,7 +51,8 @@ export function PostForm({ title, board, dogs, post }: PostFormProps) {
       onSuccess: ({ id }) => {
         releaseGuard();
         showToast(t(post ? 'common:saved' : 'form.posted'));
-        if (post) goBack();
+        // Staff post between other tasks, so they return to where they were.
+        if (post || isStaff) goBack();
         else router.replace(`/posts/${id}`);
       },
     }),

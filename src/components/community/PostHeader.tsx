@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ContentMenu } from '@/components/moderation/ContentMenu';
 import { Badge, DogAvatar, Row, Stack, Text } from '@/components/ui';
@@ -38,7 +39,11 @@ export function PostHeader({ post, onRemoved }: PostHeaderProps) {
           <Text variant="subheading" numberOfLines={1}>
             {dog.name}
           </Text>
-          {post.isVisitorPost && <Badge tone="warning" icon="paw" label={t('friends.visitor')} />}
+          {post.isVisitorPost && (
+            <View>
+              <Badge tone="warning" icon="paw" label={t('friends.visitor')} />
+            </View>
+          )}
         </Row>
         <Text variant="caption">
           {post.isVisitorPost ? t('friends.teacher', { name }) : name} · {age}
