@@ -51,4 +51,6 @@ export function VoucherOffer(props: VoucherOfferProps) {
   );
 }
 
-const useStyles = createThemedStyles(() => ({ card: { paddingLeft: spacing.lg, paddingRight: spacing.lg } }));
+const useStyles = createThemedStyles(() => ({
+  card: { paddingLeft: spacing.lg, paddingRight: spacing.lg },
+}));

@@ -56,7 +56,12 @@ export function CalendarDay(props: CalendarDayProps) {
         {label}
       </Text>
       {statusText && (
-        <Text variant="micro" color={isEndpoint ? 'onPrimary' : statusColor} numberOfLines={1} style={styles.status}>
+        <Text
+          variant="micro"
+          color={isEndpoint ? 'onPrimary' : statusColor}
+          numberOfLines={1}
+          style={styles.status}
+        >
           {statusText}
         </Text>
       )}

@@ -1,0 +1,131 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { buildUser, createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
+import {
+  BOOKED_DOG,
+  buildAvailability,
+  buildBooking,
+  buildBookingEstimate,
+  buildSlots,
+  DAYCARE_ESTIMATE,
+} from '@/testing/bookingBuilders';
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+async function reviewDaycare() {
+  const app = await renderRoute('/bookings/new');
+  await press('radio', /Daycare/);
+  await press('button', 'Choose dates');
+  await press('checkbox', 'Wednesday, 10 March');
+  await press('checkbox', 'Thursday, 11 March');
+  await press('button', 'Review');
+  return app;
+}
+
+beforeEach(() => {
+  mockApi('GET /dogs', createPage([{ ...BOOKED_DOG, role: 'owner' }]));
+  mockApi('GET /bookings/:bookingId', buildBooking());
+  mockApi('GET /bookings/availability', buildAvailability(['2027-03-16']));
+  mockApi('GET /bookings/slots', ({ query }) => buildSlots(query.date));
+  mockApi('POST /bookings/estimate', buildBookingEstimate());
+});
+
+test('the review itemizes the estimate', async () => {
+  await reviewDaycare();
+
+  expect(await screen.findByText('₩30,000 × 2 days')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Estimated total ₩60,000')).toBeOnTheScreen();
+});
+
+test('a request opens the new booking', async () => {
+  mockApi('POST /bookings', buildBooking());
+  const app = await reviewDaycare();
+
+  await press('button', 'Request booking');
+
+  await waitFor(() => expect(app.getPathname()).toBe('/bookings/booking-1'));
+});
+
+test('a refused request names the full date and keeps the note', async () => {
+  mockApi('POST /bookings', createErrorResponse(409, 'capacity_full', { dates: ['2027-03-11'] }));
+  await reviewDaycare();
+  fireEvent.changeText(await screen.findByLabelText('Note for the teachers'), 'Half a tablet');
+
+  await press('button', 'Request booking');
+
+  expect(await screen.findByText('Not enough room on Thu 11 Mar.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note for the teachers')).toHaveDisplayValue('Half a tablet');
+});
+
+test('the first Saturday slot is sent in venue time from a phone in Los Angeles', async () => {
+  const requests = mockApi('POST /bookings/estimate', buildBookingEstimate());
+  await renderRoute('/bookings/new?service=playroom');
+  await press('checkbox', 'Saturday, 6 March');
+
+  fireEvent.press(within(await screen.findByLabelText('Start')).getAllByRole('radio')[0]);
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+  expect(new Date(requests[0].body.startAt).toISOString()).toBe('2027-03-06T01:00:00.000Z');
+});
+
+test('a weekday selects each of its dates that has room', async () => {
+  const requests = mockApi('POST /bookings/estimate', buildBookingEstimate());
+  await renderRoute('/bookings/new?service=daycare');
+  await screen.findByRole('checkbox', { name: 'Tuesday, 16 March, Full', disabled: true });
+  await press('tab', 'Separate days');
+
+  await press('button', 'Every Tuesday');
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+  const periods = [requests[0].body, ...requests[0].body.additionalPeriods];
+  expect(periods.map(({ startAt }) => startAt.slice(5, 10))).toEqual([
+    '03-02',
+    '03-09',
+    '03-23',
+    '03-30',
+  ]);
+});
+
+test('a family member without a dog of their own is told who can book', async () => {
+  mockApi('GET /dogs', createPage([{ ...BOOKED_DOG, role: 'family' }]));
+
+  await renderRoute('/bookings/new');
+
+  expect(await screen.findByText(/Only a dog's owner can book/)).toBeOnTheScreen();
+});
+
+test('staff confirm before they book a customer over capacity', async () => {
+  mockApi('GET /staff/customers/:customerId', { dogs: [BOOKED_DOG] });
+  mockApi('POST /staff/bookings/estimate', buildBookingEstimate({ fullDates: ['2027-03-16'] }));
+  const requests = mockApi('POST /staff/bookings', buildBooking());
+  const user = buildUser({ role: 'staff' });
+  await renderRoute('/bookings/new?customerId=user-2&service=daycare', { user });
+  await press('checkbox', 'Tuesday, 16 March, Full');
+  await press('button', 'Review');
+
+  await press('button', 'Book for customer');
+  await press('button', 'Book over capacity');
+
+  await waitFor(() => expect(requests[0].body.overrideCapacity).toBe(true));
+});
+
+test('staff move a stay to new dates with its times', async () => {
+  const plan = { estimate: DAYCARE_ESTIMATE, fullDates: [] };
+  mockApi('POST /bookings/:bookingId/reschedule-estimate', plan);
+  const requests = mockApi('POST /bookings/:bookingId/reschedule', buildBooking());
+  await renderRoute('/bookings/booking-1/reschedule', { user: buildUser({ role: 'staff' }) });
+  await press('checkbox', 'Wednesday, 17 March');
+  await press('checkbox', 'Thursday, 18 March');
+
+  await press('button', 'Review');
+  await press('button', 'Save changes');
+
+  await waitFor(() => expect(requests).toHaveLength(1));
+  expect(requests[0].body).toMatchObject({
+    startAt: '2027-03-17T10:00:00+09:00',
+    endAt: '2027-03-18T18:00:00+09:00',
+    estimateKrw: 60_000,
+  });
+});
