@@ -43,8 +43,7 @@ test('acceptance check 3: the playroom runs from 10:00 to 21:30 on a Saturday', 
 }) => {
   const guardian = await createUser();
   await createDog(guardian);
-  const options = { timezoneId: 'America/Los_Angeles' };
-  const page = await openApp(guardian, '/bookings/new?service=playroom', options);
+  const page = await openApp(guardian, '/bookings/new?service=playroom');
   const getTimes = (name: string) => page.getByRole('radiogroup', { name }).getByRole('radio');
 
   await selectDates(page, 'Saturday, 6 March');
@@ -142,7 +141,9 @@ test('staff extend a stay in progress at an adjusted estimate', async ({
     startAt: '2027-02-28T11:00:00+09:00',
     endAt: '2027-03-02T18:00:00+09:00',
   });
-  const page = await openApp(staff, `/bookings/${booking.id}/reschedule`);
+  const page = await openApp(staff, `/bookings/${booking.id}`);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Change dates and times');
 
   await selectDates(page, 'Thursday, 4 March');
   await expect(page.getByText('₩200,000')).toBeVisible();

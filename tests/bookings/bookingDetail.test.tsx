@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
 import { buildBooking } from '@/testing/bookingBuilders';
@@ -32,9 +32,10 @@ test('a late cancellation opens the chat with the booking attached', async () =>
   const app = await renderRoute('/bookings/booking-1');
 
   await pressButton('Cancel booking');
-  await pressButton('Chat with staff');
+  const chatButton = await screen.findByRole('button', { name: 'Chat with staff' });
+  await act(async () => fireEvent.press(chatButton));
 
-  await waitFor(() => expect(app.getPathname()).toBe('/chat'));
+  expect(app.getPathname()).toBe('/chat');
   expect(app.getSearchParams()).toMatchObject({ bookingId: 'booking-1', topic: 'booking' });
 });
 

@@ -7,7 +7,6 @@ from sallang.bookings.occupancy import Occupancy, get_slot_index, load_occupancy
 from sallang.bookings.periods import (
     GRID_INTERVAL,
     GRID_INTERVAL_SEC,
-    MAX_STAY_UNIT_COUNT,
     STAY_SERVICES,
     get_earliest_start,
     get_last_bookable_date,
@@ -152,5 +151,4 @@ def get_month_availability(query: AvailabilityQuery) -> MonthAvailability:
         ],
         capacity=occupancy.schedule.capacity,
         last_bookable_date=get_last_bookable_date(now),
-        max_stay_unit_count=MAX_STAY_UNIT_COUNT,
     )

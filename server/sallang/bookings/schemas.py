@@ -74,7 +74,6 @@ class MonthAvailability(ResponseSchema):
     items: list[DayAvailability]
     capacity: int
     last_bookable_date: dt.date
-    max_stay_unit_count: int
 
 
 class BookingPeriod(RequestSchema):

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { BookingCareSection } from '@/components/care/BookingCareSection';
 import { Card, Text } from '@/components/ui';
 import { isOpenStatus } from '@/domain/bookingStatus';
 import type { BookingDetail } from '@/network/generated';
@@ -27,6 +28,7 @@ export function BookingDetails({ booking }: { booking: BookingDetail }) {
       ) : null}
       <BookingEstimateCard booking={booking} />
       {booking.isOwner && isOpenStatus(booking.status) && <CancelDeadlineNote {...booking} />}
+      <BookingCareSection bookingId={booking.id} />
       <BookingGroupSection booking={booking} />
       <BookingLinks booking={booking} />
       <BookingTimeline booking={booking} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, type IconName } from '@/components/ui';
 import { isVoidStatus } from '@/domain/bookingStatus';
+import { useIsStaff } from '@/hooks/currentUser';
 import type { BookingDetail, BookingStatus } from '@/network/generated';
 
 import { STATUS_TONES } from '../BookingStatusBadge';
@@ -17,15 +18,19 @@ const STATUS_ICONS: Record<BookingStatus, IconName> = {
 
 export function BookingStatusNotice({ booking }: { booking: BookingDetail }) {
   const { t } = useTranslation('booking');
+  const isStaff = useIsStaff();
   const { status } = booking;
 
   const reason = isVoidStatus(status) ? booking.timeline.at(-1)?.reason : undefined;
+  const title = t(`statuses.${status}`);
+  // The standard messages address the guardian.
+  const message = reason || (isStaff ? undefined : t(`statusMessages.${status}`));
   return (
     <Notice
       tone={STATUS_TONES[status]}
       icon={STATUS_ICONS[status]}
-      title={t(`statuses.${status}`)}
-      message={reason || t(`statusMessages.${status}`)}
+      title={message && title}
+      message={message ?? title}
     />
   );
 }
