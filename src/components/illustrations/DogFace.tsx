@@ -10,7 +10,7 @@ export const DOG_EXPRESSIONS = {
   curious: { eyes: 'open', mouth: 'round' },
   hungry: { eyes: 'pleading', mouth: 'drooling' },
   worried: { eyes: 'pleading', mouth: 'closed' },
-  sleepy: { eyes: 'drowsy', mouth: 'round' },
+  sleepy: { eyes: 'closed', mouth: 'round' },
   asleep: { eyes: 'closed', mouth: 'closed' },
 } as const;
 
@@ -26,12 +26,6 @@ export function DogEyes({ expression }: { expression: DogExpression }) {
     <G key={x} transform={`translate(${x} 79)`}>
       {eyes === 'smiling' && <Path d="M-7 2q7-10 14 0" {...LINE} strokeWidth={3.4} />}
       {eyes === 'closed' && <Path d="M-7 0q7 8 14 0" {...LINE} strokeWidth={3.2} />}
-      {eyes === 'drowsy' && (
-        <G transform={`rotate(${x < 100 ? -14 : 14})`}>
-          <Path d="M-6.5 0a6.5 6 0 0 0 13 0z" fill={palette.ink} />
-          <Path d="M-8 0h16" {...LINE} strokeWidth={2.6} />
-        </G>
-      )}
       {eyes === 'open' && (
         <>
           <Circle r={6.5} fill={palette.ink} />

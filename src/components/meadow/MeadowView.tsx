@@ -63,7 +63,7 @@ export function MeadowView({ meadow }: { meadow: MeadowState }) {
             mood={mood}
             run={run}
             speech={t(`speech.${run?.name ?? (dog ? idleSpeech : 'welcome')}`)}
-            isFaded={decorating.isActive}
+            isFaded={decorating.selected !== undefined}
             onPet={petDog}
           />
         )}

@@ -1,18 +1,18 @@
 import { useIsFocused } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { DogAppearance } from '@/components/illustrations';
-import { Text } from '@/components/ui';
-import { createThemedStyles, opacity, radius, spacing } from '@/design';
+import { opacity } from '@/design';
 import type { DogMood } from '@/domain/meadowCare';
 import { getDepthStyle, type SceneLayout } from '@/domain/meadowScene';
 
 import { AnimatedObject } from './animation/AnimatedObject';
 import { DogRig } from './animation/DogRig';
 import { useDogAnimation, type ActivityRun } from './animation/useDogAnimation';
+import { SpeechBubble } from './SpeechBubble';
 
 const DRAWING_SIZE = 200;
 const BASE_Y = 190;
@@ -23,7 +23,7 @@ interface SceneDogProps {
   appearance: DogAppearance;
   mood: DogMood;
   run: ActivityRun | null;
-  speech: string | null;
+  speech: string;
   /** Fades the dog and lets touches reach the decorations behind it. */
   isFaded?: boolean;
   onPet: () => void;
@@ -32,7 +32,6 @@ interface SceneDogProps {
 export const SceneDog = memo(function SceneDog(props: SceneDogProps) {
   const { layout, name, appearance, mood, run, speech, isFaded, onPet } = props;
   const { t } = useTranslation('meadow');
-  const styles = useStyles();
   const { x, y, pose, progress, objects, expression } = useDogAnimation(mood, run, useIsFocused());
   const { unit } = layout;
   const size = DRAWING_SIZE * unit;
@@ -73,45 +72,14 @@ export const SceneDog = memo(function SceneDog(props: SceneDogProps) {
           style={styles.target}
         />
       )}
-      {speech && !isFaded && (
-        <View style={styles.speech}>
-          <View style={styles.bubble}>
-            <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={1.4}>
-              {speech}
-            </Text>
-          </View>
-          <View style={styles.bubbleTip} />
-        </View>
-      )}
+      {!isFaded && <SpeechBubble text={speech} pose={pose} unit={unit} />}
     </Animated.View>
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   dog: { position: 'absolute', pointerEvents: 'box-none' },
   faded: { opacity: opacity.disabled },
   drawing: { flex: 1, zIndex: 0, pointerEvents: 'none' },
   target: { position: 'absolute', top: '12%', bottom: '4%', left: '20%', right: '20%' },
-  speech: {
-    position: 'absolute',
-    bottom: '93%',
-    left: -spacing.lg,
-    right: -spacing.lg,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  bubble: {
-    zIndex: 1,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.card,
-    backgroundColor: colors.surface,
-  },
-  bubbleTip: {
-    width: spacing.md,
-    height: spacing.md,
-    marginTop: -spacing.sm,
-    backgroundColor: colors.surface,
-    transform: [{ rotate: '45deg' }],
-  },
-}));
+});

@@ -4,7 +4,16 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -69,6 +78,11 @@ function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
     if (!isDirty || (await confirmDiscard())) onClose();
   }
   useAndroidBack(requestClose);
+
+  // A tapped notification can open another screen, which the sheet would otherwise cover.
+  const navigation = use(NavigationContext);
+  const handleBlur = useEffectEvent(requestClose);
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
 
   return (
     <BottomSheetModal

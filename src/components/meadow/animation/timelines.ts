@@ -21,7 +21,8 @@ export type DogJoint =
   | 'blink'
   | 'tail'
   | 'stride'
-  | 'paws';
+  | 'paws'
+  | 'speechLift';
 
 export interface ObjectTimeline {
   name: CareObjectName;
@@ -118,6 +119,7 @@ const TREAT: ActivityTimeline = {
     paws: [...spreadValues(0, 0.12, [0, 1]), ...spreadValues(0.5, 0.62, [1, 0])],
     stretch: spreadValues(0.18, 0.7, [0, -0.1, 0.08, 0.04, -0.08, 0]),
     hop: spreadValues(0.3, 0.6, [0, 52, 0]),
+    speechLift: spreadValues(0, 0.5, [0, 44, 0]),
     ears: spreadValues(0.3, 0.66, [0, -6, 42, 0]),
     headTilt: [...spreadValues(0, 0.3, [0, 12, 0]), ...repeatValues(0.62, 1, 3, [6, -6])],
     tail: repeatValues(0, 1, 9, [16, -10]),
@@ -149,12 +151,14 @@ const PLAY: ActivityTimeline = {
     tilt: spreadValues(0.06, 0.66, [0, -12, 0, 14, 0, -10, 0]),
     ears: repeatValues(0.08, 0.68, 4, [38, 0]),
     paws: [...repeatValues(0.06, 0.66, 4, [0.7, 0]), ...spreadValues(0.7, 1, [0, 1, 1, 0])],
+    speechLift: [...spreadValues(0.42, 0.56, [0, 56]), ...spreadValues(0.94, 1, [56, 0])],
     headY: spreadValues(0.66, 0.94, [0, 5, -4, 5, 0]),
     tail: repeatValues(0, 1, 14, [18, -12]),
   },
   objects: [
     {
       name: 'ball',
+      isBehindDog: true,
       x: [[0, 100], ...spreadValues(0.18, 0.62, [-44, 250, 100])],
       y: [
         ...spreadValues(0, 0.5, [200, 60, 180, 70, 180, 80, -40]),
@@ -167,9 +171,15 @@ const PLAY: ActivityTimeline = {
   ],
 };
 
-// The dog's offsets at even steps of a lap around the meadow.
-const WALK_X = [0, -84, -70, 10, 88, 76, 0];
-const WALK_Y = [0, -18, -76, -98, -72, -18, 0];
+// The dog's offsets at even steps of an elliptical lap around the meadow.
+const LAP_STEP_COUNT = 160;
+const LAP_ANGLES = Array.from(
+  { length: LAP_STEP_COUNT + 1 },
+  (_, step) => (2 * Math.PI * step) / LAP_STEP_COUNT,
+);
+const WALK_X = LAP_ANGLES.map((angle) => -96 * Math.sin(angle));
+const WALK_Y = LAP_ANGLES.map((angle) => 48 * (Math.cos(angle) - 1));
+const PAW_PRINT_STEPS = [10, 30, 50, 70, 90, 110, 130];
 
 const WALK: ActivityTimeline = {
   durationMs: 5200,
@@ -193,12 +203,12 @@ const WALK: ActivityTimeline = {
     tail: repeatValues(0, 1, 14, [14, -10]),
   },
   objects: [
-    ...WALK_X.slice(0, -1).map((x, index): ObjectTimeline => ({
+    ...PAW_PRINT_STEPS.map((step): ObjectTimeline => ({
       name: 'pawPrint',
       isBehindDog: true,
-      x: holdValue(100 + x),
-      y: holdValue(184 + (WALK_Y[index] ?? 0)),
-      scale: showBetween(0.02 + (index * 0.88) / 6, 1, 1.1),
+      x: holdValue(100 + (WALK_X[step] ?? 0)),
+      y: holdValue(184 + (WALK_Y[step] ?? 0)),
+      scale: showBetween((0.88 * step) / LAP_STEP_COUNT, 1, 1.1),
     })),
     {
       name: 'butterfly',
@@ -284,7 +294,6 @@ export const MOOD_TIMELINES: Record<DogMood, Timeline & { expression: DogExpress
       stretch: BREATHING.stretch,
       headY: spreadValues(0, 1, [4, 8, 13, 4]),
       headTilt: spreadValues(0, 1, [5, 8, 12, 5]),
-      blink: spreadValues(0.2, 0.9, [0, 1, 1, 0]),
     },
     objects: [0.6, 0.9].map((scale) => ({
       name: 'snore',

@@ -125,6 +125,7 @@ export function useDogAnimation(mood: DogMood, run: ActivityRun | null, isVisibl
       tail: sampleJoint('tail'),
       stride: sampleJoint('stride'),
       paws: sampleJoint('paws'),
+      speechLift: sampleJoint('speechLift'),
     };
   });
 
