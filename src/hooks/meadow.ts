@@ -14,6 +14,7 @@ import { enqueueWrite, type WriteDefinition } from '@/services/writeQueue';
 
 import { dogKeys } from './dogs';
 import { homeKeys } from './home';
+import { rewardKeys } from './rewards';
 import { usePendingWrites } from './writeQueue';
 
 export const meadowKeys = { all: ['meadow'] as const };
@@ -62,8 +63,8 @@ function sendMeadowWrite(write: MeadowWrite, headers: IdempotencyHeaders): Promi
 
 /** Other queries whose data a write changes. */
 const AFFECTED_QUERY_KEYS = {
-  care: [homeKeys.all],
-  purchase: [homeKeys.all],
+  care: [homeKeys.all, rewardKeys.all],
+  purchase: [homeKeys.all, rewardKeys.all],
   createDog: [homeKeys.all],
   updateDog: [homeKeys.all, dogKeys.all],
   place: [],

@@ -9,12 +9,13 @@ const OWNED_BALL = buildDecoration({ isOwned: true, position: { x: 0.5, y: 0.5 }
 async function renderMeadow(overrides: Partial<Meadow> = {}, url = '/meadow', now?: string) {
   mockApi('GET /meadow', buildMeadow(overrides));
   await renderRoute(url, { now });
-  const scene = await screen.findByTestId('meadow-scene');
+  const scene = await screen.findByTestId('meadow-scene', { includeHiddenElements: true });
   fireEvent(scene, 'layout', { nativeEvent: { layout: { width: 390, height: 560 } } });
 }
 
 async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }
 
 function findBalance(boneCount: number) {

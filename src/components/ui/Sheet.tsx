@@ -25,8 +25,10 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { useAndroidBack } from './useAndroidBack';
+import { useIsTopSheet } from './useIsTopSheet';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const BACKDROP_PROPS = { appearsOnIndex: 0, disappearsOnIndex: -1, accessible: false };
 const ANIMATION_CONFIG = { duration: durationsMs.regular };
 
 export const IsInSheetContext = createContext(false);
@@ -60,13 +62,21 @@ function StaticBackdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior={0} />;
 }
 
-const BACKDROP_PROPS = { appearsOnIndex: 0, disappearsOnIndex: -1, accessible: false };
+/** Keeps VoiceOver from reaching the screen under the sheet. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
 
 function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
   const { onClose, title, header, footer, fullHeight, isDirty, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTopSheet = useIsTopSheet();
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
@@ -90,6 +100,7 @@ function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
       // The modal also reports the dismissal that follows an unmount, when the ref is null.
       onDismiss={() => modalRef.current && onClose()}
       accessible={false}
+      containerComponent={ModalContainer}
       stackBehavior="push"
       topInset={insets.top + spacing.lg}
       snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
@@ -105,7 +116,8 @@ function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
       <IsInSheetContext value>
         <BottomSheetScrollView
           role="dialog"
-          aria-modal
+          aria-modal={isTopSheet}
+          aria-hidden={!isTopSheet}
           aria-label={title}
           keyboardShouldPersistTaps="handled"
           stickyHeaderIndices={[0]}
@@ -135,6 +147,7 @@ function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: { backgroundColor: colors.background, borderRadius: radius.sheet },
   handle: { width: sizes.touchTarget, backgroundColor: colors.border },
   header: {

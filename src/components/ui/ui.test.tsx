@@ -12,7 +12,7 @@ function renderQueryView(state: { data?: string; error?: ApiError }) {
 }
 
 async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 test('QueryView keeps cached data when a refetch fails offline', () => {
