@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { CountBadge, Icon, Text, Touchable } from '@/components/ui';
 import { createThemedStyles, radius, shadows, sizes, spacing } from '@/design';
 
 type TabIconName = 'home' | 'calendar' | 'book' | 'leaf' | 'people' | 'clipboard';
@@ -22,7 +22,8 @@ export function MainTabBar({ state, descriptors, navigation, insets }: BottomTab
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {
           const isFocused = state.index === index;
-          const label = descriptors[route.key]?.options.title ?? route.name;
+          const { title: label = route.name, tabBarBadge } = descriptors[route.key]?.options ?? {};
+          const badgeCount = Number(tabBarBadge ?? 0);
           const icon = TAB_ICONS[route.name] ?? 'home';
           const color = isFocused ? 'primary' : 'textSecondary';
           const selectTab = () => {
@@ -38,7 +39,7 @@ export function MainTabBar({ state, descriptors, navigation, insets }: BottomTab
             <Touchable
               key={route.key}
               role="tab"
-              aria-label={label}
+              aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
               aria-selected={isFocused}
               onPress={selectTab}
               style={styles.tab}
@@ -56,6 +57,9 @@ export function MainTabBar({ state, descriptors, navigation, insets }: BottomTab
               >
                 {label}
               </Text>
+              <View style={styles.badge}>
+                <CountBadge count={badgeCount} />
+              </View>
             </Touchable>
           );
         })}
@@ -74,6 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.bar,
   },
+  badge: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: spacing.xs },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
