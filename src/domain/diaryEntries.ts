@@ -91,21 +91,20 @@ export function listDdayEvents(dog: DiaryDog, entries: readonly DiaryEntry[], to
   ];
 }
 
+function getSeriesKey({ type, vaccine, title }: DiaryEntry): string {
+  return `${type} ${vaccine ?? title.toLowerCase()}`;
+}
+
 /** The due date of the latest record of each vaccine, and upcoming vet visits, earliest first. */
 export function listDueEvents(dog: DiaryDog, entries: readonly DiaryEntry[], today: string) {
-  const dogEntries = sortEntries(entries.filter((entry) => entry.dogId === dog.id));
-  const oldestFirstVaccinations = dogEntries.filter(({ type }) => type === 'vaccine').reverse();
-  const latestByVaccine = new Map(
-    oldestFirstVaccinations.map((entry) => [entry.vaccine ?? entry.title.toLowerCase(), entry]),
-  );
-  const followUps = dogEntries.filter(
-    ({ type, nextDueDate }) => type === 'vet' && nextDueDate && nextDueDate >= today,
-  );
-  return [...latestByVaccine.values(), ...followUps]
+  const oldestFirstEntries = sortEntries(entries.filter(({ dogId }) => dogId === dog.id)).reverse();
+  const latestBySeries = new Map(oldestFirstEntries.map((entry) => [getSeriesKey(entry), entry]));
+  return [...latestBySeries.values()]
     .flatMap((entry): DiaryEvent[] => {
       const date = entry.nextDueDate;
       return date ? [buildEvent({ kind: 'due', dog, entry, date, yearCount: 0 }, today)] : [];
     })
+    .filter((event) => event.entry?.type === 'vaccine' || event.remainingDayCount >= 0)
     .sort(compareByDate);
 }
 

@@ -1,7 +1,7 @@
 import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
-import { sortEntries, type DiaryEntry } from '@/domain/diaryEntries';
+import { sortEntries, type DiaryDog, type DiaryEntry } from '@/domain/diaryEntries';
 import { applyPendingWrites, type RecordWrite } from '@/domain/recordWrites';
 import {
   createDiaryEntry,
@@ -88,7 +88,14 @@ export function useDiaryEntries(dogId: string) {
   return { query, entries };
 }
 
-/** Keeps each dog's diary cached, so that it opens offline even if it was never viewed. */
-export function useDiaryPrefetch(dogIds: readonly string[]): void {
-  useQueries({ queries: dogIds.map(createEntriesQuery) });
+/** Caches the diaries of exactly `dogs`, so that each opens offline even if it was never viewed. */
+export function useDiaryPrefetch(dogs: readonly DiaryDog[] | undefined): void {
+  useQueries({ queries: dogs?.map(({ id }) => createEntriesQuery(id)) ?? [] });
+  useEffect(() => {
+    if (!dogs) return;
+    queryClient.removeQueries({
+      queryKey: diaryKeys.all,
+      predicate: ({ queryKey: [, dogId] }) => dogs.every(({ id }) => id !== dogId),
+    });
+  }, [dogs]);
 }

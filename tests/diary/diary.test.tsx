@@ -1,6 +1,8 @@
 import { dehydrate, focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { diaryKeys } from '@/hooks/diaryEntries';
+import { dogKeys } from '@/hooks/dogs';
 import type { DiaryEntryResponse } from '@/network/generated';
 import { serializeCache } from '@/query/persistence';
 import { queryClient } from '@/query/queryClient';
@@ -129,6 +131,16 @@ test('a family member sees the entries without controls', async () => {
 
   expect(await screen.findByText('8.2 kg')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Add weight|1 Mar 2027/ })).toBeNull();
+});
+
+test('the cached diary of a dog that the user no longer has is removed', async () => {
+  await openDiary('weight', [buildDiaryEntry()]);
+  await screen.findByText('8.2 kg');
+  mockApi('GET /dogs', createPage([]));
+
+  await act(() => queryClient.invalidateQueries({ queryKey: dogKeys.all }));
+
+  await waitFor(() => expect(queryClient.getQueryData(diaryKeys.entries('dog-1'))).toBeUndefined());
 });
 
 test('five years of daily weights mount only the visible rows', async () => {

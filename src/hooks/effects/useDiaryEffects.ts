@@ -80,5 +80,5 @@ export function useDiaryEffects(): void {
   useReminderScheduling();
   useSignOutCleanup();
   useBreedList();
-  useDiaryPrefetch(useDogList().data?.map(({ id }) => id) ?? []);
+  useDiaryPrefetch(useDogList().data);
 }
