@@ -5,7 +5,7 @@ import { useAdapters } from '@/device/AdapterContext';
 const PERMISSION_KEY = ['notificationPermission'];
 
 /** The status is read again on return to the foreground, as the user may change it in Settings. */
-export function useNotificationPermission() {
+export function useNotificationAuthorization() {
   const { notificationPermission } = useAdapters();
   const queryClient = useQueryClient();
   const { data: status } = useQuery({
@@ -20,3 +20,5 @@ export function useNotificationPermission() {
 
   return { status, request };
 }
+
+export { useNotificationAuthorization as useNotificationPermission };

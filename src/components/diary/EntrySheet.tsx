@@ -49,6 +49,19 @@ function buildDefaultValues(draft: EntryDraft, today: string): DiaryEntryFormInp
   };
 }
 
+function buildEntry(draft: EntryDraft, fields: DiaryEntryFormOutput): DiaryEntry {
+  const vaccine = fields.type === 'vaccine' ? fields.vaccine : null;
+  return {
+    ...fields,
+    vaccine,
+    title: vaccine ? '' : fields.title,
+    id: draft.id ?? randomUUID(),
+    dogId: draft.dogId,
+    // Until the server assigns it, the time orders a new entry after all existing ones.
+    sequenceNumber: draft.sequenceNumber ?? Date.now(),
+  };
+}
+
 export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () => void }) {
   const { t } = useTranslation('diary');
   const formatEntryTitle = useFormatEntryTitle();
@@ -67,16 +80,7 @@ export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () 
   }
 
   function saveEntry(fields: DiaryEntryFormOutput) {
-    const vaccine = fields.type === 'vaccine' ? fields.vaccine : null;
-    const record = {
-      ...fields,
-      vaccine,
-      title: vaccine ? '' : fields.title,
-      id: draft.id ?? randomUUID(),
-      dogId: draft.dogId,
-      // Until the server assigns it, the time orders a new entry after all existing ones.
-      sequenceNumber: draft.sequenceNumber ?? Date.now(),
-    };
+    const record = buildEntry(draft, fields);
     return queueWrite({ action: draft.id ? 'update' : 'create', record });
   }
 

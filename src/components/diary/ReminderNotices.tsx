@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, ListCard, ListRow, Notice } from '@/components/ui';
 import { useAdapters } from '@/device/AdapterContext';
 import { planTriggers, toLocalDate, type Reminder } from '@/domain/reminderSchedule';
-import { useNotificationPermission } from '@/hooks/notificationPermission';
+import { useNotificationAuthorization } from '@/hooks/notificationPermission';
 import { useFormatters } from '@/i18n/useFormatters';
 import { invalidateScheduledReminders } from '@/services/reminderScheduler';
 
@@ -12,7 +12,7 @@ export function ReminderNotices({ reminders, now }: { reminders: Reminder[]; now
   const { t } = useTranslation(['diary', 'ui']);
   const { formatDate } = useFormatters();
   const { systemSettings } = useAdapters();
-  const { status, request } = useNotificationPermission();
+  const { status, request } = useNotificationAuthorization();
   const { triggers, firstOmitted } = planTriggers(reminders, now);
   if (triggers.length === 0 || status === undefined) return null;
 

@@ -6,7 +6,7 @@ import { Badge, IconTile, Switch } from '@/components/ui';
 import type { RecordWrite } from '@/domain/recordWrites';
 import { hasEnded, type Reminder } from '@/domain/reminderSchedule';
 import { useRefetchDoses } from '@/hooks/care';
-import { useNotificationPermission } from '@/hooks/notificationPermission';
+import { useNotificationAuthorization } from '@/hooks/notificationPermission';
 import { queueRecordWrite } from '@/hooks/recordWrites';
 import { reminderWrite, useReminders } from '@/hooks/reminders';
 import { useNow } from '@/hooks/useNow';
@@ -57,7 +57,7 @@ export function ReminderSection({ dog }: { dog: DogResponse }) {
   const now = useNow();
   const { query, reminders } = useReminders();
   const refetchDoses = useRefetchDoses();
-  const permission = useNotificationPermission();
+  const permission = useNotificationAuthorization();
   const [form, setForm] = useState<{ reminder?: Reminder }>();
   const dogReminders = reminders.filter(({ dogId }) => dogId === dog.id);
 

@@ -12,7 +12,7 @@ import { useBreedList } from '../breeds';
 import { diaryEntryWrite, useDiaryPrefetch } from '../diaryEntries';
 import { useDogList } from '../dogs';
 import { meadowWriteDefinitions } from '../meadowWrites';
-import { useNotificationPermission } from '../notificationPermission';
+import { useNotificationAuthorization } from '../notificationPermission';
 import { reminderWrite, useReminders } from '../reminders';
 import { useIsWriteQueueLoaded } from '../writeQueue';
 
@@ -28,7 +28,7 @@ function useReminderScheduling(): void {
   const { localNotifications, crashReporter } = useAdapters();
   const { query, reminders } = useReminders();
   const { data: dogs } = useDogList();
-  const { status: permissionStatus } = useNotificationPermission();
+  const { status: permissionStatus } = useNotificationAuthorization();
   const isQueueLoaded = useIsWriteQueueLoaded();
   const language = useLanguage();
   const isPartial = query.data === undefined;
