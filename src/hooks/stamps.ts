@@ -18,7 +18,9 @@ function isAlreadyStampedError(error: Error): boolean {
 export function useCreateStamp() {
   const queryClient = useQueryClient();
   return useApiMutation({
-    mutationFn: async (_variables: void, { headers }) => (await createStamp({ headers })).data,
+    // The date is not sent. It only keeps a failed attempt's idempotency key from being reused
+    // on a later day.
+    mutationFn: async (_dateKst: string, { headers }) => (await createStamp({ headers })).data,
     invalidates: [homeKeys.all, rewardKeys.all, meadowKeys.all, currentUserKeys.all],
     isErrorHandled: isAlreadyStampedError,
     onSuccess: ({ voucher }) => playHaptic(voucher ? 'success' : 'impact'),

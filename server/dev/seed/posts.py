@@ -105,8 +105,7 @@ def seed_reports(accounts: DemoAccounts, user_ids: list[UUID]) -> None:
     report_content(accounts.guardian.id, reported_comment, "abuse")
 
 
-def seed_posts(accounts: DemoAccounts) -> None:
-    user_ids = [user.id for user, _ in accounts.customers]
+def seed_friends_posts(accounts: DemoAccounts, user_ids: list[UUID]) -> None:
     for index, is_visitor_post, age_minutes, scenes, like_count, body in FRIENDS_ROWS:
         owner, dog = accounts.customers[index]
         author = accounts.staff if is_visitor_post else owner
@@ -123,10 +122,18 @@ def seed_posts(accounts: DemoAccounts) -> None:
         if is_visitor_post:
             add_comments(post, [owner.id], ("예쁘게 찍어 주셔서 고마워요!",))
 
+
+def seed_board_posts(accounts: DemoAccounts, user_ids: list[UUID]) -> None:
     for index, age_minutes, scenes, like_count, body, comments in BOARD_ROWS:
         author, dog = accounts.customers[index]
         post = insert_post(author, age_minutes, body)
         add_pictures(post, dog, scenes)
         add_likes(post, user_ids[:like_count])
         add_comments(post, user_ids, comments)
+
+
+def seed_posts(accounts: DemoAccounts) -> None:
+    user_ids = [user.id for user, _ in accounts.customers]
+    seed_friends_posts(accounts, user_ids)
+    seed_board_posts(accounts, user_ids)
     seed_reports(accounts, user_ids)

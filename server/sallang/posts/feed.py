@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Uuid, any_, bindparam, func, select
+from sqlalchemy import Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from sallang.core.database import db
@@ -69,12 +69,12 @@ def list_images_by_post(post_ids: list[UUID]) -> defaultdict[UUID, list[StoredIm
     return images_by_post
 
 
-def build_post_dog(row: Row[Any]) -> PostDog:
+def build_post_dog(row: Any) -> PostDog:
     appearance = DogAppearance(coat=row.coat, ears=row.ears)
     return PostDog(id=row.dog_id, name=row.dog_name, appearance=appearance)
 
 
-def build_post_responses(rows: Sequence[Row[Any]]) -> list[PostResponse]:
+def build_post_responses(rows: Sequence[Any]) -> list[PostResponse]:
     images_by_post = list_images_by_post([row.id for row in rows])
     return [
         PostResponse(

@@ -37,7 +37,9 @@ TARGET_COLUMNS: dict[type[ReportableContent], Any] = {
 }
 
 
-def select_reported_content(model: type[ReportableContent], kind: ContentKind) -> Select[Any]:
+def select_reported_content(
+    model: type[ReportableContent], kind: ContentKind
+) -> Select[*tuple[Any, ...]]:
     pending_reasons = (
         select(Report.reason)
         .where(TARGET_COLUMNS[model] == model.id, ~Report.is_reviewed)

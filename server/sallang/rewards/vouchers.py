@@ -51,7 +51,7 @@ def issue_voucher(user_id: UUID) -> Voucher:
     columns = {"user_id": user_id, "issued_at": now, "expires_at": calculate_voucher_expiry(now)}
     # Retry on a code collision.
     while True:
-        voucher = db.session.scalar(INSERT_VOUCHER, [{**columns, "code": generate_voucher_code()}])
+        voucher = db.session.scalar(INSERT_VOUCHER, {**columns, "code": generate_voucher_code()})
         if voucher is not None:
             return voucher
 

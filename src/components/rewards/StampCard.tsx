@@ -54,7 +54,7 @@ export function StampCard({ card: homeCard }: { card: StampCardResponse }) {
           icon={card.isStampedToday ? 'checkmark-circle' : 'paw'}
           label={t(card.isStampedToday ? 'card.stamped' : 'card.stamp')}
           loading={createStamp.isPending}
-          onPress={() => createStamp.mutate(undefined, { onSuccess: setStamp })}
+          onPress={() => createStamp.mutate(card.dateKst, { onSuccess: setStamp })}
         />
       </Row>
       <StampGrid card={card} animatesLastStamp={stamp?.card === card} />
