@@ -46,7 +46,11 @@ async function addCustomerWithDog(page: Page, name: string, dogName: string) {
   await expect(page.getByRole('button', { name: /Maltese · 3\.8 kg/ })).toBeVisible();
 }
 
-test('staff confirm a request, check the dog in and check it out', async ({ createUser, openApp, setClock }) => {
+test('staff confirm a request, check the dog in and check it out', async ({
+  createUser,
+  openApp,
+  setClock,
+}) => {
   const guardian = await createUser();
   const dog = await createDog(guardian);
   const booking = await guardian.api.post('/bookings', buildDaycare(dog.id, '2027-03-01'));
@@ -62,7 +66,10 @@ test('staff confirm a request, check the dog in and check it out', async ({ crea
   expect((await guardian.api.get(`/bookings/${booking.id}`)).status).toBe('completed');
 });
 
-test('the guardian sees the estimate and the reason that staff gave', async ({ createUser, openApp }) => {
+test('the guardian sees the estimate and the reason that staff gave', async ({
+  createUser,
+  openApp,
+}) => {
   const guardian = await createUser();
   const dog = await createDog(guardian);
   const booking = await guardian.api.post('/bookings', buildDaycare(dog.id, SATURDAY));
@@ -81,7 +88,11 @@ test('the guardian sees the estimate and the reason that staff gave', async ({ c
   await expect(guardianPage.getByText('First visit').first()).toBeVisible();
 });
 
-test('staff undo a check-out and a check-in, then cancel the booking', async ({ api, createUser, openApp }) => {
+test('staff undo a check-out and a check-in, then cancel the booking', async ({
+  api,
+  createUser,
+  openApp,
+}) => {
   const dog = await createDog(await createUser());
   const staff = await createUser({ role: 'staff' });
   const booking = await api.post('/dev/bookings', { dogId: dog.id, status: 'completed' });
@@ -103,7 +114,11 @@ test('staff undo a check-out and a check-in, then cancel the booking', async ({ 
   await expect(page.getByText('This booking was cancelled.')).toBeVisible();
 });
 
-test('a Saturday runs from a phone booking to the last check-out', async ({ createUser, openApp, setClock }) => {
+test('a Saturday runs from a phone booking to the last check-out', async ({
+  createUser,
+  openApp,
+  setClock,
+}) => {
   test.slow();
   const guardian = await createUser();
   const [bori, mochi] = [await createDog(guardian), await createDog(guardian, 'Mochi')];
@@ -128,7 +143,10 @@ test('a Saturday runs from a phone booking to the last check-out', async ({ crea
     await page.getByRole('radio', { name: 'Daycare' }).click();
     await pressButton(page, 'Choose dates');
     await page.getByRole('checkbox', { name: 'Saturday, 6 March' }).click();
-    await page.getByRole('radiogroup', { name: 'Pick-up' }).getByRole('radio', { name: '18:00' }).click();
+    await page
+      .getByRole('radiogroup', { name: 'Pick-up' })
+      .getByRole('radio', { name: '18:00' })
+      .click();
     await pressButton(page, 'Review');
     await page.getByRole('switch', { name: 'Check in now' }).setChecked(false);
     await pressButton(page, 'Book for customer');
@@ -166,7 +184,10 @@ test('a Saturday runs from a phone booking to the last check-out', async ({ crea
   });
 });
 
-test('the account that enters an owner invite receives the dog', async ({ createUser, openApp }) => {
+test('the account that enters an owner invite receives the dog', async ({
+  createUser,
+  openApp,
+}) => {
   const staffPage = await openApp(await createUser({ role: 'staff' }), '/staff');
   await addCustomerWithDog(staffPage, 'Junghee', 'Boksil');
   const inviteResponse = staffPage.waitForResponse(
@@ -181,7 +202,9 @@ test('the account that enters an owner invite receives the dog', async ({ create
   await pressButton(page, 'Join');
 
   await expect(page.getByText(/Boksil/).first()).toBeVisible();
-  expect((await guardian.api.get('/dogs')).items).toMatchObject([{ name: 'Boksil', role: 'owner' }]);
+  expect((await guardian.api.get('/dogs')).items).toMatchObject([
+    { name: 'Boksil', role: 'owner' },
+  ]);
 });
 
 test('a pinned announcement shows on Home and is pushed', async ({ api, createUser, openApp }) => {

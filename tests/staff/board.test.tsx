@@ -43,7 +43,7 @@ test('a hotel row shows its night, its next dose and the missing photo', async (
     startAt: '2027-02-28T10:00:00+09:00',
     endAt: '2027-03-03T10:00:00+09:00',
     unitCount: 3,
-    alerts: { vaccinationFlags: [], nextDoseTime: '13:00', hasAllergies: false },
+    nextDoseTime: '13:00',
   });
 
   await renderBoard({ items: [booking] });

@@ -2,10 +2,11 @@ import datetime as dt
 from uuid import UUID
 
 from sallang.bookings.schemas import BookingSummary
-from sallang.care_records.schemas import CareAlerts
+from sallang.care_records.schemas import VaccinationFlag
 from sallang.core.pagination import Page
 from sallang.core.schemas import CalendarDate, RequestSchema, ResponseSchema
 from sallang.venue.models import Service
+from sallang.venue.schemas import ClockTime
 
 
 class BoardQuery(RequestSchema):
@@ -13,11 +14,16 @@ class BoardQuery(RequestSchema):
 
 
 class BoardBooking(BookingSummary):
-    """`hasMedia` and `hasCareLog` refer to today, and are false unless the dog is checked in."""
+    """`vaccinationFlags` is filled in only for a request, and `has*` only for a checked-in dog.
+
+    `nextDoseTime`, `hasMedia` and `hasCareLog` refer to today.
+    """
 
     user_id: UUID | None
     note: str
-    alerts: CareAlerts
+    vaccination_flags: list[VaccinationFlag]
+    next_dose_time: ClockTime | None
+    has_allergies: bool
     has_media: bool
     has_care_log: bool
 
@@ -42,7 +48,7 @@ class ServiceOccupancy(ResponseSchema):
 
 
 class StaffBoard(ResponseSchema):
-    """`requests` holds the earliest few of the `requestCount` pending requests of all dates."""
+    """`requests` holds the earliest of the `requestCount` pending requests of all dates."""
 
     date: dt.date
     occupancy: list[ServiceOccupancy]

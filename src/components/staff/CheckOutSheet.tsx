@@ -26,7 +26,7 @@ export function CheckOutSheet({ booking, onClose }: CheckOutSheetProps) {
   const { id: dogId = '', name } = booking.dog ?? {};
   const pendingUploadCount = usePendingUploadCount(dogId);
   const boardBooking = useStaffBoard(today).data?.items.find(({ id }) => id === booking.id);
-  const nextDoseTime = boardBooking?.alerts.nextDoseTime;
+  const nextDoseTime = boardBooking?.nextDoseTime;
   const lacksCareLog = isStay(booking) && boardBooking?.hasCareLog === false;
 
   function handleCheckedOut() {

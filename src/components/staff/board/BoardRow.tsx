@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { BookingStatusBadge } from '@/components/bookings/BookingStatusBadge';
 import { useBookingFormatters } from '@/components/bookings/useBookingFormatters';
-import { Button, DogAvatar, Icon, ListRow, ServiceIcon } from '@/components/ui';
+import { Button, DogAvatar, ListRow, ServiceIcon } from '@/components/ui';
 import { isCheckOutDue } from '@/domain/staffBoard';
 import { toVenueDate } from '@/domain/venueTime';
 import type { BoardBooking } from '@/network/generated';
@@ -28,21 +27,16 @@ export function BoardRow({ booking, date, now, onOpenSheet }: BoardRowProps) {
   const { t } = useTranslation('staff');
   const { formatDogNames } = useBookingFormatters();
   const subtitle = useBoardSubtitle(booking, date, now);
-  const { id, dog, service, status, alerts } = booking;
+  const { id, dog, service, status } = booking;
   const name = formatDogNames([dog]);
   const nextAction = date === toVenueDate(now) ? getNextAction(booking, now) : undefined;
-  const vaccinationAlert = status === 'confirmed' && alerts.vaccinationFlags.length > 0 && (
-    <View role="img" aria-label={t('board.vaccinationAlert')}>
-      <Icon name="alert-circle" color="danger" />
-    </View>
-  );
 
   return (
     <ListRow
       title={name}
       subtitle={subtitle}
       leading={dog ? <DogAvatar dog={dog} /> : <ServiceIcon service={service} />}
-      trailing={nextAction ? vaccinationAlert : <BookingStatusBadge status={status} />}
+      trailing={!nextAction && <BookingStatusBadge status={status} />}
       onPress={() =>
         status === 'checked_in' ? onOpenSheet('menu') : router.push(`/bookings/${id}`)
       }

@@ -62,11 +62,11 @@ export function RequestCard({ booking, bookings, onReject }: RequestCardProps) {
       </Touchable>
       {booking.note ? <InlineNote icon="chatbox-outline" text={booking.note} /> : null}
       {lastBookings
-        .filter(({ alerts }) => alerts.vaccinationFlags.length > 0)
-        .map(({ id, dog, alerts }) => (
+        .filter(({ vaccinationFlags }) => vaccinationFlags.length > 0)
+        .map(({ id, dog, vaccinationFlags }) => (
           <Stack key={id} gap="xxs">
             {!hasOneDog && <Text variant="captionStrong">{dog?.name}</Text>}
-            <VaccinationFlagNote flags={alerts.vaccinationFlags} />
+            <VaccinationFlagNote flags={vaccinationFlags} />
           </Stack>
         ))}
       <Row align="stretch">

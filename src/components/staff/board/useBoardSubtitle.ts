@@ -11,7 +11,7 @@ export function useBoardSubtitle(booking: BoardBooking, date: string, now: Date)
   const { t } = useTranslation(['staff', 'common']);
   const { formatTime, formatDateTime } = useFormatters();
   const { formatTimeRange, formatUnits } = useBookingFormatters();
-  const { service, status, startAt, endAt, unitCount, alerts } = booking;
+  const { service, status, startAt, endAt, unitCount, nextDoseTime, hasAllergies } = booking;
   const isToday = date === toVenueDate(now);
   const isInCare = isToday && status === 'checked_in';
   const [startDate, endDate] = [toVenueDate(startAt), toVenueDate(endAt)];
@@ -35,8 +35,8 @@ export function useBoardSubtitle(booking: BoardBooking, date: string, now: Date)
   return [
     t(`common:services.${service}`),
     describeSchedule(),
-    isToday && alerts.nextDoseTime && t('board.medicine', { time: alerts.nextDoseTime }),
-    isInCare && alerts.hasAllergies && t('board.allergies'),
+    isToday && nextDoseTime && t('board.medicine', { time: nextDoseTime }),
+    isInCare && hasAllergies && t('board.allergies'),
     isInCare && isStay(booking) && !booking.hasMedia && t('board.noPhoto'),
   ]
     .filter(Boolean)
