@@ -9,6 +9,7 @@ const TEXT_PAIRS: [text: ColorName, background: ColorName][] = [
     ['textSecondary', tint],
   ]),
   ['textSecondary', 'selectedSurface'],
+  ['primary', 'raisedSurface'],
   ['onPrimary', 'primary'],
   ['onAccent', 'accent'],
   ['onDanger', 'danger'],

@@ -11,7 +11,7 @@ import { Ball, Cloud, Heart, Sparkle } from './Scenery';
 const { amber, coral, cream, darkStone, honey, leaf, lightTeal, lightWater, white } = palette;
 const LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-const WHITE_DOG: DogAppearance = { coat: 'cream', ears: 'fluffy' };
+const CREAM_DOG: DogAppearance = { coat: 'cream', ears: 'fluffy' };
 const RED_DOG: DogAppearance = { coat: 'red', ears: 'erect' };
 
 interface Picture {
@@ -43,11 +43,11 @@ const PICTURES = {
     <Rect x={-6} y={-17} width={24} height={14} rx={4} fill={cream} />
     <Path d="M8 20h10v18l-5-5-5 5z" fill={coral} />
   </> },
-  chat: { expression: 'happy', appearance: WHITE_DOG, object: <>
+  chat: { expression: 'happy', appearance: CREAM_DOG, object: <>
     <Path d="M-14-24h28a16 16 0 0 1 16 16v8a16 16 0 0 1-16 16H-8l-16 12 2-14A16 16 0 0 1-30 0v-8a16 16 0 0 1 16-16z" fill={lightTeal} />
     <Path d="M-14-4h.1M0-4h.1M14-4h.1" stroke={white} strokeWidth={8} {...LINE} />
   </> },
-  notifications: { expression: 'asleep', appearance: WHITE_DOG, object: <>
+  notifications: { expression: 'asleep', appearance: CREAM_DOG, object: <>
     <Circle cy={21} r={7} fill={amber} /><Circle cy={-26} r={4} fill={amber} />
     <Path d="M0-25c14 0 19 11 19 22 0 9 7 12 7 17q0 5-5 5h-42q-5 0-5-5c0-5 7-8 7-17 0-11 5-22 19-22z" fill={honey} />
   </> },
@@ -76,7 +76,7 @@ const PICTURES = {
     <G transform="scale(0.8)"><Cloud color={darkStone} /></G>
     <Path d="M-20-22L20 22" stroke={coral} strokeWidth={5} {...LINE} />
   </> },
-  lock: { expression: 'worried', appearance: WHITE_DOG, object: <>
+  lock: { expression: 'worried', appearance: CREAM_DOG, object: <>
     <Path d="M-13-4v-10a13 13 0 0 1 26 0v10" stroke={darkStone} strokeWidth={6} {...LINE} />
     <Rect x={-23} y={-7} width={46} height={36} rx={9} fill={honey} />
     <Path d="M0 7v8" stroke={palette.bark} strokeWidth={6} {...LINE} />

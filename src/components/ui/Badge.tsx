@@ -52,7 +52,7 @@ export function Dot({ tone = 'success' }: { tone?: Tone }) {
 const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
-    flexShrink: 1,
+    maxWidth: '100%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 10,

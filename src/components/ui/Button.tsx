@@ -89,7 +89,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.control,
   },
-  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radius.chip },
+  small: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.control + spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.chip,
+  },
   flex: { flex: 1 },
   disabled: { opacity: opacity.disabled },
   floating: { borderRadius: radius.full, boxShadow: shadows.floating },

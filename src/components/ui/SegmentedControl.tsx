@@ -58,5 +58,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.chip - 2,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selected: { backgroundColor: colors.raisedSurface, boxShadow: shadows.card },
 }));

@@ -13,7 +13,9 @@ export function useDiscardGuard(isDirty: boolean): () => void {
   const isReleasedRef = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isReleasedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isReleasedRef.current && !(await confirmDiscard())) return;
+    // `source` defaults to this route's key, which a parent navigator would not find.
+    navigation.dispatch({ source: undefined, ...data.action });
   });
 
   return function releaseGuard() {
