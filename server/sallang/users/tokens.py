@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
@@ -43,7 +44,9 @@ def issue_tokens(session_id: UUID, generation: int) -> tuple[str, str]:
     )
 
 
+@lru_cache(maxsize=4096)
 def decode_claims(token: str) -> TokenClaims:
+    """Cached, since a token's claims never change. Expiry and revocation are checked per use."""
     try:
         claims = decode_token(token, allow_expired=True)
     except (jwt.PyJWTError, JWTExtendedException) as error:
