@@ -36,7 +36,8 @@ SELECT_NOTIFICATION_CONTENT = (
 
 @lru_cache(maxsize=2048)
 def format_day(day: date, locale: Locale) -> str:
-    return format_skeleton("MMMEd", day, locale=locale.value)
+    # The app writes English dates with the day first.
+    return format_skeleton("MMMEd", day, locale="en_GB" if locale == Locale.EN else locale.value)
 
 
 def format_parameters(parameters: dict[str, Any], locale: Locale) -> dict[str, str]:

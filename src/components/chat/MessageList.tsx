@@ -1,11 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 
 import { ImageViewer } from '@/components/images/ImageViewer';
 import { Notice, QueryView, Skeleton, Spinner, Stack } from '@/components/ui';
-import { sizes, spacing } from '@/design';
+import { createThemedStyles, sizes, spacing } from '@/design';
 import { useChatMessages, useChatThread, usePendingMessages, useThreadSync } from '@/hooks/chat';
 import { useToday } from '@/hooks/useNow';
 import { getErrorMessage } from '@/network/errorMessage';
@@ -38,6 +38,7 @@ interface MessageListProps {
 
 export function MessageList({ threadId, empty, footer }: MessageListProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const today = useToday();
   const history = useChatMessages(threadId);
   const { data: thread } = useChatThread(threadId);
@@ -126,9 +127,9 @@ export function MessageList({ threadId, empty, footer }: MessageListProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  list: { flex: 1 },
+const useStyles = createThemedStyles((colors) => ({
+  list: { flex: 1, borderTopWidth: sizes.hairline, borderTopColor: colors.border },
   content: { paddingHorizontal: sizes.gutter },
   placeholder: { flexGrow: 1, paddingBottom: spacing.lg },
   footer: { paddingVertical: spacing.sm },
-});
+}));

@@ -39,5 +39,5 @@ export default function ChatThreadRoute() {
 }
 
 const styles = StyleSheet.create({
-  customerBar: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs },
+  customerBar: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm },
 });
