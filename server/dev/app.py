@@ -8,11 +8,11 @@ from pydantic import SecretStr
 
 from dev.fake_clock import FakeClock
 from dev.fake_push_sender import FakePushSender
+from dev.fake_rate_limiter import FakeRateLimiter
 from dev.fake_senders import FakeMailSender, FakeSmsSender
 from dev.outbox import Outbox
 from sallang.app import create_app
 from sallang.core.adapters import Adapters
-from sallang.core.rate_limits import limiter
 from sallang.core.settings import Settings
 
 DEV_SECRET_KEY = "development-only-secret-key-0123456789"
@@ -39,14 +39,13 @@ def create_app_with_fakes(
         mail_sender=FakeMailSender(outbox),
         sms_sender=FakeSmsSender(outbox),
         push_sender=FakePushSender(outbox),
+        rate_limiter=FakeRateLimiter(),
         image_executor=ThreadPoolExecutor(1),
         task_broker_url="memory://",
-        rate_limit_storage_url="memory://",
         socket_message_queue_url=None,
         socket_async_mode="threading",
         socket_origins=(public_url, public_url.replace("localhost", "127.0.0.1"), *preview_origins),
     )
     app = create_app(settings, adapters)
     app.extensions.update(fake_clock=clock, outbox=outbox)
-    limiter.enabled = False
     return app

@@ -13,7 +13,6 @@ from sallang.core.adapters import Adapters
 from sallang.core.api import MAX_JSON_BODY_BYTES
 from sallang.core.database import init_database
 from sallang.core.error_handlers import register_error_handlers
-from sallang.core.rate_limits import init_rate_limits
 from sallang.core.routes import blueprint as core_blueprint
 from sallang.core.settings import Settings
 from sallang.core.sockets import init_sockets
@@ -71,7 +70,6 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
 
     init_database(app, settings.database_url)
     init_tokens(app, settings.secret_key.get_secret_value())
-    init_rate_limits(app, adapters.rate_limit_storage_url)
     init_tasks(app, adapters.task_broker_url, [f"sallang.{item.name}" for item in BLUEPRINTS])
     init_sockets(app, adapters)
     register_error_handlers(app)

@@ -13,6 +13,7 @@ from sallang.auth.senders import GatewaySmsSender, SmtpMailSender
 from sallang.core.adapters import Adapters
 from sallang.core.clock import SystemClock
 from sallang.core.logs import LOGGING_CONFIG, init_request_logs
+from sallang.core.rate_limits import RedisRateLimiter
 from sallang.core.settings import ProductionSettings
 from sallang.notifications.gorush import create_push_sender
 
@@ -42,9 +43,9 @@ def create_production_app(
         mail_sender=SmtpMailSender(settings),
         sms_sender=create_sms_sender(settings),
         push_sender=create_push_sender(settings),
+        rate_limiter=RedisRateLimiter(settings.redis_url),
         image_executor=image_executor,
         task_broker_url=settings.redis_url,
-        rate_limit_storage_url=settings.redis_url,
         socket_message_queue_url=settings.redis_url,
         socket_async_mode=socket_async_mode,
         socket_origins=(settings.public_url,),

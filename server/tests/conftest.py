@@ -17,7 +17,6 @@ from dev.settings import DevSettings
 from sallang.auth.sessions import start_session
 from sallang.core.database import db
 from sallang.core.locales import Locale
-from sallang.core.rate_limits import limiter
 from sallang.core.tasks import celery_app
 from sallang.dogs.models import DogMemberRole
 from sallang.users.models import UserRole
@@ -95,10 +94,12 @@ def media_directory(app):
 
 
 @pytest.fixture
-def rate_limits(app, monkeypatch):
+def rate_limits(app):
     """Enforce the production rate limits."""
-    monkeypatch.setattr(limiter, "enabled", True)
-    limiter.reset()
+    rate_limiter = app.extensions["adapters"].rate_limiter
+    rate_limiter.start_counting()
+    yield
+    rate_limiter.stop_counting()
 
 
 @pytest.fixture

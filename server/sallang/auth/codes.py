@@ -5,7 +5,7 @@ import logging
 import secrets
 from datetime import timedelta
 
-from flask_limiter.util import get_remote_address
+from flask import request
 from sqlalchemy.dialects.postgresql import insert
 
 from sallang.auth.messages import CODE_SUBJECT, CODE_TEXT
@@ -64,7 +64,7 @@ def deliver_code(identifier: str, code: str, locale: Locale) -> None:
 
 def send_code(identifier: str, requested_locale: Locale | None) -> None:
     """Commit a new code before sending it, so that no lock is held during SMTP or SMS."""
-    enforce_rate_limit("code-request-address", REQUEST_LIMIT_PER_ADDRESS, get_remote_address())
+    enforce_rate_limit("code-request-address", REQUEST_LIMIT_PER_ADDRESS, request.remote_addr)
     enforce_rate_limit("code-request-identifier", REQUEST_LIMIT_PER_IDENTIFIER, identifier)
     code = f"{secrets.randbelow(1_000_000):06d}"
     with transaction():
@@ -80,7 +80,7 @@ def send_code(identifier: str, requested_locale: Locale | None) -> None:
 
 def consume_code(identifier: str, code: str) -> Locale:
     """Delete the code and return the language it was sent in, or commit a failed attempt."""
-    enforce_rate_limit("code-attempt-address", ATTEMPT_LIMIT_PER_ADDRESS, get_remote_address())
+    enforce_rate_limit("code-attempt-address", ATTEMPT_LIMIT_PER_ADDRESS, request.remote_addr)
     stored_code = db.session.get(SignInCode, identifier, with_for_update=True)
     if (
         stored_code is None

@@ -27,15 +27,20 @@ class SmsSender(Protocol):
     def send(self, phone_number: str, text: str) -> None: ...
 
 
+class RateLimiter(Protocol):
+    def count_request(self, limit: str, key: str) -> int | None:
+        """Return `None` within `limit`, otherwise the seconds until its window ends."""
+
+
 @dataclass(frozen=True)
 class Adapters:
     clock: Clock
     mail_sender: MailSender
     sms_sender: SmsSender | None
     push_sender: PushSender
+    rate_limiter: RateLimiter
     image_executor: Executor
     task_broker_url: str
-    rate_limit_storage_url: str
     socket_message_queue_url: str | None
     socket_async_mode: Literal["gevent", "threading"]
     socket_origins: tuple[str, ...]
