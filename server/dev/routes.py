@@ -7,14 +7,14 @@ from urllib.parse import urlsplit
 
 from flask import Blueprint, Response, current_app, jsonify, request
 
-from dev.fixtures import accounts, bookings, chat, diary, meadow, media, posts, rewards, venue
+from dev.fixtures import accounts, bookings, rewards
 from sallang.core.clock import get_current_time
 from sallang.core.errors import ForbiddenError
 
 LOOPBACK_HOST_NAMES = {"localhost", "127.0.0.1", "::1"}
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev")
-for module in (accounts, bookings, chat, diary, meadow, media, posts, rewards, venue):
+for module in (accounts, bookings, rewards):
     blueprint.register_blueprint(module.blueprint)
 
 
