@@ -5,7 +5,7 @@ import { toVenueDate, toVenueDateTime } from './venueTime';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const WEIGHT_STEPS_KG = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50];
-const MAX_WEIGHT_INTERVAL_COUNT = 3;
+const MAX_WEIGHT_INTERVAL_COUNT = 4;
 const MAX_DATE_TICK_COUNT = 4;
 
 export const RANGE_MONTH_COUNTS = { month: 1, halfYear: 6, year: 12, all: null };

@@ -20,5 +20,3 @@ export function useNotificationAuthorization() {
 
   return { status, request };
 }
-
-export { useNotificationAuthorization as useNotificationPermission };

@@ -7,10 +7,10 @@ from pydantic import TypeAdapter
 from sqlalchemy import Date, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from sallang.bookings.models import ACTIVE_STATUSES, Booking
+from sallang.bookings.models import Booking
 from sallang.care_records.models import CareSheet, DoseRecord, StayMedicine
 from sallang.care_records.rules import DEFAULT_VALIDITY_DAYS, list_due_times, list_vaccination_flags
-from sallang.care_records.schemas import CareAlerts, VaccinationFlag
+from sallang.care_records.schemas import VaccinationFlag
 from sallang.core.clock import get_current_time, get_venue_date, to_venue_date
 from sallang.core.schemas import ResponseSchema
 from sallang.diary.models import DiaryEntry, DiaryEntryType, Vaccine
@@ -73,7 +73,6 @@ HAS_ALLERGIES = (
     .correlate(Booking)
     .label("has_allergies")
 )
-CARE_ALERT_COLUMNS = (VACCINATION_DUE_DATES, MEDICINE_PROGRESS, HAS_ALLERGIES)
 
 
 def build_vaccination_flags(due_dates: object, last_day: date) -> list[VaccinationFlag]:
@@ -83,6 +82,7 @@ def build_vaccination_flags(due_dates: object, last_day: date) -> list[Vaccinati
 
 
 def find_next_dose_time(row: Any) -> time | None:
+    """`row` has `MEDICINE_PROGRESS` and the columns of `rules.Stay`."""
     now = get_current_time()
     return min(
         (
@@ -92,17 +92,4 @@ def find_next_dose_time(row: Any) -> time | None:
             if due_time not in (medicine.given_times or [])
         ),
         default=None,
-    )
-
-
-def build_care_alerts(row: Any) -> CareAlerts:
-    """`row` has `CARE_ALERT_COLUMNS` and the columns of `rules.Stay`."""
-    if row.status not in ACTIVE_STATUSES:
-        return CareAlerts(vaccination_flags=[], next_dose_time=None, has_allergies=False)
-    return CareAlerts(
-        vaccination_flags=build_vaccination_flags(
-            row.vaccination_due_dates, to_venue_date(row.end_at)
-        ),
-        next_dose_time=find_next_dose_time(row),
-        has_allergies=row.has_allergies,
     )

@@ -48,12 +48,6 @@ class VaccinationFlag(ResponseSchema):
     due_date: datetime.date | None
 
 
-class CareAlerts(ResponseSchema):
-    vaccination_flags: list[VaccinationFlag]
-    next_dose_time: ClockTime | None
-    has_allergies: bool
-
-
 class StayMedicineFields(RequestSchema):
     schedule_id: UUID = Field(default_factory=uuid4)
     label: Title

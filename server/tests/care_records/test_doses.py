@@ -2,11 +2,7 @@ from functools import partial
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select
 
-from sallang.bookings.models import Booking
-from sallang.care_records.alerts import CARE_ALERT_COLUMNS, build_care_alerts
-from sallang.core.database import db
 from sallang.users.models import UserRole
 from tests.support.care_records import get_care, insert_stay, put_medicine
 from tests.support.concurrency import run_concurrently
@@ -33,9 +29,9 @@ def list_due_times(staff):
     return [dose["time"] for dose in staff.get("/staff/doses").json["items"]]
 
 
-def get_alerts():
-    statement = select(*Booking.__table__.columns, *CARE_ALERT_COLUMNS)
-    return build_care_alerts(db.session.execute(statement).one()).model_dump(mode="json")
+def get_board_booking(staff):
+    [booking] = staff.get("/staff/board").json["items"]
+    return booking
 
 
 @pytest.fixture
@@ -177,16 +173,16 @@ def test_home_dose_is_undone_only_by_its_giver(owner, family_member, staff, stra
     assert list_records(owner, dog) == []
 
 
-def test_care_alerts_name_earliest_dose_not_yet_given(staff, stay, commit):
-    assert commit(get_alerts)["nextDoseTime"] == "13:00"
+def test_board_shows_earliest_dose_not_yet_given(staff, stay):
+    assert get_board_booking(staff)["nextDoseTime"] == "13:00"
 
     post_venue_dose(staff, stay)
 
-    assert commit(get_alerts)["nextDoseTime"] == "20:00"
+    assert get_board_booking(staff)["nextDoseTime"] == "20:00"
 
 
 @pytest.mark.usefixtures("stay")
-def test_care_alerts_report_allergies(owner, dog, commit):
+def test_board_reports_allergies(owner, staff, dog):
     owner.put(f"/dogs/{dog.id}/care-sheet", json={"allergies": "Chicken"})
 
-    assert commit(get_alerts)["hasAllergies"] is True
+    assert get_board_booking(staff)["hasAllergies"] is True

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, confirmAction, IconButton, InlineNote, Row, Stack, Text } from '@/components/ui';
 import { playHaptic, sizes, spacing } from '@/design';
 import { useRecordDose, useUndoDose, type DoseTarget } from '@/hooks/care';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { DoseRecordResponse } from '@/network/generated';
+
+/** With less room than this for the text, the button moves to a line of its own. */
+const MIN_TEXT_WIDTH = 90;
 
 /** Returns a function that says who gave a dose and when. */
 export function useDescribeRecord(): (record: DoseRecordResponse) => string {
@@ -67,15 +70,16 @@ export function DoseRow({
 }: DoseRowProps) {
   const { t } = useTranslation('care');
   const describeRecord = useDescribeRecord();
+  const { fontScale } = useWindowDimensions();
   const recording = useRecordDose();
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" wrap justify="flex-end" style={styles.row}>
       {leading ?? (
         <Text variant="figure" color={record ? 'textSecondary' : 'primary'} style={styles.time}>
           {dose.time}
         </Text>
       )}
-      <Stack gap="xxs" flex>
+      <Stack gap="xxs" style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
         <Text variant="bodyStrong">{title}</Text>
         {instructions ? <Text variant="caption">{instructions}</Text> : null}
         {record ? (
@@ -100,6 +104,10 @@ export function DoseRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget + spacing.xl, paddingVertical: spacing.sm },
+  row: {
+    minHeight: sizes.touchTarget + spacing.xl,
+    alignContent: 'center',
+    paddingVertical: spacing.md,
+  },
   time: { minWidth: sizes.control, flexShrink: 0 },
 });

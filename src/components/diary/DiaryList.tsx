@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { EmptyPictureName } from '@/components/illustrations';
 import {
   Button,
+  Card,
   EmptyState,
   InlineNote,
   Notice,
@@ -49,7 +50,11 @@ export function DiaryList<Item>(props: DiaryListProps<Item>) {
           {renderRow(item, index)}
         </CardSegment>
       )}
-      empty={<EmptyState compact {...empty} message={dog.canEdit ? empty.message : t('empty')} />}
+      empty={
+        <Card padding="xl" style={{ marginTop: spacing.sm }}>
+          <EmptyState compact {...empty} message={dog.canEdit ? empty.message : t('empty')} />
+        </Card>
+      }
       ListFooterComponent={footer}
       ListHeaderComponentStyle={{ paddingBottom: spacing.xs }}
       ListHeaderComponent={

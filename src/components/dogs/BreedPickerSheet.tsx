@@ -18,7 +18,7 @@ import { useBreedList } from '@/hooks/breeds';
 import { useLanguage } from '@/i18n/useLanguage';
 
 const MAX_BREED_LENGTH = 40;
-/** The commonest breeds, which lead the catalogue, are listed with a portrait. */
+/** Drawing a portrait for every breed would delay the opening of the sheet. */
 const PORTRAIT_ROW_COUNT = 20;
 
 interface BreedPickerSheetProps {
@@ -72,7 +72,11 @@ function OpenBreedPickerSheet(props: Omit<BreedPickerSheetProps, 'visible'>) {
                   key={breed.code}
                   title={breed.names[language]}
                   leading={
-                    index < PORTRAIT_ROW_COUNT && <DogAvatar dog={breed} size={sizes.avatarSmall} />
+                    index < PORTRAIT_ROW_COUNT ? (
+                      <DogAvatar dog={breed} size={sizes.avatarSmall} />
+                    ) : (
+                      <IconTile icon="paw" tone="neutral" size={sizes.avatarSmall} />
+                    )
                   }
                   trailing={breed.code === value && <Icon name="checkmark" color="primary" />}
                   onPress={() => selectBreed(breed.code)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Dot, EmptyState, IconTile, PagedList, Row, Stack, Text } from '@/components/ui';
 import { spacing } from '@/design';
 import { toVenueDate } from '@/domain/venueTime';
-import { useNotificationPermission } from '@/hooks/notificationPermission';
+import { useNotificationAuthorization } from '@/hooks/notificationPermission';
 import { useNotificationInbox } from '@/hooks/notifications';
 import { useToday } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -45,7 +45,7 @@ export function NotificationInbox() {
   const { formatDayHeading } = useFormatters();
   const today = useToday();
   const inbox = useNotificationInbox();
-  const { status } = useNotificationPermission();
+  const { status } = useNotificationAuthorization();
   const hasPermissionNotice = status === 'undetermined' || status === 'denied';
   const rows = inbox.data?.map((notification, index, notifications) => {
     const date = toVenueDate(notification.createdAt);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui';
 import { useAdapters } from '@/device/AdapterContext';
-import { useNotificationPermission } from '@/hooks/notificationPermission';
+import { useNotificationAuthorization } from '@/hooks/notificationPermission';
 
 interface NotificationPermissionNoticeProps {
   /** What the user gains on this screen by allowing notifications. */
@@ -15,7 +15,7 @@ interface NotificationPermissionNoticeProps {
 export function NotificationPermissionNotice(props: NotificationPermissionNoticeProps) {
   const { t } = useTranslation(['notifications', 'ui']);
   const { systemSettings } = useAdapters();
-  const { status, request } = useNotificationPermission();
+  const { status, request } = useNotificationAuthorization();
 
   if (status === 'undetermined') {
     return (
