@@ -1,27 +1,40 @@
-import { tz, type TZDate } from '@date-fns/tz';
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { TZDate } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
-/** Asia/Seoul as a fixed offset: Korea has no daylight saving, and Hermes mishandles named zones. */
-export const VENUE_UTC_OFFSET = '+09:00';
+// Asia/Seoul as a fixed offset: Korea has no daylight saving, and Hermes mishandles named zones.
+const VENUE_UTC_OFFSET = '+09:00';
+const VENUE_UTC_OFFSET_MS = 9 * millisecondsInHour;
 
-/** A `YYYY-MM-DD` calendar date, an ISO 8601 instant, or a Date. */
+const CALENDAR_DATE = /^\d{4}-\d{2}-\d{2}$/;
+
+/** A `YYYY-MM-DD` calendar date, which stands for its venue midnight; an instant; or a Date. */
 export type DateValue = string | Date;
 
-const inVenueZone = tz(VENUE_UTC_OFFSET);
+export function toTimestampMs(value: DateValue): number {
+  if (typeof value !== 'string') return value.getTime();
+  return Date.parse(CALENDAR_DATE.test(value) ? toVenueInstant(value, '00:00') : value);
+}
 
-/** Returns a Date whose fields are in venue time. A calendar date becomes its venue midnight. */
+function toVenueIsoString(timestampMs: number): string {
+  return new Date(timestampMs + VENUE_UTC_OFFSET_MS).toISOString();
+}
+
+/**
+ * Returns a Date whose fields are in venue time, for date-fns arithmetic in months and years.
+ * Each operation on it calls Intl, so use the functions below inside lists and loops.
+ */
 export function toVenueDateTime(value: DateValue): TZDate {
-  return typeof value === 'string' ? parseISO(value, { in: inVenueZone }) : inVenueZone(value);
+  return new TZDate(toTimestampMs(value), VENUE_UTC_OFFSET);
 }
 
 /** Returns the venue's calendar date as `YYYY-MM-DD`. */
 export function toVenueDate(value: DateValue): string {
-  return format(toVenueDateTime(value), 'yyyy-MM-dd');
+  return toVenueIsoString(toTimestampMs(value)).slice(0, 10);
 }
 
 /** Returns the venue's time of day as `HH:mm`. */
 export function toVenueTime(value: DateValue): string {
-  return format(toVenueDateTime(value), 'HH:mm');
+  return toVenueIsoString(toTimestampMs(value)).slice(11, 16);
 }
 
 /** Combines a `YYYY-MM-DD` date and an `HH:mm` venue time into an ISO 8601 instant. */
@@ -30,10 +43,10 @@ export function toVenueInstant(date: string, time: string): string {
 }
 
 export function addCalendarDays(date: DateValue, dayCount: number): string {
-  return toVenueDate(addDays(toVenueDateTime(date), dayCount));
+  return toVenueDate(new Date(toTimestampMs(date) + dayCount * millisecondsInDay));
 }
 
 /** Counts venue calendar days from `start` to `end`; negative when `end` is earlier. */
 export function countCalendarDays(start: DateValue, end: DateValue): number {
-  return differenceInCalendarDays(toVenueDateTime(end), toVenueDateTime(start));
+  return (toTimestampMs(toVenueDate(end)) - toTimestampMs(toVenueDate(start))) / millisecondsInDay;
 }

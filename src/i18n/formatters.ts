@@ -1,4 +1,11 @@
-import { differenceInMinutes, format, isSameMonth, setISODay, type Locale } from 'date-fns';
+import {
+  differenceInMinutes,
+  format,
+  isSameMonth,
+  parseISO,
+  setISODay,
+  type Locale,
+} from 'date-fns';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ja } from 'date-fns/locale/ja';
 import { ko } from 'date-fns/locale/ko';
@@ -6,7 +13,8 @@ import { zhCN } from 'date-fns/locale/zh-CN';
 
 import {
   countCalendarDays,
-  toVenueDateTime,
+  toTimestampMs,
+  toVenueDate,
   toVenueTime,
   type DateValue,
 } from '@/domain/venueTime';
@@ -64,7 +72,7 @@ export function createFormatters(language: Language) {
   }
 
   function formatDate(value: DateValue, style: DateStyle = 'short'): string {
-    return format(toVenueDateTime(value), DATE_PATTERNS[style][language], { locale });
+    return format(toLocalCalendarDate(value), DATE_PATTERNS[style][language], { locale });
   }
 
   /** Fri 22 Jan, 09:00 */
@@ -75,7 +83,7 @@ export function createFormatters(language: Language) {
   /** Fri 22 – Mon 25 Jan; one date when both are on the same day. */
   function formatDateRange(start: DateValue, end: DateValue): string {
     if (countCalendarDays(start, end) === 0) return formatDate(start);
-    if (!isSameMonth(toVenueDateTime(start), toVenueDateTime(end))) {
+    if (!isSameMonth(toLocalCalendarDate(start), toLocalCalendarDate(end))) {
       return `${formatDate(start)} – ${formatDate(end)}`;
     }
     return language === 'en'
@@ -97,7 +105,7 @@ export function createFormatters(language: Language) {
 
   /** 5 min ago; the date after a week. */
   function formatRelativeTime(value: DateValue, now: Date): string {
-    const minuteCount = differenceInMinutes(now, toVenueDateTime(value));
+    const minuteCount = differenceInMinutes(now, toTimestampMs(value));
     if (minuteCount < 1) return t('relativeTime.now');
     if (minuteCount < MINUTES_PER_HOUR) return t('relativeTime.minutes', { value: minuteCount });
     if (minuteCount < MINUTES_PER_DAY) {
@@ -125,6 +133,11 @@ export function createFormatters(language: Language) {
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
+/** Returns the venue's calendar date as a Date in the phone's zone, where date-fns formats it. */
+function toLocalCalendarDate(value: DateValue): Date {
+  return parseISO(toVenueDate(value));
+}
+
 function isSameVenueYear(first: DateValue, second: DateValue): boolean {
-  return toVenueDateTime(first).getFullYear() === toVenueDateTime(second).getFullYear();
+  return toLocalCalendarDate(first).getFullYear() === toLocalCalendarDate(second).getFullYear();
 }
