@@ -64,7 +64,7 @@ BLUEPRINTS = (
 
 
 def create_app(settings: Settings, adapters: Adapters) -> Flask:
-    app = Flask("sallang", static_folder=None)
+    app = Flask("sallang")
     app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BODY_BYTES
     app.extensions.update(settings=settings, adapters=adapters)
 

@@ -16,7 +16,7 @@ CONTENT_SECURITY_POLICY = (
     "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
 )
 
-blueprint = Blueprint("web_page", __name__, template_folder="templates")
+blueprint = Blueprint("web_page", __name__)
 
 
 def get_page_locale() -> Locale:
