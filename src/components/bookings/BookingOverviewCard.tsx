@@ -9,6 +9,8 @@ import type { DogSummary, Service } from '@/network/generated';
 
 import { useBookingFormatters } from './useBookingFormatters';
 
+const MAX_AVATAR_COUNT = 2;
+
 export type BookableDog = Omit<DogSummary, 'isVirtual'>;
 
 interface BookingOverviewCardProps {
@@ -55,19 +57,20 @@ export function BookingOverviewCard({ service, dogs, periods }: BookingOverviewC
   const { t } = useTranslation('booking');
   const { formatDogNames, formatDogSize } = useBookingFormatters();
   const existingDogs = dogs.filter((dog) => dog !== null);
+  const onlyDog = dogs.length === 1 ? dogs[0] : null;
   return (
     <Card>
       <Row gap="md">
-        {existingDogs.map((dog, index) => (
+        {existingDogs.slice(0, MAX_AVATAR_COUNT).map((dog, index) => (
           <View key={dog.id} style={index > 0 && { marginLeft: -spacing.xxl }}>
-            <DogAvatar dog={dog} size={sizes.control} />
+            <DogAvatar dog={dog} size={dogs.length > 1 ? sizes.avatar : sizes.control} />
           </View>
         ))}
         <Stack gap="none" flex>
           <Text variant="heading" role="heading">
             {t(`overviewTitles.${service}`, { names: formatDogNames(dogs) })}
           </Text>
-          <Text variant="caption">{existingDogs.map(formatDogSize).join(' / ')}</Text>
+          {onlyDog && <Text variant="caption">{formatDogSize(onlyDog)}</Text>}
         </Stack>
         <ServiceIcon service={service} />
       </Row>
