@@ -11,11 +11,11 @@ from datetime import UTC, date, datetime, timedelta
 from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import DateTime, bindparam, func, select
-from sqlalchemy.dialects.postgresql import array
+from sqlalchemy import DateTime, Integer, bindparam, cast, func, select, type_coerce
+from sqlalchemy.dialects.postgresql import ARRAY, array
 
 from sallang.bookings.models import ACTIVE_STATUSES, Booking, has_status, overlaps_period
-from sallang.bookings.periods import GRID_INTERVAL_SEC, STAY_SERVICES, Period
+from sallang.bookings.periods import GRID_INTERVAL, GRID_INTERVAL_SEC, STAY_SERVICES, Period
 from sallang.core.clock import to_venue_date, to_venue_instant
 from sallang.core.database import db
 from sallang.core.errors import ConflictError
@@ -23,7 +23,18 @@ from sallang.venue.models import Service, ServiceCapacity
 from sallang.venue.rules import ServiceSchedule
 from sallang.venue.schedule import SELECT_SCHEDULE, build_service_schedule
 
-SELECT_HELD_PERIODS = select(func.array_agg(array([Booking.start_at, Booking.end_at]))).where(
+SLOTS_PER_DAY = timedelta(days=1) // GRID_INTERVAL
+# The venue's UTC offset is constant, so one known midnight converts any slot index to a date.
+REFERENCE_DATE = date(2000, 1, 1)
+REFERENCE_ORDINAL = REFERENCE_DATE.toordinal()
+REFERENCE_SLOT_INDEX = int(to_venue_instant(REFERENCE_DATE).timestamp()) // GRID_INTERVAL_SEC
+
+# Two parallel arrays of integers load several times faster than a row of timestamps per booking.
+SLOT_BOUNDS = [
+    func.array_agg(cast(func.floor(func.date_part("epoch", instant) / GRID_INTERVAL_SEC), Integer))
+    for instant in (Booking.start_at, Booking.end_at)
+]
+SELECT_HELD_SLOTS = select(type_coerce(array(SLOT_BOUNDS), ARRAY(Integer, dimensions=2))).where(
     has_status(*ACTIVE_STATUSES),
     Booking.service == bindparam("service"),
     overlaps_period(
@@ -33,7 +44,7 @@ SELECT_HELD_PERIODS = select(func.array_agg(array([Booking.start_at, Booking.end
     Booking.id.is_distinct_from(bindparam("excluded_booking_id")),
 )
 SELECT_OCCUPANCY = SELECT_SCHEDULE.add_columns(
-    SELECT_HELD_PERIODS.scalar_subquery().label("held_periods")
+    SELECT_HELD_SLOTS.scalar_subquery().label("held_slots")
 )
 LOCK_CAPACITY = (
     select(ServiceCapacity.service)
@@ -46,12 +57,16 @@ def get_slot_index(instant: datetime) -> int:
     return int(instant.timestamp()) // GRID_INTERVAL_SEC
 
 
-def list_unit_indexes(service: Service, start_at: datetime, end_at: datetime) -> range:
+def convert_slots_to_units(service: Service, start_index: int, end_index: int) -> range:
     if service not in STAY_SERVICES:
-        return range(get_slot_index(start_at), get_slot_index(end_at))
-    first_index = to_venue_date(start_at).toordinal()
-    last_index = to_venue_date(end_at).toordinal()
-    return range(first_index, last_index if service == Service.HOTEL else last_index + 1)
+        return range(start_index, end_index)
+    first_ordinal = REFERENCE_ORDINAL + (start_index - REFERENCE_SLOT_INDEX) // SLOTS_PER_DAY
+    last_ordinal = REFERENCE_ORDINAL + (end_index - REFERENCE_SLOT_INDEX) // SLOTS_PER_DAY
+    return range(first_ordinal, last_ordinal if service == Service.HOTEL else last_ordinal + 1)
+
+
+def list_unit_indexes(service: Service, start_at: datetime, end_at: datetime) -> range:
+    return convert_slots_to_units(service, get_slot_index(start_at), get_slot_index(end_at))
 
 
 def get_unit_date(service: Service, unit_index: int) -> date:
@@ -103,7 +118,9 @@ def load_occupancy(
         "excluded_booking_id": excluded_booking_id,
     }
     rows = db.session.execute(SELECT_OCCUPANCY, parameters).all()
-    held_counts = count_dogs_per_unit(service, rows[0].held_periods or ())
+    held_slots = zip(*rows[0].held_slots, strict=True)
+    held_units = [convert_slots_to_units(service, start, end) for start, end in held_slots]
+    held_counts = Counter(chain.from_iterable(held_units))
     return Occupancy(build_service_schedule(service, rows), held_counts)
 
 
