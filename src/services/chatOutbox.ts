@@ -15,6 +15,8 @@ import { emitEvent } from './socket';
 export interface ChatDraft {
   text: string;
   images: StoredImage[];
+  /** The attachment of a failed message that is being edited. */
+  bookingId?: MessageContext['bookingId'];
 }
 
 /** `threadId` is set when staff write for the venue, and undefined in the user's own thread. */
@@ -38,7 +40,7 @@ export interface OutboxListeners {
   onError: (error: unknown) => void;
 }
 
-const EMPTY_DRAFT: ChatDraft = { text: '', images: [] };
+const EMPTY_DRAFT: ChatDraft = { text: '', images: [], bookingId: undefined };
 const EMPTY_STATE: OutboxState = { draftByThread: {}, pendingMessages: [] };
 
 /** Drafts and unacknowledged messages. They survive a restart. */
@@ -88,7 +90,8 @@ export function returnMessageToDraft(messageId: string): void {
   const message = findPendingMessage(messageId);
   if (!message) return;
   removePendingMessage(messageId);
-  updateDraft(message.threadId, ({ text, images }) => ({
+  updateDraft(message.threadId, ({ text, images, bookingId }) => ({
+    bookingId: message.bookingId ?? bookingId,
     text: [message.text, text].filter(Boolean).join('\n'),
     images: message.image ? [message.image, ...images] : images,
   }));

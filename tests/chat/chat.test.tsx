@@ -97,6 +97,20 @@ test('editing a failed message returns its text to the field', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
 });
 
+test('editing a failed message keeps its booking attached', async () => {
+  mockChat();
+  const requests = mockApi('POST /chat/messages', createErrorResponse(429, 'rate_limited'));
+  await openChat('/chat?bookingId=booking-1');
+  typeText('Hello');
+  pressButton('Send');
+  await screen.findByText('Not sent');
+
+  pressButton('Edit');
+  pressButton('Send');
+
+  await waitFor(() => expect(requests[1].body).toMatchObject({ bookingId: 'booking-1' }));
+});
+
 test('a message in flight when the app was killed is shown as not sent', async () => {
   mockChat();
   const pendingMessages = [{ id: 'pending-1', text: 'Hello', image: null, status: 'sending' }];

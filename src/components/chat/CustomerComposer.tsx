@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, ChipGroup, IconButton, Row, Text } from '@/components/ui';
 import { CHAT_TOPICS } from '@/domain/chat';
 import { useBooking } from '@/hooks/bookings';
-import { useChatThread } from '@/hooks/chat';
+import { useChatDraft, useChatThread } from '@/hooks/chat';
+import { updateDraft } from '@/services/chatOutbox';
 
 import { ChatBookingSummary } from './ChatBookingSummary';
 import { MessageComposer } from './MessageComposer';
@@ -38,12 +39,18 @@ export function CustomerComposer({ initialBookingId, initialTopic }: CustomerCom
   const { t } = useTranslation('chat');
   const topicOptions = useTopicOptions();
   const { data: thread } = useChatThread();
-  const [bookingId, setBookingId] = useState(initialBookingId);
+  const [linkedBookingId, setLinkedBookingId] = useState(initialBookingId);
+  const draftBookingId = useChatDraft().bookingId;
+  const bookingId = linkedBookingId ?? draftBookingId ?? undefined;
   const [selectedTopic, setSelectedTopic] = useState(
     CHAT_TOPICS.find((topic) => topic === initialTopic) ?? (bookingId ? 'booking' : undefined),
   );
   const topic = selectedTopic ?? thread?.topic;
-  const removeBooking = () => setBookingId(undefined);
+
+  function removeBooking() {
+    setLinkedBookingId(undefined);
+    updateDraft(undefined, () => ({ bookingId: undefined }));
+  }
 
   return (
     <MessageComposer context={{ topic, bookingId }} onSent={removeBooking}>

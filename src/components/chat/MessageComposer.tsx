@@ -16,7 +16,7 @@ interface MessageComposerProps extends PropsWithChildren {
   onSent?: () => void;
 }
 
-/** `children` are shown above the text field. Only this component renders again during typing. */
+/** `children` are shown above the text field. Typing does not render the message list again. */
 export function MessageComposer({ context, onSent, children }: MessageComposerProps) {
   const { t } = useTranslation(['chat', 'common']);
   const styles = useStyles();
