@@ -8,19 +8,22 @@ from uuid import UUID
 import spectree
 from flask import Flask, Response, current_app, request
 from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
 from werkzeug.local import LocalProxy
 
 from sallang.core.idempotency import run_idempotently
-from sallang.core.request_parsing import StrictFlaskPlugin, buffer_request_body
-from sallang.core.schemas import ErrorResponse
+from sallang.core.request_parsing import buffer_request_body, create_input_parsers
+from sallang.core.schemas import ErrorResponse, ResponseSchema
 from sallang.core.transactions import (
     Callback,
+    begin_read_only_work,
     commit_transaction,
     roll_back_transaction,
     run_callbacks,
 )
 
 MAX_JSON_BODY_BYTES = 64 * 1024
+READ_METHODS = ("GET", "HEAD")
 ERROR_DESCRIPTIONS = {
     401: "Invalid token",
     403: "Forbidden",
@@ -35,7 +38,7 @@ ERROR_DESCRIPTIONS = {
 View = Callable[..., Any]
 
 api = spectree.SpecTree(
-    backend=StrictFlaskPlugin,
+    "flask",
     title="Sallang API",
     version="1.0.0",
     mode="strict",
@@ -56,7 +59,7 @@ def run_callbacks_after_response(response: Response, callbacks: list[Callback]) 
             run_callbacks(callbacks)
 
 
-def add_validation(view: View, status: int, is_authenticated: bool) -> View:
+def document_view(view: View, status: int, is_authenticated: bool) -> View:
     """Derive the OpenAPI operation from the view's name and its type annotations."""
     response_schema = get_type_hints(view)["return"]
     has_content = response_schema is not type(None)
@@ -65,19 +68,19 @@ def add_validation(view: View, status: int, is_authenticated: bool) -> View:
         for code, description in ERROR_DESCRIPTIONS.items()
     }
     responses[f"HTTP_{status if has_content else 204}"] = response_schema if has_content else None
-
-    @wraps(view)
-    def add_status(**arguments: Any) -> tuple[object, int]:
-        result = view(**arguments)
-        return (result, status) if has_content else ("", 204)
-
     decorate = api.validate(
         resp=spectree.Response(**responses),
         operation_id=to_camel(view.__name__),
         tags=[view.__module__.split(".")[1]],
         security={"bearer": []} if is_authenticated else None,
     )
-    return cast(View, decorate(add_status))
+    return cast(View, decorate(view))
+
+
+def build_response(result: ResponseSchema | None, status: int) -> Response:
+    if result is None:
+        return Response(status=204)
+    return Response(to_json(result), status, content_type="application/json")
 
 
 def define_endpoint(
@@ -89,33 +92,40 @@ def define_endpoint(
 ) -> Callable[[View], View]:
     """Wrap a view whose `query`, `json` or `form` parameter and return type are schemas.
 
+    A GET view must not write.
     A view that returns `None` answers 204. `authenticate` returns the caller's user id.
     `stores_response=False` ignores `Idempotency-Key`, for a POST that writes nothing.
     """
 
     def decorate(view: View) -> View:
-        validated_view = add_validation(view, status, authenticate is not None)
-        is_upload = "form" in get_type_hints(view)
+        parsers = create_input_parsers(get_type_hints(view))
+        is_upload = "form" in parsers
+
+        def run_view(path_arguments: dict[str, Any]) -> Response:
+            inputs = {name: parse_input() for name, parse_input in parsers.items()}
+            return build_response(view(**path_arguments, **inputs), status)
 
         def dispatch_request(path_arguments: dict[str, Any]) -> Response:
-            # A slow client must not hold a database connection while it sends its body.
-            if not is_upload and request.method != "GET":
-                buffer_request_body(request)
+            is_read = request.method in READ_METHODS
+            if is_read:
+                begin_read_only_work()
+            elif not is_upload:
+                # A slow client must not hold a database connection while it sends its body.
+                buffer_request_body()
             user_id = authenticate() if authenticate else None
             if is_upload:
                 commit_transaction()
-            run_route = partial(validated_view, **path_arguments)
-            key = request.headers.get("Idempotency-Key")
-            if user_id and key and stores_response and request.method != "GET":
-                return run_idempotently(user_id, key, run_route)
-            return cast(Response, run_route())
+            key = None if is_read else request.headers.get("Idempotency-Key")
+            if user_id and key and stores_response:
+                return run_idempotently(user_id, key, partial(run_view, path_arguments))
+            return run_view(path_arguments)
 
-        @wraps(validated_view)
+        # SpecTree only documents: it would read malformed JSON as `{}`.
+        @wraps(document_view(view, status, authenticate is not None))
         def handle_request(**path_arguments: Any) -> Response:
             request.max_content_length = max_body_bytes
             try:
                 response = dispatch_request(path_arguments)
-                # Reads commit too: psycopg discards its prepared statements on a rollback.
                 callbacks = commit_transaction()
             except BaseException:
                 roll_back_transaction()

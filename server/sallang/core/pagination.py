@@ -1,15 +1,14 @@
 """Keyset pagination with opaque cursors."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Integer, Row, bindparam, tuple_
+from sqlalchemy import bindparam, literal_column, tuple_
 
-from sallang.core.database import db
+from sallang.core.database import fetch_rows
 from sallang.core.errors import InvalidInputError
 from sallang.core.request_parsing import check_input_value
 from sallang.core.schemas import RequestSchema, ResponseSchema
@@ -37,9 +36,16 @@ def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, 
     return TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
 
 
+@lru_cache(maxsize=256)
+def add_limit(statement: Any, row_count: int) -> Any:
+    """Inline the limit, so that the generic plan is chosen for that number of rows."""
+    return statement.limit(literal_column(f"{row_count:d}"))
+
+
 class Paginator:
     """Pages `statement` by `sort_columns`, which are not nullable and end with a unique column.
 
+    `statement` selects columns, not entities.
     Create it at module level with `bindparam` placeholders, so that it is compiled once.
     """
 
@@ -49,23 +55,19 @@ class Paginator:
         named_columns = list(zip(self._cursor_names, sort_columns, strict=True))
         sort_key = tuple_(*sort_columns)
         cursor_key = tuple_(*(bindparam(name, type_=column.type) for name, column in named_columns))
-        self._first_page = (
-            statement.add_columns(*(column.label(name) for name, column in named_columns))
-            .order_by(*(column.desc() if is_descending else column for column in sort_columns))
-            .limit(bindparam("row_limit", type_=Integer))
-        )
+        self._first_page = statement.add_columns(
+            *(column.label(name) for name, column in named_columns)
+        ).order_by(*(column.desc() if is_descending else column for column in sort_columns))
         self._next_page = self._first_page.where(
             sort_key < cursor_key if is_descending else sort_key > cursor_key
         )
 
-    def fetch_page(
-        self, query: PageQuery, **parameters: object
-    ) -> tuple[Sequence[Row[Any]], str | None]:
-        """Return the rows and the next cursor. A selected entity is `row[0]`."""
+    def fetch_page(self, query: PageQuery, **parameters: object) -> tuple[list[Any], str | None]:
+        """Return the rows and the next cursor."""
         statement = self._next_page if query.cursor else self._first_page
         if query.cursor:
             parameters |= self._decode_cursor(query.cursor)
-        rows = db.session.execute(statement, {**parameters, "row_limit": query.limit + 1}).all()
+        rows = fetch_rows(add_limit(statement, query.limit + 1), parameters)
         if len(rows) <= query.limit:
             return rows, None
         cursor_values = [getattr(rows[query.limit - 1], name) for name in self._cursor_names]

@@ -1,12 +1,12 @@
 """Parses and validates query strings, JSON bodies and forms."""
 
+from collections.abc import Callable
+from functools import cache, partial
 from typing import Any, get_origin
 
-from flask import Request
+from flask import request
 from pydantic import BaseModel, ValidationError
 from pydantic_core import from_json
-from spectree.plugins.base import Context
-from spectree.plugins.flask_plugin import FlaskPlugin
 from werkzeug.datastructures import CombinedMultiDict, MultiDict
 from werkzeug.exceptions import RequestEntityTooLarge
 
@@ -49,14 +49,14 @@ def validate_input(schema: type[BaseModel], value: object) -> Any:
         raise InvalidInputError("invalid_input", message, {"fields": field_errors}) from error
 
 
-def buffer_request_body(request: Request) -> None:
+def buffer_request_body() -> None:
     body = request.get_data()
     # Werkzeug truncates a chunked body at the limit instead of refusing it.
     if request.content_length is None and len(body) == request.max_content_length:
         raise RequestEntityTooLarge
 
 
-def parse_json_body(request: Request) -> object:
+def parse_json_body() -> object:
     body = request.get_data()
     if not body:
         return {}
@@ -68,30 +68,38 @@ def parse_json_body(request: Request) -> object:
         raise InvalidInputError("malformed_json", f"body is not valid JSON: {error}") from error
 
 
-def parse_parameters(schema: type[BaseModel], parameters: MultiDict[str, Any]) -> dict[str, Any]:
+@cache
+def list_repeatable_names(schema: type[BaseModel]) -> list[str | None]:
+    fields = schema.model_fields.values()
+    return [field.alias for field in fields if get_origin(field.annotation) is list]
+
+
+def parse_parameters(schema: type[BaseModel], parameters: MultiDict[str, Any]) -> Any:
     """Read a repeated parameter as a list exactly when `schema` declares a list."""
-    list_names = {
-        field.alias
-        for field in schema.model_fields.values()
-        if get_origin(field.annotation) is list
-    }
+    list_names = list_repeatable_names(schema)
+    return validate_input(
+        schema,
+        {name: values if name in list_names else values[0] for name, values in parameters.lists()},
+    )
+
+
+def parse_query(schema: type[BaseModel]) -> Any:
+    return parse_parameters(schema, request.args)
+
+
+def parse_json(schema: type[BaseModel]) -> Any:
+    return validate_input(schema, parse_json_body())
+
+
+def parse_form(schema: type[BaseModel]) -> Any:
+    return parse_parameters(schema, CombinedMultiDict([request.form, request.files]))
+
+
+def create_input_parsers(type_hints: dict[str, Any]) -> dict[str, Callable[[], Any]]:
+    """Map each of a view's `query`, `json` and `form` parameters to the function that reads it."""
+    parsers = {"query": parse_query, "json": parse_json, "form": parse_form}
     return {
-        name: values if name in list_names else values[0] for name, values in parameters.lists()
+        name: partial(parse, type_hints[name])
+        for name, parse in parsers.items()
+        if name in type_hints
     }
-
-
-class StrictFlaskPlugin(FlaskPlugin):
-    """SpecTree's own plugin reads malformed JSON as `{}` and skips a body of the wrong type."""
-
-    def request_validation(
-        self, request: Any, query: Any, json: Any, form: Any, headers: Any, cookies: Any
-    ) -> None:
-        parsed_query = parsed_json = parsed_form = None
-        if query:
-            parsed_query = validate_input(query, parse_parameters(query, request.args))
-        if json:
-            parsed_json = validate_input(json, parse_json_body(request))
-        if form:
-            form_parts = CombinedMultiDict([request.form, request.files])
-            parsed_form = validate_input(form, parse_parameters(form, form_parts))
-        request.context = Context(parsed_query, parsed_json, parsed_form, None, None)

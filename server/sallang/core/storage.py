@@ -1,5 +1,6 @@
 """Files on the server's disk and their signed URLs. Each storage key names one directory."""
 
+import hashlib
 import hmac
 import logging
 import shutil
@@ -10,6 +11,7 @@ from functools import cache
 from pathlib import Path
 
 from itsdangerous import Signer
+from itsdangerous.signer import SigningAlgorithm
 
 from sallang.core.adapters import get_settings
 from sallang.core.clock import get_current_time
@@ -19,6 +21,7 @@ logger = logging.getLogger(__name__)
 
 # A URL stays the same for one interval, so that caches work, and is valid for one more.
 URL_INTERVAL_SEC = 3600
+SIGNATURE_BYTES = 18
 
 
 class FileVariant(StrEnum):
@@ -52,9 +55,18 @@ def delete_file_directory(storage_key: str) -> None:
         shutil.rmtree(get_file_directory(storage_key))
 
 
+class Blake2Algorithm(SigningAlgorithm):
+    """Keyed BLAKE2 is a MAC that costs a fifth of HMAC, and a gallery page signs 120 URLs."""
+
+    def get_signature(self, key: bytes, value: bytes) -> bytes:
+        return hashlib.blake2s(value, key=key, digest_size=SIGNATURE_BYTES).digest()
+
+
 @cache
 def get_signer(secret_key: str) -> Signer:
-    return Signer(secret_key, salt="files")
+    """Derive the key here, since a `Signer` would otherwise derive it for every signature."""
+    key = hmac.digest(secret_key.encode(), b"files", "sha256")
+    return Signer(key, key_derivation="none", algorithm=Blake2Algorithm())
 
 
 def build_file_path(storage_key: str, variant: str, expires_at: int) -> str:

@@ -29,6 +29,11 @@ def run_callbacks(callbacks: list[Callback]) -> None:
             logger.exception("transaction callback failed")
 
 
+def begin_read_only_work() -> None:
+    """Omit BEGIN and COMMIT. At READ COMMITTED, each SELECT has its own snapshot either way."""
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def commit_transaction() -> list[Callback]:
     """Commit, and return the `run_after_commit` callbacks for the caller to run."""
     session = db.session()

@@ -50,7 +50,7 @@ def list_bone_transactions(query: PageQuery) -> BoneTransactionPage:
 @user_endpoint()
 def list_vouchers(query: PageQuery) -> VoucherPage:
     rows, next_cursor = vouchers.VOUCHER_PAGINATOR.fetch_page(query, user_id=get_current_user().id)
-    items = [build_voucher_response(row.Voucher) for row in rows]
+    items = [build_voucher_response(row) for row in rows]
     return VoucherPage(items=items, next_cursor=next_cursor)
 
 

@@ -38,7 +38,9 @@ UPDATE_VOUCHER = (
     .execution_options(synchronize_session=False)
 )
 VOUCHER_PAGINATOR = Paginator(
-    select(Voucher).where(Voucher.user_id == bindparam("user_id")), Voucher.issued_at, Voucher.id
+    select(Voucher.__table__).where(Voucher.user_id == bindparam("user_id")),
+    Voucher.issued_at,
+    Voucher.id,
 )
 
 

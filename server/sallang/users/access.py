@@ -9,7 +9,7 @@ from flask import g
 from sqlalchemy import bindparam, select
 
 from sallang.core.api import define_endpoint
-from sallang.core.database import db
+from sallang.core.database import fetch_rows
 from sallang.core.errors import ForbiddenError, UnauthorizedError
 from sallang.core.locales import Locale
 from sallang.users.models import STAFF_ROLES, AuthSession, User, UserRole
@@ -39,10 +39,10 @@ SELECT_SESSION_USER = (
 
 def get_session_user(session_id: UUID) -> CurrentUser:
     """Read the user on every call, so that sign-out and role changes apply at once."""
-    row = db.session.execute(SELECT_SESSION_USER, {"session_id": session_id}).first()
-    if row is None:
+    rows = fetch_rows(SELECT_SESSION_USER, {"session_id": session_id})
+    if not rows:
         raise UnauthorizedError("session_revoked", f"session {session_id} has ended")
-    return CurrentUser(*row)
+    return CurrentUser(*rows[0])
 
 
 def authenticate_access_token(token: str) -> CurrentUser:

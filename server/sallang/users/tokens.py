@@ -7,15 +7,18 @@ from typing import Literal
 from uuid import UUID
 
 import jwt
-from flask import Flask, request
-from flask_jwt_extended import JWTManager, create_access_token, create_refresh_token, decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
+from flask import Flask, current_app, request
+from flask_jwt_extended import JWTManager, create_access_token, create_refresh_token
+from jwt.types import Options
 
 from sallang.core.clock import get_current_time
 from sallang.core.errors import UnauthorizedError
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
+ALGORITHM = "HS256"
+# `verify_token` checks the expiry against the injected clock.
+DECODE_OPTIONS: Options = {"verify_exp": False, "require": ["type", "sub", "generation", "exp"]}
 
 
 @dataclass(frozen=True)
@@ -28,7 +31,10 @@ class TokenClaims:
 
 def init_tokens(app: Flask, secret_key: str) -> None:
     app.config.update(
-        JWT_SECRET_KEY=jwt.Key.load(secret_key, "HS256"), JWT_COOKIE_CSRF_PROTECT=False
+        JWT_SECRET_KEY=jwt.Key.load(secret_key, ALGORITHM),
+        JWT_ALGORITHM=ALGORITHM,
+        JWT_COOKIE_CSRF_PROTECT=False,
+        JWT_ENCODE_NBF=False,
     )
     JWTManager(app)
 
@@ -48,8 +54,10 @@ def issue_tokens(session_id: UUID, generation: int) -> tuple[str, str]:
 def decode_claims(token: str) -> TokenClaims:
     """Cached, since a token's claims never change. Expiry and revocation are checked per use."""
     try:
-        claims = decode_token(token, allow_expired=True)
-    except (jwt.PyJWTError, JWTExtendedException) as error:
+        # Flask-JWT-Extended's `decode_token` parses the token three times.
+        key = current_app.config["JWT_SECRET_KEY"]
+        claims = jwt.decode(token, key, [ALGORITHM], options=DECODE_OPTIONS)
+    except jwt.PyJWTError as error:
         raise UnauthorizedError("invalid_token", "token is malformed or wrongly signed") from error
     return TokenClaims(claims["type"], UUID(claims["sub"]), claims["generation"], claims["exp"])
 
