@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
+import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
 import { ChipGroup, EmptyState, Screen, Stack } from '@/components/ui';
 import { sizes, spacing } from '@/design';
 import { useCareLogList } from '@/hooks/careLogs';
@@ -15,6 +16,7 @@ export function DogGallery({ dogId }: { dogId: string }) {
   const { data: dog } = useDog(dogId);
   const { data: ownDogs = [] } = useDogList();
   const careLogs = useCareLogList(dogId);
+  const isMember = ownDogs.some(({ id }) => id === dogId);
   const title = dog ? t('gallery.dogTitle', { name: dog.name }) : t('gallery.title');
   const bookAction = {
     label: t('gallery.book'),
@@ -23,7 +25,7 @@ export function DogGallery({ dogId }: { dogId: string }) {
 
   return (
     <Screen header={<NavigationHeader title={title} />}>
-      {ownDogs.length > 1 && ownDogs.some(({ id }) => id === dogId) && (
+      {ownDogs.length > 1 && isMember && (
         <Stack style={{ paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs }}>
           <ChipGroup
             scrollable
@@ -37,6 +39,7 @@ export function DogGallery({ dogId }: { dogId: string }) {
         key={dogId}
         dogId={dogId}
         careLogs={careLogs}
+        header={isMember ? <NotificationPermissionNotice reason="media" /> : undefined}
         empty={
           <EmptyState
             picture="photos"

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -57,11 +57,12 @@ interface MediaGridProps {
   /** Without it, the grid lists every upload for staff. */
   dogId?: string;
   careLogs?: CursorList<CareLog>;
+  header?: ReactElement;
   empty: ReactNode;
 }
 
 /** Thumbnails grouped by day, each day headed by its report card. */
-export function MediaGrid({ dogId, careLogs, empty }: MediaGridProps) {
+export function MediaGrid({ dogId, careLogs, header, empty }: MediaGridProps) {
   const media = useMediaList(dogId);
   // The list that failed, or else the one that is still loading, decides the state to show.
   const lists = careLogs ? [media, careLogs] : [media];
@@ -101,6 +102,8 @@ export function MediaGrid({ dogId, careLogs, empty }: MediaGridProps) {
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       gap="xs"
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={null}
       skeleton={<GridSkeleton />}
       empty={empty}
     />
