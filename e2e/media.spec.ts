@@ -70,7 +70,7 @@ test('acceptance check 4: a photo reaches the guardian and a family member who j
   );
   await expect(getPhotoTiles(guardianPage)).toHaveCount(1);
   await guardianPage.getByRole('button', { name: 'See all' }).first().click();
-  await expect(guardianPage.getByText('Daycare · 1 moment')).toBeVisible();
+  await expect(guardianPage.getByText('Daycare · 1 photo')).toBeVisible();
 });
 
 test('acceptance check 5: an upload for a dog that is only confirmed is refused', async ({

@@ -28,7 +28,7 @@ function buildFile(id: string): TaggedFile {
 function launchQueue(userId = 'user-1'): UploadQueue {
   stopQueue();
   setSession(buildSession(userId));
-  const queue = new UploadQueue(userId, adapters, jest.fn());
+  const queue = new UploadQueue(userId, adapters, { onIdle: jest.fn(), onRefused: jest.fn() });
   stopQueue = startUploadQueue(queue);
   return queue;
 }

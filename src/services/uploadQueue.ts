@@ -48,6 +48,18 @@ export const uploadQueueStore = createStore<UploadQueueState>()(() => ({
 
 type QueueAdapters = Pick<Adapters, 'fileParts' | 'uploadFileStore'>;
 
+interface QueueListeners {
+  /** Called when the queue has sent all that it can. */
+  onIdle: () => void;
+  onRefused: () => void;
+}
+
+/** The tagged dogs that the server did not report as not checked in. */
+export function listPresentDogs({ dogs, failure }: QueuedUpload): TaggedDog[] {
+  const absentIds = failure?.details.dogIds;
+  return Array.isArray(absentIds) ? dogs.filter(({ id }) => !absentIds.includes(id)) : dogs;
+}
+
 function toFailure(error: unknown): NonNullable<QueuedUpload['failure']> {
   if (!(error instanceof ApiError)) {
     return { code: 'unreadable_file', status: null, details: {}, isRefusal: true };
@@ -69,8 +81,7 @@ export class UploadQueue {
   constructor(
     private readonly userId: string,
     private readonly adapters: QueueAdapters,
-    /** Called when the queue has sent all that it can. */
-    private readonly onIdle: () => void,
+    private readonly listeners: QueueListeners,
   ) {
     this.storageKey = `uploadQueue:${userId}`;
   }
@@ -101,12 +112,15 @@ export class UploadQueue {
     for (const upload of removed) await this.adapters.uploadFileStore.remove(getFileName(upload));
   }
 
-  /** Sends failed uploads again, for `dogs` if given. */
-  async retry(uploadIds: string[], dogs?: TaggedDog[]): Promise<void> {
+  /** Sends failed uploads again, each for the dogs that `selectDogs` returns. */
+  async retry(
+    uploadIds: string[],
+    selectDogs = (upload: QueuedUpload) => upload.dogs,
+  ): Promise<void> {
     await this.updateUploads((uploads) =>
       uploads.map((upload) =>
         uploadIds.includes(upload.id)
-          ? { ...upload, dogs: dogs ?? upload.dogs, failure: undefined }
+          ? { ...upload, dogs: selectDogs(upload), failure: undefined }
           : upload,
       ),
     );
@@ -132,7 +146,7 @@ export class UploadQueue {
       this.isSending = false;
       this.setState({ active: null });
     }
-    if (uploadQueueStore.getState().sentCount > sentCount) this.onIdle();
+    if (uploadQueueStore.getState().sentCount > sentCount) this.listeners.onIdle();
   }
 
   /** Stops sending. The stored queue stays for the user's next session. */
@@ -197,6 +211,7 @@ export class UploadQueue {
       { ...upload, failure },
     ]);
     if (!failure.isRefusal) throw error;
+    if (!this.isStopped) this.listeners.onRefused();
   }
 
   private async send(upload: QueuedUpload): Promise<void> {

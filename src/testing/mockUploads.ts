@@ -1,4 +1,10 @@
-import axios, { AxiosError, CanceledError, getAdapter, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
+import axios, {
+  AxiosError,
+  CanceledError,
+  getAdapter,
+  type AxiosAdapter,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import { client } from '@/network/generated/client.gen';
 
@@ -20,8 +26,8 @@ afterEach(() => {
   globalThis.FormData = originalFormData;
 });
 
-export function createUploadError(status: number, code: string): UploadReply {
-  return { status, data: { code, message: code, details: {} } };
+export function createUploadError(status: number, code: string, details = {}): UploadReply {
+  return { status, data: { code, message: code, details } };
 }
 
 /**

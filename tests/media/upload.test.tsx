@@ -79,6 +79,19 @@ test('a refused photo can be sent for another dog', async () => {
   await waitFor(() => expect(uploads.map(listDogIds)).toEqual([['bori'], ['kong']]));
 });
 
+test('photos refused for a checked-out dog can be sent for the remaining dogs', async () => {
+  const uploads = mockUploads(createUploadError(409, 'dog_not_checked_in', { dogIds: ['bori'] }));
+  await renderUploadRoute();
+  await chooseFromLibrary(PHOTO);
+  await press('checkbox', /^Bori,/);
+  await press('checkbox', /^Kong,/);
+  await press('button', 'Send 1');
+
+  await press('button', 'Send 1 without the dogs that left');
+
+  await waitFor(() => expect(uploads.map(listDogIds)).toEqual([['bori', 'kong'], ['kong']]));
+});
+
 test('a 61 second video is refused before it is sent', async () => {
   await renderUploadRoute();
 

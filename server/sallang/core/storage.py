@@ -3,6 +3,7 @@
 import hashlib
 import hmac
 import logging
+import os
 import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
@@ -48,6 +49,13 @@ def open_file_directory(storage_key: str) -> Iterator[Path]:
         raise ServiceUnavailableError(
             "storage_unavailable", "MEDIA_DIRECTORY is not writable"
         ) from error
+
+
+def flush_directory(directory: Path) -> None:
+    """Make the files durable. Once an upload is acknowledged, the phone deletes its copy."""
+    for path in directory.iterdir():
+        with path.open("rb") as file:
+            os.fsync(file.fileno())
 
 
 def delete_file_directory(storage_key: str) -> None:

@@ -6,9 +6,15 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, update
 
+from sallang.core.adapters import get_adapters
 from sallang.core.database import db
 from sallang.core.errors import InvalidInputError
-from sallang.core.storage import FileVariant, delete_file_directory, open_file_directory
+from sallang.core.storage import (
+    FileVariant,
+    delete_file_directory,
+    flush_directory,
+    open_file_directory,
+)
 from sallang.core.transactions import run_after_rollback, transaction
 from sallang.images.models import StoredFile
 from sallang.images.processing import ProcessedImage
@@ -56,6 +62,8 @@ def store_image(
     with transaction():
         stored_file = add_stored_file(uploader_id, image, is_gallery_file=is_gallery_file)
     write_image_files(stored_file.key, image)
+    with open_file_directory(stored_file.key) as directory:
+        get_adapters().image_executor.submit(flush_directory, directory).result()
     return stored_file
 
 

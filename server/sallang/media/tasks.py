@@ -13,7 +13,12 @@ from sqlalchemy import delete, select, update
 from sallang.core.clock import get_current_time
 from sallang.core.database import db
 from sallang.core.errors import InvalidInputError, ServiceUnavailableError
-from sallang.core.storage import FileVariant, get_file_directory, open_file_directory
+from sallang.core.storage import (
+    FileVariant,
+    flush_directory,
+    get_file_directory,
+    open_file_directory,
+)
 from sallang.core.tasks import VIDEO_QUEUE, define_task, enqueue_after_commit
 from sallang.core.transactions import run_after_commit, transaction
 from sallang.images.tasks import enqueue_file_cleanup
@@ -66,8 +71,10 @@ def write_playable_video(storage_key: str) -> MediaStatus:
             convert_video(
                 directory / ORIGINAL_FILE_NAME, partial_path, create_lease_renewer(storage_key)
             )
+            flush_directory(directory)
             partial_path.replace(directory / FileVariant.VIDEO)
         except (av.FFmpegError, InvalidInputError, FileNotFoundError) as error:
+            # Any other OSError is a fault of the disk, which `open_file_directory` reports.
             if isinstance(error, OSError) and not isinstance(error, FileNotFoundError):
                 raise
             logger.exception("video %s cannot be converted", storage_key)

@@ -1,13 +1,14 @@
 """Accepts a teacher's photo or video."""
 
 import shutil
+from pathlib import Path
 from typing import IO
 from uuid import UUID
 
 from sallang.core.adapters import get_adapters
 from sallang.core.clock import get_current_time
 from sallang.core.database import db
-from sallang.core.storage import open_file_directory
+from sallang.core.storage import flush_directory, open_file_directory
 from sallang.core.tasks import enqueue_after_commit
 from sallang.core.transactions import transaction
 from sallang.images.containers import is_video_container
@@ -32,16 +33,19 @@ def store_photo(uploader_id: UUID, stream: IO[bytes]) -> Media:
     return Media(storage_key=storage_key, kind=MediaKind.PHOTO, status=MediaStatus.READY)
 
 
+def write_original(stream: IO[bytes], directory: Path) -> None:
+    stream.seek(0)
+    with (directory / ORIGINAL_FILE_NAME).open("wb") as original:
+        shutil.copyfileobj(stream, original, MEBIBYTE)
+    flush_directory(directory)
+
+
 def store_video(uploader_id: UUID, stream: IO[bytes]) -> Media:
     executor = get_adapters().image_executor
     video = executor.submit(inspect_video, stream).result()
     storage_key = store_gallery_image(uploader_id, video.poster)
-    stream.seek(0)
-    with (
-        open_file_directory(storage_key) as directory,
-        (directory / ORIGINAL_FILE_NAME).open("wb") as original,
-    ):
-        executor.submit(lambda: shutil.copyfileobj(stream, original, MEBIBYTE)).result()
+    with open_file_directory(storage_key) as directory:
+        executor.submit(write_original, stream, directory).result()
     db.session.add(VideoJob(storage_key=storage_key, lease_expires_at=get_current_time()))
     enqueue_after_commit(process_video, storage_key)
     return Media(

@@ -9,7 +9,7 @@ import type { CareLog } from '@/network/generated';
 import { CARE_LOG_FIELDS, formatCareLogValue } from './careLogFields';
 
 /** Below this window width, in unscaled points, the four values take two rows. */
-const MIN_SINGLE_ROW_WIDTH = 350;
+const MIN_SINGLE_ROW_WIDTH = 320;
 
 export function CareLogCard({
   careLog,
@@ -35,7 +35,13 @@ export function CareLogCard({
       </Row>
       <Row wrap align="stretch">
         {CARE_LOG_FIELDS.map(({ name, icon }) => (
-          <Card key={name} variant="inset" gap="none" style={[styles.value, { flexBasis }]}>
+          <Card
+            key={name}
+            variant="inset"
+            gap="none"
+            padding="sm"
+            style={[styles.value, { flexBasis }]}
+          >
             <Icon name={icon} color="primary" />
             <Text variant="caption" align="center">
               {t(`fields.${name}`)}
@@ -55,7 +61,5 @@ const styles = StyleSheet.create({
   value: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
   },
 });

@@ -67,24 +67,23 @@ export function CareLogSheet({ date, dogs, careLog, onClose }: CareLogSheetProps
       }
       onClose={onClose}
       isDirty={formState.isDirty}
-      // Under the title, which stays in view, so that a normal day needs no scrolling.
-      header={
-        <Button
-          label={careLog ? t('common:actions.save') : t('sheet.send')}
-          disabled={dogs.length === 0}
-          loading={saveCareLog.isPending}
-          onPress={save}
-        />
-      }
       footer={
-        careLog && (
+        <>
           <Button
-            label={t('common:actions.delete')}
-            variant="dangerTinted"
-            loading={deleteCareLog.isPending}
-            onPress={() => confirmDeletion(careLog.id)}
+            label={careLog ? t('common:actions.save') : t('sheet.send')}
+            disabled={dogs.length === 0}
+            loading={saveCareLog.isPending}
+            onPress={save}
           />
-        )
+          {careLog && (
+            <Button
+              label={t('common:actions.delete')}
+              variant="dangerTinted"
+              loading={deleteCareLog.isPending}
+              onPress={() => confirmDeletion(careLog.id)}
+            />
+          )}
+        </>
       }
     >
       {!isSingleDog && <Text variant="caption">{names}</Text>}

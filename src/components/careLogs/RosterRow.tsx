@@ -1,14 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  DogAvatar,
-  Icon,
-  IconButton,
-  Row,
-  RowContent,
-  SelectableCard,
-} from '@/components/ui';
+import { Card, DogAvatar, Icon, IconButton, Row, RowContent, Touchable } from '@/components/ui';
 import { sizes } from '@/design';
 import type { CareLogRosterEntry } from '@/network/generated';
 
@@ -43,32 +35,35 @@ export function RosterRow({ entry, isSelected, onToggle, onOpen }: RosterRowProp
     );
   }
   return (
-    <Row>
-      <SelectableCard
-        flex
-        role="checkbox"
-        aria-label={dog.name}
-        selected={isSelected}
-        onPress={onToggle}
-      >
-        <RowContent
-          leading={avatar}
-          title={dog.name}
-          subtitle={`${t(`common:services.${service}`)} · ${t('roster.missing')}`}
-          trailing={
+    <Card padding="md">
+      <Row>
+        <Touchable
+          role="checkbox"
+          aria-label={dog.name}
+          aria-checked={isSelected}
+          onPress={onToggle}
+          style={{ flex: 1 }}
+        >
+          <Row gap="md">
             <Icon
               name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
               size={sizes.iconLarge}
               color={isSelected ? 'primary' : 'textSecondary'}
             />
-          }
+            <RowContent
+              leading={avatar}
+              title={dog.name}
+              subtitle={`${t(`common:services.${service}`)} · ${t('roster.missing')}`}
+            />
+          </Row>
+        </Touchable>
+        <IconButton
+          icon="create-outline"
+          variant="tinted"
+          label={t('roster.write', { name: dog.name })}
+          onPress={onOpen}
         />
-      </SelectableCard>
-      <IconButton
-        icon="create-outline"
-        label={t('roster.write', { name: dog.name })}
-        onPress={onOpen}
-      />
-    </Row>
+      </Row>
+    </Card>
   );
 }

@@ -6,8 +6,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { useGoBack } from '@/components/navigation';
-import { Badge, Button, IconButton, Row, Stack, Text } from '@/components/ui';
-import { createThemedStyles } from '@/design';
+import { Badge, Icon, IconButton, Row, Stack, Text, Touchable } from '@/components/ui';
+import { createThemedStyles, radius, sizes, spacing } from '@/design';
 import { useIsStaff } from '@/hooks/currentUser';
 import { useToday } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -53,12 +53,13 @@ export function MediaViewerContent({ items, initialId, onEndReached }: MediaView
     return (
       <View style={[StyleSheet.absoluteFill, styles.videoPrompt]}>
         {status === 'ready' ? (
-          <Button
-            label={t('viewer.play')}
-            icon="play"
-            variant="accent"
+          <Touchable
+            aria-label={t('viewer.play')}
             onPress={() => setPlayingId(id)}
-          />
+            style={styles.playButton}
+          >
+            <Icon name="play" size={sizes.avatarSmall} color="onScrim" />
+          </Touchable>
         ) : (
           <Badge tone="overlay" label={t(`statusDetail.${status}`)} />
         )}
@@ -119,5 +120,6 @@ export function MediaViewerContent({ items, initialId, onEndReached }: MediaView
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.mediaBackground },
   stage: { flex: 1 },
+  playButton: { padding: spacing.lg, borderRadius: radius.full, backgroundColor: colors.scrim },
   videoPrompt: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
 }));

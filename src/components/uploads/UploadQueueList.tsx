@@ -1,31 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  confirmAction,
-  EmptyState,
-  PagedList,
-  ProgressBar,
-  Row,
-  Text,
-} from '@/components/ui';
+import { confirmAction, EmptyState, PagedList } from '@/components/ui';
 import { useQueuedUploads, useSentUploadCount } from '@/hooks/uploads';
 import type { DogSummary } from '@/network/generated';
 import { getUploadQueue, type QueuedUpload } from '@/services/uploadQueue';
 
 import { DogTagSheet } from './DogTagSheet';
 import { UploadQueueRow } from './UploadQueueRow';
+import { UploadQueueSummary } from './UploadQueueSummary';
 
 export function UploadQueueList({ onUploadMore }: { onUploadMore: () => void }) {
   const { t } = useTranslation('media');
   const uploads = useQueuedUploads();
   const sentCount = useSentUploadCount();
   const [retaggedUpload, setRetaggedUpload] = useState<QueuedUpload>();
-  const failedIds = uploads.filter(({ failure }) => failure).map(({ id }) => id);
-  const totalCount = sentCount + uploads.length;
-  const progressText = t('queue.progress', { sentCount, totalCount });
 
   async function confirmCancellation(cancelled: QueuedUpload[]) {
     const isConfirmed = await confirmAction({
@@ -41,38 +30,8 @@ export function UploadQueueList({ onUploadMore }: { onUploadMore: () => void }) 
   async function retag({ id: uploadId }: QueuedUpload, dogs: DogSummary[]) {
     setRetaggedUpload(undefined);
     const taggedDogs = dogs.map(({ id, name }) => ({ id, name }));
-    await getUploadQueue().retry([uploadId], taggedDogs);
+    await getUploadQueue().retry([uploadId], () => taggedDogs);
   }
-
-  const summary = (
-    <Card>
-      <Text variant="subheading" role="status">
-        {progressText}
-      </Text>
-      <ProgressBar label={progressText} value={sentCount} max={totalCount} tone="success" />
-      <Text variant="caption">{t('queue.hint')}</Text>
-      {uploads.length > 1 && (
-        <Row>
-          <Button
-            label={t('queue.cancelAll')}
-            variant="secondary"
-            size="small"
-            flex
-            onPress={() => confirmCancellation(uploads)}
-          />
-          {failedIds.length > 1 && (
-            <Button
-              label={t('queue.retryAll')}
-              variant="tinted"
-              size="small"
-              flex
-              onPress={() => getUploadQueue().retry(failedIds)}
-            />
-          )}
-        </Row>
-      )}
-    </Card>
-  );
 
   return (
     <>
@@ -86,7 +45,11 @@ export function UploadQueueList({ onUploadMore }: { onUploadMore: () => void }) 
         data={uploads}
         keyExtractor={({ id }) => id}
         gap="sm"
-        ListHeaderComponent={uploads.length > 0 ? summary : null}
+        ListHeaderComponent={
+          uploads.length > 0 ? (
+            <UploadQueueSummary onCancelAll={() => confirmCancellation(uploads)} />
+          ) : null
+        }
         renderItem={({ item }) => (
           <UploadQueueRow
             upload={item}

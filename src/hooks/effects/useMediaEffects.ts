@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 
+import { showToast } from '@/design';
 import { useAdapters } from '@/device/AdapterContext';
+import { i18n } from '@/i18n';
 import { queryClient } from '@/query/queryClient';
 import { registerSignOutHandler } from '@/services/signOutHandlers';
 import { startUploadQueue, UploadQueue, uploadQueueStore } from '@/services/uploadQueue';
@@ -17,7 +19,10 @@ export function useMediaEffects(): void {
   const { id: userId } = useCurrentUser();
   const adapters = useAdapters();
   useEffect(() => {
-    const queue = new UploadQueue(userId, adapters, refetchMedia);
+    const queue = new UploadQueue(userId, adapters, {
+      onIdle: refetchMedia,
+      onRefused: () => showToast(i18n.t('media:queue.refused'), 'error'),
+    });
     const stopUploadQueue = startUploadQueue(queue);
     const unregisterSignOutHandler = registerSignOutHandler({
       countPendingWrites: () => uploadQueueStore.getState().uploads.length,
