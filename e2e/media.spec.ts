@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ApiClient } from './support/ApiClient';
-import { expect, listDeviceEvents, test, type TestUser } from './support/fixtures';
+import { expect, listDeviceEvents, setOffline, test, type TestUser } from './support/fixtures';
 import { chooseFromLibrary, drawPhoto } from './support/photos';
 
 async function createBookedDog(
@@ -146,6 +146,27 @@ test('a refused file keeps its reason across a restart and does not block the ot
   await expect(page.getByText("This file is damaged, or its type isn't supported.")).toBeVisible();
 });
 
+test('check-out warns about an upload that is waiting for the connection', async ({
+  api,
+  createUser,
+  openApp,
+}) => {
+  const dog = await createBookedDog(api, await createUser(), 'Bori');
+  const page = await openApp(await createUser({ role: 'staff' }), '/staff');
+  await expect(page.getByText('Bori')).toBeVisible();
+  await page.getByRole('button', { name: 'Upload', exact: true }).click();
+  await chooseFromLibrary(page, [await drawPhoto(page)]);
+  await getDogTag(page, dog.name).click();
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Send 1' }).click();
+  await expect(page.getByText('0 of 1 sent')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Check out/ }).click();
+
+  await expect(page.getByText("1 file hasn't been uploaded yet.")).toBeVisible();
+});
+
 test('staff page through sent photos, save one and move it to another dog', async ({
   api,
   createUser,
@@ -174,7 +195,7 @@ test('staff page through sent photos, save one and move it to another dog', asyn
   expect(JSON.stringify(await listDeviceEvents(page))).toContain('saveToLibrary');
 });
 
-test('report cards for every dog take two taps, and each reader sees their own language', async ({
+test('report cards for every dog take three taps from the board, and each reader sees their own language', async ({
   api,
   createUser,
   openApp,
@@ -183,8 +204,9 @@ test('report cards for every dog take two taps, and each reader sees their own l
   const bori = await createBookedDog(api, guardian, 'Bori');
   await createBookedDog(api, await createUser(), 'Kong');
   const staff = await createUser({ role: 'staff', displayName: 'Hana' });
-  const staffPage = await openApp(staff, '/staff/care-logs');
+  const staffPage = await openApp(staff, '/staff');
 
+  await staffPage.getByRole('button', { name: 'Report cards' }).click();
   await staffPage.getByRole('button', { name: 'Fill in for 2 dogs' }).click();
   await staffPage.getByRole('button', { name: 'Send to the family' }).click();
 

@@ -21,6 +21,10 @@ export interface RecordedUpload {
 const originalAdapter = axios.defaults.adapter;
 const originalFormData = globalThis.FormData;
 
+// axios recognizes the FormData that was global when it loaded: React Native's on a phone, but
+// Node's here.
+Object.setPrototypeOf(PhoneFormData.prototype, originalFormData.prototype);
+
 afterEach(() => {
   client.setConfig({ adapter: originalAdapter });
   globalThis.FormData = originalFormData;
