@@ -162,7 +162,8 @@ test('check-out warns about an upload that is waiting for the connection', async
   await expect(page.getByText('0 of 1 sent')).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Check out/ }).click();
+  await page.getByRole('button', { name: /^Bori/ }).click();
+  await page.getByRole('button', { name: 'Check out' }).click();
 
   await expect(page.getByText("1 file hasn't been uploaded yet.")).toBeVisible();
 });
