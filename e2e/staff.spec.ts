@@ -111,7 +111,8 @@ test('staff undo a check-out and a check-in, then cancel the booking', async ({
   await pressButton(page, 'No-show');
   await pressButton(page.getByRole('dialog', { name: 'Cancel this booking?' }), 'Cancel booking');
 
-  await expect(page.getByText('This booking was cancelled.')).toBeVisible();
+  await expect(page.getByText('Cancelled', { exact: true })).toBeVisible();
+  expect((await staff.api.get(`/bookings/${booking.id}`)).timeline.at(-1).reason).toBe('No-show');
 });
 
 test('a Saturday runs from a phone booking to the last check-out', async ({

@@ -32,13 +32,21 @@ def build_search_key(name: Any) -> ColumnElement[str]:
     return func.lower(func.replace(normalized_name, text("' '"), text("''")))
 
 
-def split_search_key(name: Any) -> ColumnElement[Any]:
-    """Characters are indexed rather than trigrams, as many names have only two characters."""
-    return func.string_to_array(build_search_key(name), null(), type_=ARRAY(Text))
+def split_into_pairs(key: Any) -> ColumnElement[Any]:
+    """Split "abcde" into "ab", "cd" and "e". A search key contains no space."""
+    spaced_key = func.regexp_replace(key, text(r"'(..)(?=.)'"), text(r"'\1 '"), text("'g'"))
+    return func.string_to_array(spaced_key, text("' '"), type_=ARRAY(Text))
+
+
+def list_ngrams(name: Any) -> ColumnElement[Any]:
+    """List every substring of one or two characters. Many names are too short for trigrams."""
+    key = build_search_key(name)
+    pairs = func.array_cat(split_into_pairs(key), split_into_pairs(func.substr(key, text("2"))))
+    return func.array_cat(func.string_to_array(key, null()), pairs, type_=ARRAY(Text))
 
 
 Index("ix_users_display_name_id", User.display_name, User.id)
-Index("ix_users_name_characters", split_search_key(User.display_name), postgresql_using="gin")
-Index("ix_dogs_name_characters", split_search_key(Dog.name), postgresql_using="gin")
+Index("ix_users_name_ngrams", list_ngrams(User.display_name), postgresql_using="gin")
+Index("ix_dogs_name_ngrams", list_ngrams(Dog.name), postgresql_using="gin")
 Index("ix_users_reversed_auth_id", func.reverse(User.auth_id))
 Index("ix_users_reversed_contact_phone", func.reverse(User.contact_phone))

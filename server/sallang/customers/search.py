@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sallang.core.database import db
 from sallang.core.pagination import Paginator
 from sallang.core.schemas import normalize_code, normalize_typed_text
-from sallang.customers.models import build_search_key, split_search_key
+from sallang.customers.models import build_search_key, list_ngrams, split_into_pairs
 from sallang.customers.schemas import CustomerPage, CustomerQuery, CustomerSummary
 from sallang.dogs.models import Dog, DogMember, DogMemberRole
 from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, DogSummary, build_dog_summary
@@ -30,7 +30,7 @@ def contains_search_text(name: Any) -> ColumnElement[bool]:
     """The first condition finds candidates through the index, and the second checks the order."""
     search_key = select(build_search_key(SEARCH_TEXT)).scalar_subquery()
     return and_(
-        split_search_key(name).contains(split_search_key(SEARCH_TEXT)),
+        list_ngrams(name).contains(split_into_pairs(search_key)),
         func.strpos(build_search_key(name), search_key) > 0,
     )
 

@@ -34,6 +34,14 @@ def test_search_matches_guardian_dog_or_last_digits(staff, customers, search, ex
     assert list_names(staff, search) == expected_names
 
 
+def test_every_substring_of_a_name_finds_it(staff, create_user):
+    name = "코코넛🐶\\z"
+    create_user(display_name=name)
+    substrings = [name[start:end] for end in range(len(name) + 1) for start in range(end)]
+
+    assert [text for text in substrings if list_names(staff, text) != [name]] == []
+
+
 def test_search_lists_a_customer_once(staff, create_user, create_dog):
     customer = create_user(display_name="Coco's mum")
     create_dog(customer, name="Coco")

@@ -39,10 +39,12 @@ def upgrade() -> None:
     op.create_index("ix_users_reversed_auth_id", "users", [sa.text("reverse(auth_id)")])
     op.create_index("ix_users_reversed_contact_phone", "users", [sa.text("reverse(contact_phone)")])
     for table_name, column_name in (("users", "display_name"), ("dogs", "name")):
-        search_key = f"lower(replace(normalize({column_name}, NFKC), ' ', ''))"
+        key = f"lower(replace(normalize({column_name}, NFKC), ' ', ''))"
+        even_pairs, odd_pairs = (
+            rf"string_to_array(regexp_replace({part}, '(..)(?=.)', '\1 ', 'g'), ' ')"
+            for part in (key, f"substr({key}, 2)")
+        )
+        ngrams = f"array_cat(string_to_array({key}, NULL), array_cat({even_pairs}, {odd_pairs}))"
         op.create_index(
-            f"ix_{table_name}_name_characters",
-            table_name,
-            [sa.text(f"string_to_array({search_key}, NULL)")],
-            postgresql_using="gin",
+            f"ix_{table_name}_name_ngrams", table_name, [sa.text(ngrams)], postgresql_using="gin"
         )
