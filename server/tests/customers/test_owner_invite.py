@@ -7,6 +7,7 @@ import pytest
 from dev.booking_factories import insert_booking
 from dev.factories import insert_dog
 from tests.support.concurrency import run_concurrently
+from tests.support.media import post_media
 
 CUSTOMER = {"displayName": "Junghee", "contactPhone": "010-2000-7788"}
 
@@ -17,9 +18,13 @@ def customer_id(staff):
 
 
 @pytest.fixture
-def booking(customer_id, commit):
-    dog = commit(insert_dog, UUID(customer_id), name="Boksil")
-    return commit(insert_booking, dog.id, status="checked_in")
+def customer_dog(customer_id, commit):
+    return commit(insert_dog, UUID(customer_id), name="Boksil")
+
+
+@pytest.fixture
+def booking(customer_dog, commit):
+    return commit(insert_booking, customer_dog.id, status="checked_in")
 
 
 @pytest.fixture
@@ -64,6 +69,14 @@ def test_redeeming_makes_the_account_the_owner_of_the_dogs(owner, code):
 
     dogs = owner.get("/dogs").json["items"]
     assert [(dog["name"], dog["role"]) for dog in dogs] == [("Boksil", "owner")]
+
+
+def test_redeeming_gives_access_to_earlier_photos(staff, owner, code, customer_dog):
+    post_media(staff, [customer_dog])
+
+    accept_invite(owner, code)
+
+    assert len(owner.get(f"/dogs/{customer_dog.id}/media").json["items"]) == 1
 
 
 def test_redeeming_moves_the_bookings(owner, code, booking):

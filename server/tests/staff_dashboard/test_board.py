@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from dev.booking_factories import insert_booking
+from tests.support.media import post_media
 
 
 def parse_instant(text):
@@ -138,6 +139,16 @@ def test_request_flags_missing_vaccinations(staff, create_booking):
     (booking,) = get_board(staff)["items"]
 
     assert {flag["problem"] for flag in booking["vaccinationFlags"]} == {"missing"}
+
+
+def test_has_media_counts_only_todays_uploads(staff, dog, commit, clock):
+    commit(insert_booking, dog.id, "checked_in", "hotel")
+    post_media(staff, [dog])
+    assert get_board(staff)["items"][0]["hasMedia"] is True
+
+    clock.freeze_time("2027-03-02T00:00:00+09:00")
+
+    assert get_board(staff, "2027-03-02")["items"][0]["hasMedia"] is False
 
 
 @pytest.mark.parametrize("booking_count", [1, 20])
