@@ -7,8 +7,10 @@ export async function pressButton(name: string | RegExp) {
 
 export async function pickValue(mode: 'date' | 'time', fieldName: RegExp, value: string) {
   await pressButton(fieldName);
-  fireEvent.changeText(await screen.findByLabelText(`${mode} picker`), value);
-  await pressButton('Done');
+  // The sheet mock has no portal, so the picker is inside the form's sheet, which it hides.
+  const options = { includeHiddenElements: true };
+  fireEvent.changeText(await screen.findByLabelText(`${mode} picker`, options), value);
+  fireEvent.press(screen.getByText('Done', options));
 }
 
 export async function confirmDeletion() {

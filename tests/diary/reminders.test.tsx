@@ -18,6 +18,10 @@ import { confirmDeletion, pickValue, pressButton } from './interactions';
 
 const mockPendingRequests = new Map<string, Notifications.NotificationRequestInput>();
 
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'exactAlarm' },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DAILY: 'daily', WEEKLY: 'weekly', DATE: 'date' },
