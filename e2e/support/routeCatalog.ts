@@ -68,8 +68,9 @@ async function resolvePattern(pattern: string, apiUrl: string): Promise<string> 
   const login = listPath.startsWith('/staff') ? 'admin' : 'guardian';
   const api = new ApiClient(apiUrl, getLoginIdentifier(login));
   const { items } = await api.get(await resolvePattern(listPath, apiUrl));
-  // An editable item can also be opened in its edit route.
-  const item = items.find(({ canEdit }: { canEdit?: boolean }) => canEdit) ?? items[0];
+  // Only its author can open a post's edit route.
+  const { id: userId } = await api.get('/me');
+  const item = items.find(({ author }: any) => author?.id === userId) ?? items[0];
   if (!item) throw new Error(`GET ${listPath} returned no item for ${pattern}`);
   return pattern.replace(ROUTE_PARAMETER, item.id);
 }
