@@ -7,12 +7,11 @@ from pydantic import Field, StringConstraints
 
 from sallang.bookings.models import BookingEventType, BookingStatus
 from sallang.core.pagination import Page, PageQuery
-from sallang.core.schemas import CalendarDate, Instant, RequestSchema, ResponseSchema
+from sallang.core.schemas import AmountKrw, CalendarDate, Instant, RequestSchema, ResponseSchema
 from sallang.dogs.schemas import DogSummary
 from sallang.pricing.rules import Estimate, PriceUnit
 from sallang.rewards.schemas import VoucherResponse
 from sallang.venue.models import Service
-from sallang.venue.schemas import AmountKrw
 
 MAX_DOG_COUNT = 5
 MAX_PERIOD_COUNT = 31
@@ -130,7 +129,7 @@ class RejectionRequest(RequestSchema):
 
 
 class CancellationRequest(RequestSchema):
-    """Staff must give a `reason`, and only they can withhold the voucher."""
+    """Only staff can withhold the voucher. They may omit `reason`, but not send it blank."""
 
     reason: Reason = ""
     return_voucher: bool = True

@@ -170,9 +170,9 @@ def cancel_as_staff(
     records: list[BookingWithDog], staff_id: UUID, request: CancellationRequest
 ) -> list[BookingWithDog]:
     require_source_status(records[0].booking, BookingEventType.CANCELLED)
-    if not request.reason:
+    if "reason" in request.model_fields_set and not request.reason:
         raise InvalidInputError(
-            "reason_required", "reason is required when staff cancel", field="reason"
+            "reason_required", "reason must not be blank when staff cancel", field="reason"
         )
     for booking, _ in records:
         apply_transition(booking, BookingEventType.CANCELLED, staff_id, request.reason)

@@ -68,8 +68,10 @@ def is_at_venue(stay: Stay, instant: datetime, now: datetime) -> bool:
         return stay.checked_in_at is not None and stay.checked_in_at <= instant
     if instant > stay.end_at:
         return stay.status == BookingStatus.CHECKED_IN and instant <= now
-    if stay.service == Service.DAYCARE:
-        return to_venue_time(stay.start_at) <= to_venue_time(instant) <= to_venue_time(stay.end_at)
+    drop_off_time, pick_up_time = to_venue_time(stay.start_at), to_venue_time(stay.end_at)
+    # A last pick-up that is earlier in the day than the first drop-off defines no daily hours.
+    if stay.service == Service.DAYCARE and drop_off_time < pick_up_time:
+        return drop_off_time <= to_venue_time(instant) <= pick_up_time
     return True
 
 

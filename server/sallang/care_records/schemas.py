@@ -6,9 +6,9 @@ from uuid import UUID, uuid4
 from pydantic import Field, StringConstraints
 
 from sallang.core.pagination import Page
-from sallang.core.schemas import CalendarDate, PhoneNumber, RequestSchema, ResponseSchema
+from sallang.core.schemas import CalendarDate, ClockTime, PhoneNumber, RequestSchema, ResponseSchema
 from sallang.diary.models import Vaccine
-from sallang.diary.schemas import MAX_TITLE_LENGTH, ClockTime, ClockTimes, IsoWeekdays, Title
+from sallang.diary.schemas import MAX_TITLE_LENGTH, ClockTimes, IsoWeekdays, Title
 from sallang.dogs.schemas import DogSummary
 from sallang.venue.schemas import PhoneContact
 

@@ -35,9 +35,8 @@ def list_chat_messages(query: ChatMessageQuery) -> ChatMessagePage:
     return history.list_messages(get_current_user(), query)
 
 
-# The message's id makes it idempotent. A stored response would outlive the customer's account.
 @blueprint.post("/chat/messages")
-@user_endpoint(status=201, stores_response=False)
+@user_endpoint(status=201)
 def send_chat_message(json: ChatMessageCreate) -> ChatMessageResponse:
     """The HTTP equivalent of the socket event `message:send`."""
     return sending.send_message(get_current_user(), json)

@@ -3,7 +3,8 @@
 import logging
 
 from flask import Flask, Response, jsonify, request
-from sqlalchemy.exc import IntegrityError, InterfaceError, OperationalError
+from psycopg.errors import NumericValueOutOfRange
+from sqlalchemy.exc import DataError, IntegrityError, InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
@@ -11,6 +12,7 @@ from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 from sallang.core.errors import (
     ApiError,
     ConflictError,
+    InvalidInputError,
     PayloadTooLargeError,
     RateLimitError,
     ServiceUnavailableError,
@@ -34,6 +36,8 @@ def convert_to_api_error(error: Exception) -> ApiError:
     if isinstance(error, IntegrityError | StaleDataError):
         logger.warning("write conflicted with a concurrent change: %s", type(error).__name__)
         return ConflictError("conflict", "the request conflicts with a concurrent change")
+    if isinstance(error, DataError) and isinstance(error.orig, NumericValueOutOfRange):
+        return InvalidInputError("invalid_input", "a number exceeds the range of its column")
     if isinstance(error, OperationalError | InterfaceError | PoolTimeoutError):
         logger.error("database unavailable", exc_info=error)
         return ServiceUnavailableError("service_unavailable", "the database is unavailable")

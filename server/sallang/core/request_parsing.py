@@ -1,5 +1,6 @@
 """Parses and validates query strings, JSON bodies and forms."""
 
+import unicodedata
 from collections.abc import Callable
 from functools import cache, partial
 from typing import Any, get_origin
@@ -26,11 +27,20 @@ def check_input_value(value: object, depth: int = 0) -> None:
             check_input_value(child, depth + 1)
 
 
+def compose_text(value: object) -> object:
+    """Convert each string to NFC, so that decomposed Hangul has the usual length and equality."""
+    if isinstance(value, str):
+        return unicodedata.normalize("NFC", value)
+    if isinstance(value, dict):
+        return {name: compose_text(child) for name, child in value.items()}
+    return [compose_text(child) for child in value] if isinstance(value, list) else value
+
+
 def validate_input(schema: type[BaseModel], value: object) -> Any:
     """Return `value` as a `schema` instance, or raise an error that names each invalid field."""
     check_input_value(value)
     try:
-        return schema.model_validate(value)
+        return schema.model_validate(compose_text(value))
     except ValidationError as error:
         field_errors = {
             ".".join(map(str, detail["loc"])): {

@@ -2,11 +2,16 @@ import datetime
 from typing import Annotated, Any
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, PlainSerializer, StringConstraints, WithJsonSchema
-from pydantic_core import PydanticCustomError
+from pydantic import AfterValidator, Field, StringConstraints
 
 from sallang.core.pagination import DEFAULT_PAGE_SIZE, Page, PageQuery
-from sallang.core.schemas import CalendarDate, RequestSchema, ResponseSchema
+from sallang.core.schemas import (
+    TYPED_NUMBER,
+    CalendarDate,
+    ClockTime,
+    RequestSchema,
+    ResponseSchema,
+)
 from sallang.diary.models import DiaryEntryType, ReminderKind, Vaccine
 
 MAX_TITLE_LENGTH = 40
@@ -16,24 +21,12 @@ MAX_TIME_COUNT = 8
 MAX_DIARY_PAGE_SIZE = 500
 
 
-def validate_minute_precision(value: datetime.time) -> datetime.time:
-    if value.second or value.microsecond or value.tzinfo:
-        raise PydanticCustomError("invalid_time", "time must have the form HH:mm")
-    return value
-
-
 def sort_unique(values: list[Any]) -> list[Any]:
     return sorted(set(values))
 
 
-WeightKg = Annotated[float, Field(ge=0.1, le=120, strict=True)]
+WeightKg = Annotated[float, Field(ge=0.1, le=120), TYPED_NUMBER]
 Title = Annotated[str, StringConstraints(min_length=1, max_length=MAX_TITLE_LENGTH)]
-ClockTime = Annotated[
-    datetime.time,
-    AfterValidator(validate_minute_precision),
-    PlainSerializer(lambda value: value.isoformat("minutes"), when_used="json"),
-    WithJsonSchema({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"}),
-]
 ClockTimes = Annotated[
     list[ClockTime], Field(min_length=1, max_length=MAX_TIME_COUNT), AfterValidator(sort_unique)
 ]

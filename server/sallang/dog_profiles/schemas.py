@@ -1,21 +1,15 @@
 from datetime import date
-from typing import Annotated
 from uuid import UUID
-
-from pydantic import StringConstraints
 
 from sallang.core.pagination import Page
 from sallang.core.schemas import CalendarDate, RequestSchema, ResponseSchema
 from sallang.diary.schemas import WeightKg
 from sallang.dogs.breeds import Breed, BreedText
 from sallang.dogs.models import DogMemberRole, DogSex
+from sallang.dogs.names import DogName
 from sallang.dogs.rules import SizeClass
 from sallang.dogs.schemas import DogAppearance
 from sallang.images.schemas import ImageKey, StoredImage
-
-MAX_NAME_LENGTH = 20
-
-DogName = Annotated[str, StringConstraints(min_length=1, max_length=MAX_NAME_LENGTH)]
 
 
 class DogCreate(RequestSchema):

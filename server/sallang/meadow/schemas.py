@@ -2,14 +2,14 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from sallang.core.schemas import Instant, RequestSchema, ResponseSchema
 from sallang.dogs.models import DogCoat, DogEars
+from sallang.dogs.names import DogName
 from sallang.dogs.schemas import DogAppearance
 from sallang.meadow.rules import CareAction, MeterName
 
-VirtualDogName = Annotated[str, StringConstraints(min_length=1, max_length=20)]
 NormalizedCoordinate = Annotated[float, Field(ge=0, le=1)]
 
 
@@ -27,7 +27,7 @@ class DogAppearanceInput(RequestSchema):
 
 class VirtualDogCreate(RequestSchema):
     id: UUID = Field(default_factory=uuid4)
-    name: VirtualDogName
+    name: DogName
     appearance: DogAppearanceInput
     # Sent for a dog created offline, so that its queued care actions keep their times.
     created_at: Instant | None = None
@@ -36,7 +36,7 @@ class VirtualDogCreate(RequestSchema):
 class MeadowDogUpdate(RequestSchema):
     appearance: DogAppearanceInput
     # Only for a virtual dog.
-    name: VirtualDogName | None = None
+    name: DogName | None = None
 
 
 class DecorationPositionInput(RequestSchema):

@@ -1,8 +1,9 @@
+import re
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from sallang.core.pagination import Page
 from sallang.core.schemas import RequestSchema, ResponseSchema, UploadedFile
@@ -20,6 +21,12 @@ class MediaTagUpdate(RequestSchema):
 class MediaUpload(MediaTagUpdate):
     file: UploadedFile
     batch_id: Annotated[str, Field(max_length=64)] | None = None
+
+    @field_validator("dog_ids", mode="before")
+    @classmethod
+    def split_dog_ids(cls, parts: list[object]) -> list[str]:
+        """Each `dogIds` part holds one id, comma-separated ids or a JSON array of ids."""
+        return [dog_id for part in parts for dog_id in re.findall(r'[^\s,"\[\]]+', str(part))]
 
 
 class MediaItem(ResponseSchema):

@@ -4,11 +4,11 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, model_validator
 from pydantic_core import PydanticCustomError
 
-from sallang.core.schemas import RequestSchema, ResponseSchema
+from sallang.core.schemas import AmountKrw, RequestSchema, ResponseSchema
+from sallang.dogs.breeds import BreedText
 from sallang.dogs.rules import SizeClass
 from sallang.pricing.rules import PriceUnit
 from sallang.venue.models import Service
-from sallang.venue.schemas import AmountKrw
 
 MAX_GROUP_BREED_COUNT = 150
 
@@ -58,6 +58,4 @@ class PriceListUpdate(RequestSchema):
 
 class BreedGroupRequest(RequestSchema):
     name: Annotated[str, StringConstraints(min_length=1, max_length=40)]
-    breeds: list[Annotated[str, StringConstraints(min_length=1, max_length=60)]] = Field(
-        min_length=1, max_length=MAX_GROUP_BREED_COUNT
-    )
+    breeds: list[BreedText] = Field(min_length=1, max_length=MAX_GROUP_BREED_COUNT)

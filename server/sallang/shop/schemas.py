@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field, HttpUrl, StringConstraints, Validati
 from pydantic_core import PydanticCustomError
 
 from sallang.core.pagination import Page
-from sallang.core.schemas import RequestSchema, ResponseSchema, normalize_typed_text
+from sallang.core.schemas import AmountKrw, RequestSchema, ResponseSchema, normalize_typed_text
 from sallang.images.schemas import ImageKey, StoredImage
 
 MAX_ITEM_COUNT = 200
@@ -38,7 +38,7 @@ LinkUrl = Annotated[
 class ShopItemInput(RequestSchema):
     name: str = Field(min_length=1, max_length=60)
     image_key: ImageKey | None = None
-    price_krw: int = Field(ge=0, le=10_000_000)
+    price_krw: AmountKrw
     link_url: LinkUrl
     visible: bool = True
 

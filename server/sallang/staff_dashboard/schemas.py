@@ -4,9 +4,8 @@ from uuid import UUID
 from sallang.bookings.schemas import BookingSummary
 from sallang.care_records.schemas import VaccinationFlag
 from sallang.core.pagination import Page
-from sallang.core.schemas import CalendarDate, RequestSchema, ResponseSchema
+from sallang.core.schemas import CalendarDate, ClockTime, RequestSchema, ResponseSchema
 from sallang.venue.models import Service
-from sallang.venue.schemas import ClockTime
 
 
 class BoardQuery(RequestSchema):

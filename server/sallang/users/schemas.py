@@ -12,6 +12,7 @@ from sallang.core.schemas import (
     PhoneNumber,
     RequestSchema,
     ResponseSchema,
+    normalize_name,
     normalize_phone_number,
     normalize_typed_text,
 )
@@ -35,7 +36,9 @@ def normalize_identifier(text: str) -> str:
 
 
 Identifier = Annotated[str, StringConstraints(max_length=254), AfterValidator(normalize_identifier)]
-DisplayName = Annotated[str, StringConstraints(min_length=1, max_length=30)]
+DisplayName = Annotated[
+    str, StringConstraints(min_length=1, max_length=30), AfterValidator(normalize_name)
+]
 
 
 class UserResponse(ResponseSchema):

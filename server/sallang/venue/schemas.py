@@ -8,7 +8,6 @@ from phonenumbers import PhoneNumberFormat
 from pydantic import (
     AfterValidator,
     Field,
-    PlainSerializer,
     StringConstraints,
     ValidationInfo,
     field_validator,
@@ -17,7 +16,10 @@ from pydantic_core import PydanticCustomError
 
 from sallang.core.pagination import Page
 from sallang.core.schemas import (
+    TYPED_NUMBER,
+    AmountKrw,
     CalendarDate,
+    ClockTime,
     PhoneNumber,
     RequestSchema,
     ResponseSchema,
@@ -27,7 +29,6 @@ from sallang.core.schemas import (
 from sallang.venue.models import Service
 
 TIME_GRID_MIN = 30
-MAX_AMOUNT_KRW = 10_000_000
 SOCIAL_HANDLE_PATTERN = re.compile(
     r"(?:(?:https?://)?(?:www\.)?instagram\.com/|@)?([a-z0-9._]{1,30})/?(?:\?.*)?"
 )
@@ -54,9 +55,7 @@ def normalize_registration_number(text: str) -> str:
     return "-".join(match.groups())
 
 
-AmountKrw = Annotated[int, Field(ge=0, le=MAX_AMOUNT_KRW)]
 GridTime = Annotated[dt.time, AfterValidator(validate_grid_time)]
-ClockTime = Annotated[dt.time, PlainSerializer(lambda value: f"{value:%H:%M}", return_type=str)]
 SocialHandle = Annotated[
     str, StringConstraints(max_length=200), AfterValidator(normalize_social_handle)
 ]
@@ -64,7 +63,7 @@ RegistrationNumber = Annotated[
     str, StringConstraints(max_length=40), AfterValidator(normalize_registration_number)
 ]
 ServiceList = Annotated[list[Service], Field(max_length=len(Service))]
-Capacity = Annotated[int, Field(ge=1, le=500)]
+Capacity = Annotated[int, Field(ge=1, le=500), TYPED_NUMBER]
 
 
 class TimeRangeResponse(ResponseSchema):

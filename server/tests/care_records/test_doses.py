@@ -186,3 +186,11 @@ def test_board_reports_allergies(owner, staff, dog):
     owner.put(f"/dogs/{dog.id}/care-sheet", json={"allergies": "Chicken"})
 
     assert get_board_booking(staff)["hasAllergies"] is True
+
+
+def test_daycare_dose_is_due_when_pick_up_time_precedes_drop_off_time(owner, dog, staff, commit):
+    booking = commit(insert_stay, dog, service="daycare", start="03-01T12:00", end="03-02T10:00")
+
+    put_medicine(owner, booking, times=["13:00"])
+
+    assert list_due_times(staff) == ["13:00"]

@@ -230,3 +230,12 @@ def test_deleting_customer_deletes_thread(thread_id, commit, owner, staff):
     commit(lambda: db.session.execute(delete(User).where(User.id == owner.id)))
 
     assert list_inbox_names(staff) == []
+
+
+def test_retry_with_idempotency_key_and_no_id_stores_one_message(owner):
+    request = {"json": {"text": "Hello"}, "headers": {"Idempotency-Key": "key-1"}}
+    owner.post("/chat/messages", **request)
+
+    owner.post("/chat/messages", **request)
+
+    assert len(owner.get("/chat/messages").json["items"]) == 1

@@ -1,3 +1,5 @@
+from base64 import urlsafe_b64encode
+
 import pytest
 from sqlalchemy import select
 
@@ -28,3 +30,9 @@ def test_rows_with_equal_sort_values_appear_once_despite_an_insert(
 def test_invalid_cursor_is_refused(commit, cursor):
     with pytest.raises(InvalidInputError, match="cursor"):
         commit(DOG_PAGINATOR.fetch_page, PageQuery(cursor=cursor))
+
+
+def test_cursor_beyond_the_column_range_returns_422(owner):
+    cursor = urlsafe_b64encode(b"[9223372036854775808]").decode()
+
+    assert owner.get("/notifications", query_string={"cursor": cursor}).status_code == 422

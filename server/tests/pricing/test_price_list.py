@@ -69,3 +69,9 @@ def test_delete_breed_group_removes_an_unused_group(staff):
     staff.delete(f"/breed-groups/{create_breed_group(staff)['id']}")
 
     assert len(staff.get("/prices").json["breedGroups"]) == 1
+
+
+def test_breed_group_stores_a_typed_breed_as_its_code(staff):
+    response = staff.post("/breed-groups", json={"name": "Small", "breeds": ["말티즈", "Maltese"]})
+
+    assert response.json["breeds"] == ["maltese"]
