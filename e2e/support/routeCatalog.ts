@@ -24,7 +24,10 @@ const LIST_PATH_BY_PARAMETER: Record<string, string> = {
   threadId: '/staff/chat-threads',
 };
 
-const QUERY_BY_PATTERN: Record<string, string> = { '/code': '?identifier=010-1234-5678' };
+const QUERY_BY_PATTERN: Record<string, string> = {
+  '/code': '?identifier=010-1234-5678',
+  '/media/[mediaId]': '?dogId=[dogId]',
+};
 
 const STAFF_ROUTE_FILE = /\/(staff|reschedule)[./]/;
 const ROUTE_PARAMETER = /\[(\w+)\]/;
@@ -55,11 +58,15 @@ export function hasRouteParameter({ pattern }: AppRoute): boolean {
   return ROUTE_PARAMETER.test(pattern);
 }
 
-export function buildRouteUrl({ pattern }: AppRoute, parameterValue = ''): string {
-  return pattern.replace(ROUTE_PARAMETER, parameterValue) + (QUERY_BY_PATTERN[pattern] ?? '');
+function getUrlPattern({ pattern }: AppRoute): string {
+  return pattern + (QUERY_BY_PATTERN[pattern] ?? '');
 }
 
-/** Replaces the parameter in `pattern`, if it has one, with an id from the demo data. */
+export function buildRouteUrl(route: AppRoute, parameterValue: string): string {
+  return getUrlPattern(route).replace(new RegExp(ROUTE_PARAMETER, 'g'), parameterValue);
+}
+
+/** Replaces each parameter in `pattern` with an id from the demo data. */
 async function resolvePattern(pattern: string, apiUrl: string): Promise<string> {
   const parameter = pattern.match(ROUTE_PARAMETER)?.[1];
   if (!parameter) return pattern;
@@ -72,10 +79,10 @@ async function resolvePattern(pattern: string, apiUrl: string): Promise<string> 
   const { id: userId } = await api.get('/me');
   const item = items.find(({ author }: any) => author?.id === userId) ?? items[0];
   if (!item) throw new Error(`GET ${listPath} returned no item for ${pattern}`);
-  return pattern.replace(ROUTE_PARAMETER, item.id);
+  return resolvePattern(pattern.replace(ROUTE_PARAMETER, item.id), apiUrl);
 }
 
 /** Returns the route's URL in the demo data. Throws if its parameter has no value there. */
 export async function resolveRouteUrl(route: AppRoute, apiUrl: string): Promise<string> {
-  return buildRouteUrl({ ...route, pattern: await resolvePattern(route.pattern, apiUrl) });
+  return resolvePattern(getUrlPattern(route), apiUrl);
 }
