@@ -2,19 +2,19 @@
 
 import enum
 from collections import namedtuple
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from datetime import datetime
 from functools import cache
 from pathlib import Path
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, cast
 from uuid import UUID, uuid4
 
 import psycopg
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, Executable, MetaData, Text
+from sqlalchemy import ColumnElement, DateTime, Enum, Executable, MetaData, Text, literal_column
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -78,6 +78,15 @@ def init_database(app: Flask, database_url: str) -> None:
     )
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+
+
+def inline_constant(value: int | enum.StrEnum) -> ColumnElement[Any]:
+    """Write a constant into the SQL text, so that the statement's generic plan is chosen for it."""
+    return literal_column(f"'{value}'" if isinstance(value, enum.StrEnum) else f"{value:d}")
+
+
+def is_one_of(column: Any, values: Iterable[enum.StrEnum]) -> ColumnElement[bool]:
+    return cast(ColumnElement[bool], column.in_([inline_constant(value) for value in values]))
 
 
 @cache

@@ -6,12 +6,14 @@ A first attempt costs one statement and holds no lock while the route runs.
 """
 
 import hashlib
+import re
 from collections.abc import Callable, Sequence
 from datetime import timedelta
 from uuid import UUID
 
 from flask import Response, request
-from sqlalchemy import ForeignKey, delete, insert, or_, update
+from sqlalchemy import ForeignKey, Index, Text, delete, insert, or_, update
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.orm.exc import StaleDataError
@@ -24,6 +26,7 @@ from sallang.core.tasks import define_task
 from sallang.core.transactions import roll_back_transaction
 
 MAX_KEY_LENGTH = 128
+UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 RETENTION = timedelta(days=30)
 ERASED_RESPONSE_BODY = ErrorResponse(
     code="already_applied", message="the request was applied and its response erased", details={}
@@ -32,6 +35,15 @@ ERASED_RESPONSE_BODY = ErrorResponse(
 
 class IdempotencyRecord(Model):
     __tablename__ = "idempotency_records"
+    __table_args__ = (
+        # Every search scans the pending list, so it has the minimum size of 64 kB.
+        Index(
+            None,
+            "resource_ids",
+            postgresql_using="gin",
+            postgresql_with={"gin_pending_list_limit": 64},
+        ),
+    )
 
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
@@ -40,6 +52,8 @@ class IdempotencyRecord(Model):
     request_digest: Mapped[bytes]
     response_status: Mapped[int]
     response_body: Mapped[str]
+    # The ids that `response_body` names.
+    resource_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
     created_at: Mapped[CreationTime] = mapped_column(index=True)
 
 
@@ -77,15 +91,17 @@ def run_idempotently(user_id: UUID, key: str, run_route: Callable[[], Response])
     request_digest = calculate_request_digest()
     try:
         response = run_route()
+        body = response.get_data(as_text=True)
         db.session.flush()
-        db.session.execute(
+        db.session.connection().execute(
             INSERT_RECORD,
             {
                 "user_id": user_id,
                 "key": key,
                 "request_digest": request_digest,
                 "response_status": response.status_code,
-                "response_body": response.get_data(as_text=True),
+                "response_body": body,
+                "resource_ids": list(set(UUID_PATTERN.findall(body))),
             },
         )
     except (ApiError, IntegrityError, StaleDataError):
@@ -102,12 +118,13 @@ def erase_stored_responses(user_ids: Sequence[UUID], resource_ids: Sequence[UUID
 
     The keys stay, so that a retry is refused instead of being applied twice.
     """
-    conditions = [IdempotencyRecord.response_body.contains(str(item)) for item in resource_ids]
+    names_resource = IdempotencyRecord.resource_ids.overlap([str(item) for item in resource_ids])
     db.session.execute(
         update(IdempotencyRecord)
         .where(IdempotencyRecord.response_body.not_in(["", ERASED_RESPONSE_BODY]))
-        .where(or_(IdempotencyRecord.user_id.in_(user_ids), *conditions))
-        .values(response_status=409, response_body=ERASED_RESPONSE_BODY)
+        .where(or_(IdempotencyRecord.user_id.in_(user_ids), names_resource))
+        .values(response_status=409, response_body=ERASED_RESPONSE_BODY, resource_ids=[])
+        .execution_options(synchronize_session=False)
     )
 
 

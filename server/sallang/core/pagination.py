@@ -6,9 +6,9 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import bindparam, literal_column, tuple_
+from sqlalchemy import bindparam, tuple_
 
-from sallang.core.database import fetch_rows
+from sallang.core.database import fetch_rows, inline_constant
 from sallang.core.errors import InvalidInputError
 from sallang.core.request_parsing import check_input_value
 from sallang.core.schemas import RequestSchema, ResponseSchema
@@ -38,8 +38,7 @@ def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, 
 
 @lru_cache(maxsize=256)
 def add_limit(statement: Any, row_count: int) -> Any:
-    """Inline the limit, so that the generic plan is chosen for that number of rows."""
-    return statement.limit(literal_column(f"{row_count:d}"))
+    return statement.limit(inline_constant(row_count))
 
 
 class Paginator:

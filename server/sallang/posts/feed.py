@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import Uuid, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from sallang.core.database import db
+from sallang.core.database import fetch_rows
 from sallang.core.errors import NotFoundError
 from sallang.core.pagination import Paginator
 from sallang.dogs.models import Dog
@@ -64,7 +64,7 @@ SELECT_IMAGES = (
 
 def list_images_by_post(post_ids: list[UUID]) -> defaultdict[UUID, list[StoredImage]]:
     images_by_post: defaultdict[UUID, list[StoredImage]] = defaultdict(list)
-    for row in db.session.execute(SELECT_IMAGES, {"post_ids": post_ids}):
+    for row in fetch_rows(SELECT_IMAGES, {"post_ids": post_ids}):
         images_by_post[row.post_id].append(build_stored_image(row))
     return images_by_post
 
@@ -101,7 +101,7 @@ def list_posts(viewer_id: UUID, query: PostListQuery) -> PostPage:
 
 
 def get_post(viewer_id: UUID, post_id: UUID) -> PostResponse:
-    rows = db.session.execute(SELECT_POST, {"viewer_id": viewer_id, "post_id": post_id}).all()
+    rows = fetch_rows(SELECT_POST, {"viewer_id": viewer_id, "post_id": post_id})
     if not rows:
         raise NotFoundError("post", post_id)
     return build_post_responses(rows)[0]

@@ -9,9 +9,9 @@ import unicodedata
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, bindparam, exists, func, literal_column, select
+from sqlalchemy import ColumnElement, Text, bindparam, exists, func, select
 
-from sallang.core.database import db
+from sallang.core.database import fetch_rows, inline_constant
 from sallang.core.pagination import Paginator
 from sallang.posts.feed import SELECT_BOARD_POSTS, build_post_responses
 from sallang.posts.models import Post
@@ -32,15 +32,15 @@ SAMPLE = (
     select(Post.search_text)
     .where(Post.board == bindparam("board"))
     .order_by(Post.created_at.desc())
-    .limit(literal_column(str(SAMPLE_SIZE)))
+    .limit(inline_constant(SAMPLE_SIZE))
     .subquery()
 )
 # Returns a row only if the sample has FREQUENT_MATCH_COUNT matches.
 SELECT_FREQUENT_MATCH = (
     select(SAMPLE)
     .where(contains_every_word(SAMPLE.c.search_text))
-    .offset(FREQUENT_MATCH_COUNT - 1)
-    .limit(1)
+    .offset(inline_constant(FREQUENT_MATCH_COUNT - 1))
+    .limit(inline_constant(1))
 )
 SELECT_MATCHES = SELECT_BOARD_POSTS.where(contains_every_word(Post.search_text))
 SCAN_PAGINATOR = Paginator(SELECT_MATCHES, Post.created_at, Post.id)
@@ -55,7 +55,7 @@ def search_posts(viewer_id: UUID, query: PostListQuery) -> PostPage:
     words = unicodedata.normalize("NFKC", query.search).split()
     parameters = {"viewer_id": viewer_id, "board": query.board, "search": " ".join(words)}
     has_bigram = any(len(word) > 1 for word in words)
-    is_rare = has_bigram and db.session.scalar(SELECT_FREQUENT_MATCH, parameters) is None
+    is_rare = has_bigram and not fetch_rows(SELECT_FREQUENT_MATCH, parameters)
     paginator = INDEX_PAGINATOR if is_rare else SCAN_PAGINATOR
     rows, next_cursor = paginator.fetch_page(query, **parameters)
     return PostPage(items=build_post_responses(rows), next_cursor=next_cursor)

@@ -65,8 +65,10 @@ def update_post(post: Post, update: PostUpdate) -> None:
     require_content(update.body, image_keys)
     if (update.body, image_keys) == (post.body, current_keys):
         return
-    attach_images(post.author_id, image_keys, current_keys=current_keys, field="imageKeys")
     edit_body(post, update.body)
+    if image_keys == current_keys:
+        return
+    attach_images(post.author_id, image_keys, current_keys=current_keys, field="imageKeys")
     db.session.execute(delete(PostImage).where(PostImage.post_id == post.id))
     add_post_images(post.id, image_keys)
     enqueue_file_cleanup(set(current_keys) - set(image_keys))

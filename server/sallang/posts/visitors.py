@@ -6,7 +6,7 @@ from sqlalchemy import and_, bindparam, or_, select
 
 from sallang.bookings.models import Booking, BookingStatus, has_status
 from sallang.core.clock import get_venue_date, to_venue_instant
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, InvalidInputError
 from sallang.dogs.access import get_visible_dog
 from sallang.dogs.models import Dog
@@ -30,7 +30,7 @@ SELECT_VISITOR_DOGS = (
 
 def list_visitor_dogs() -> list[PostDog]:
     parameters = {"day_start": to_venue_instant(get_venue_date())}
-    return [build_post_dog(row) for row in db.session.execute(SELECT_VISITOR_DOGS, parameters)]
+    return [build_post_dog(row) for row in fetch_rows(SELECT_VISITOR_DOGS, parameters)]
 
 
 def require_visitor_dog(dog: Dog) -> None:

@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sallang.core.clock import get_current_time, get_venue_date
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError
 from sallang.rewards.bones import grant_bones
 from sallang.rewards.models import BoneReason, Stamp, Voucher, VoucherStatus
@@ -31,9 +31,9 @@ SELECT_STAMP_TOTALS = select(
 
 
 def get_stamp_card(user_id: UUID) -> StampCardResponse:
-    total_stamp_count, last_stamp_date, active_voucher_count = db.session.execute(
+    total_stamp_count, last_stamp_date, active_voucher_count = fetch_rows(
         SELECT_STAMP_TOTALS, {"user_id": user_id, "now": get_current_time()}
-    ).one()
+    )[0]
     today = get_venue_date()
     is_stamped_today = last_stamp_date == today
     return StampCardResponse(

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from sallang.core.database import db
+from sallang.core.database import db, is_one_of
 from sallang.core.errors import ConflictError, InvalidInputError
 from sallang.core.sockets import disconnect_user_sockets
 from sallang.core.transactions import run_after_commit
@@ -14,7 +14,9 @@ from sallang.users.service import find_user_by_identifier
 
 
 def list_staff_users() -> list[User]:
-    statement = select(User).where(User.role.in_(STAFF_ROLES)).order_by(User.created_at, User.id)
+    statement = (
+        select(User).where(is_one_of(User.role, STAFF_ROLES)).order_by(User.created_at, User.id)
+    )
     return list(db.session.scalars(statement))
 
 

@@ -59,6 +59,7 @@ EXAMPLES = {
     "listCustomers": Example(
         "staff", query=lambda context: {"search": context.get_result("getDog")["name"]}
     ),
+    "listCustomers:all": Example("staff"),
     "createCustomer": Example("staff", CUSTOMER),
     "getCustomer": Example("staff", path=build_owner_path),
     "updateCustomer": Example("staff", {**CUSTOMER, "displayName": "박서윤"}),

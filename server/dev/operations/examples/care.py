@@ -10,6 +10,8 @@ from dev.operations.definitions import (
 
 CARE_SHEET = {"contactPhone": "010-2000-1234", "allergies": "Chicken", "feeding": "Twice a day"}
 MEDICINES = {"items": [{"label": "Heart pill", "times": ["13:00"]}]}
+# After a check-in at any hour of today.
+LATE_TIME = "23:59"
 
 
 def build_home_dose(context: ExampleContext) -> Values:
@@ -18,8 +20,8 @@ def build_home_dose(context: ExampleContext) -> Values:
 
 
 def build_venue_dose(context: ExampleContext) -> Values:
-    schedule_id = context.get_result("replaceStayMedicines")["medicines"][0]["scheduleId"]
-    return {"date": context.today, "time": "13:00", "scheduleId": schedule_id}
+    schedule_id = context.get_result("replaceStayMedicines:checkedIn")["medicines"][0]["scheduleId"]
+    return {"date": context.today, "time": LATE_TIME, "scheduleId": schedule_id}
 
 
 PATH_PARAMETERS: PathParameters = {"record_id": refer_to_result("recordHomeDose")}
@@ -29,8 +31,13 @@ EXAMPLES = {
     "saveCareSheet": Example("owner", CARE_SHEET),
     "getBookingCare": Example("owner", requires=("replaceStayMedicines",)),
     "replaceStayMedicines": Example("owner", MEDICINES),
+    "replaceStayMedicines:checkedIn": Example(
+        "owner",
+        {"items": [{"label": "Heart pill", "times": [LATE_TIME]}]},
+        requires=("checkInBooking",),
+    ),
     "listVenueDoses": Example("staff"),
-    "recordVenueDose": Example("staff", build_venue_dose, requires=("checkInBooking",)),
+    "recordVenueDose": Example("staff", build_venue_dose),
     "listDoseRecords": Example(
         "owner", query=lambda context: {"date": context.today}, requires=("recordHomeDose",)
     ),

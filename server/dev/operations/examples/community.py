@@ -28,6 +28,7 @@ EXAMPLES = {
     "listPosts": Example("owner", query={"board": "community"}),
     "listPosts:friends": Example("owner", query={"board": "friends"}),
     "listPosts:search": Example("owner", query={"board": "community", "search": "산책"}),
+    "listPosts:rareSearch": Example("owner", query={"board": "community", "search": "슬개골"}),
     "createPost": Example("owner", {"board": "community", "body": "근처 산책로 추천해 주세요."}),
     "getPost": Example("owner"),
     "updatePost": Example("owner", {"body": "근처 공원 추천해 주세요."}),

@@ -59,6 +59,7 @@ EXAMPLES = {
     "updateBreedGroup": Example("staff", build_breed_group, path=build_breed_group_path),
     "deleteBreedGroup": Example("staff", path=build_breed_group_path),
     "getStaffBoard": Example("staff", query=lambda context: {"date": context.free_date}),
+    "getStaffBoard:today": Example("staff"),
     "getStaffBoard:tomorrow": Example(
         "staff", query=lambda context: {"date": context.today + timedelta(days=1)}
     ),
