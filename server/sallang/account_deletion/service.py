@@ -4,19 +4,32 @@ from collections.abc import Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete, select, union
+from sqlalchemy import CompoundSelect, bindparam, delete, select, union
 
 from sallang.auth.models import SignInCode
 from sallang.bookings.ownership import release_user_bookings
-from sallang.core.database import db
+from sallang.chat.models import ChatMessage, ChatThread
+from sallang.core.database import db, is_one_of
 from sallang.core.errors import ConflictError
 from sallang.core.idempotency import erase_stored_responses
 from sallang.core.sockets import disconnect_user_sockets
 from sallang.core.transactions import run_after_commit
-from sallang.dogs.models import Dog, DogMember, DogMemberRole
+from sallang.dog_profiles.deletion import delete_dog_rows
+from sallang.dogs.models import DogMember, DogMemberRole
+from sallang.images.models import StoredFile
 from sallang.images.tasks import enqueue_file_cleanup
 from sallang.users.models import STAFF_ROLES, User, UserRole
 from sallang.users.roles import require_another_admin
+
+# A teacher's gallery uploads stay with the dogs.
+SELECT_USER_FILE_KEYS: CompoundSelect[str | None] = union(
+    select(StoredFile.key).where(
+        StoredFile.uploader_id == bindparam("user_id"), ~StoredFile.is_gallery_file
+    ),
+    select(ChatMessage.image_key)
+    .join(ChatThread)
+    .where(ChatThread.user_id == bindparam("user_id")),
+)
 
 
 def list_owned_dog_ids(user_id: UUID) -> Sequence[UUID]:
@@ -26,7 +39,7 @@ def list_owned_dog_ids(user_id: UUID) -> Sequence[UUID]:
 
 def list_viewer_ids(dog_ids: Sequence[UUID]) -> Sequence[UUID]:
     """Return the staff and the dogs' members, whose stored responses can hold private data."""
-    staff_ids = select(User.id).where(User.role.in_(STAFF_ROLES))
+    staff_ids = select(User.id).where(is_one_of(User.role, STAFF_ROLES))
     member_ids = select(DogMember.user_id).where(DogMember.dog_id.in_(dog_ids))
     return db.session.scalars(union(staff_ids, member_ids)).all()
 
@@ -35,12 +48,13 @@ def delete_user(user: User) -> None:
     release_user_bookings(user.id)
     dog_ids = list_owned_dog_ids(user.id)
     erase_stored_responses(list_viewer_ids(dog_ids), [user.id, *dog_ids])
-    db.session.execute(delete(Dog).where(Dog.id.in_(dog_ids)))
+    for dog_id in dog_ids:
+        delete_dog_rows(dog_id)
     if user.role == UserRole.ADMIN:
         require_another_admin(user.id)
+    enqueue_file_cleanup(db.session.scalars(SELECT_USER_FILE_KEYS, {"user_id": user.id}))
     db.session.execute(delete(User).filter_by(id=user.id))
     db.session.execute(delete(SignInCode).filter_by(identifier=user.auth_id))
-    enqueue_file_cleanup()
     run_after_commit(partial(disconnect_user_sockets, user.id))
 
 

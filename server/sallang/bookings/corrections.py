@@ -17,7 +17,6 @@ from sallang.bookings.notifications import notify_members
 from sallang.bookings.occupancy import (
     count_dogs_per_unit,
     load_occupancy,
-    lock_capacity,
     require_capacity,
     require_open_dates,
 )
@@ -33,20 +32,23 @@ from sallang.bookings.transitions import (
     require_source_status,
 )
 from sallang.core.clock import get_current_time, to_venue_date
-from sallang.core.database import db, translate_constraint_violation
+from sallang.core.database import fetch_rows, translate_constraint_violation
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.pricing.rules import calculate_estimate
 from sallang.pricing.service import get_dog_price
 from sallang.users.access import CurrentUser
+from sallang.venue.models import ServiceCapacity
 
-SELECT_SERVICE = select(Booking.service).where(Booking.id == bindparam("booking_id"))
+LOCK_BOOKING_CAPACITY = (
+    select(ServiceCapacity.service)
+    .join(Booking, Booking.service == ServiceCapacity.service)
+    .where(Booking.id == bindparam("booking_id"))
+    .with_for_update(of=ServiceCapacity, key_share=True)
+)
 
 
 def lock_capacity_and_booking(staff: CurrentUser, booking_id: UUID) -> BookingWithDog:
-    service = db.session.scalar(SELECT_SERVICE, {"booking_id": booking_id})
-    if service is None:
-        raise NotFoundError("booking", booking_id)
-    lock_capacity(service)
+    fetch_rows(LOCK_BOOKING_CAPACITY, {"booking_id": booking_id})
     return lock_visible_booking(staff, booking_id)
 
 

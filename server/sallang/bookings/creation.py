@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import make_transient_to_detached
 
 from sallang.bookings.models import Booking, BookingStatus
 from sallang.bookings.notifications import notify_staff_of_request
@@ -16,7 +17,6 @@ from sallang.bookings.transitions import (
     check_in_booking,
     confirm_bookings,
     create_overlap_error,
-    lock_bookings,
 )
 from sallang.core.clock import get_current_time
 from sallang.core.database import Model, db
@@ -48,6 +48,8 @@ def build_booking_rows(
             "calculated_estimate": planned.estimate.model_dump(mode="json"),
             "estimate_krw": planned.estimate.estimate_krw,
             "adjustment_reason": "",
+            "checked_in_at": None,
+            "checked_out_at": None,
             "created_at": now,
             "updated_at": now,
         }
@@ -86,9 +88,11 @@ def book_for_customer(staff: CurrentUser, request: CustomerBookingRequest) -> li
     plan = plan_bookings(staff, request, is_for_customer=True, lock=True)
     if not request.override_capacity:
         require_capacity(plan.full_dates)
-    booking_ids = [booking.id for booking, _ in insert_bookings(plan, request, staff.id)]
-    records = lock_bookings(Booking.id.in_(booking_ids))
-    records.sort(key=lambda record: booking_ids.index(record.booking.id))
+    records = insert_bookings(plan, request, staff.id)
+    for booking, _ in records:
+        # The row was inserted by this transaction, so it needs neither a reload nor a lock.
+        make_transient_to_detached(booking)
+        db.session.add(booking)
     confirm_bookings(records, staff.id)
     if request.check_in:
         for record in records[: len(request.dog_ids)]:

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -10,13 +10,12 @@ from sqlalchemy import (
     Index,
     column,
     func,
-    literal_column,
     text,
 )
 from sqlalchemy.dialects.postgresql import JSONB, ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sallang.core.database import CreationTime, Model, UuidPrimaryKey
+from sallang.core.database import CreationTime, Model, UuidPrimaryKey, is_one_of
 from sallang.venue.models import Service
 
 
@@ -45,6 +44,8 @@ class BookingEventType(StrEnum):
 OPEN_STATUSES = (BookingStatus.REQUESTED, BookingStatus.CONFIRMED)
 # An active booking holds capacity.
 ACTIVE_STATUSES = (*OPEN_STATUSES, BookingStatus.CHECKED_IN)
+# A dog that is checked out later than this after a day is not listed on that day.
+MAX_STAY_DURATION = timedelta(days=45)
 
 STAY_OVERLAP_CONSTRAINT = "ex_bookings_stay_overlap"
 SESSION_OVERLAP_CONSTRAINT = "ex_bookings_session_overlap"
@@ -119,14 +120,18 @@ class Booking(Model):
 
 
 def has_status(*statuses: BookingStatus) -> ColumnElement[bool]:
-    """Inline the values, so that a prepared statement's generic plan knows their selectivity."""
-    return Booking.status.in_([literal_column(f"'{status}'") for status in statuses])
+    return is_one_of(Booking.status, statuses)
 
 
 def overlaps_period(start_at: object, end_at: object) -> ColumnElement[bool]:
     """Match bookings that overlap [start_at, end_at), through a GiST index."""
     period = func.tstzrange(Booking.start_at, Booking.end_at)
     return period.bool_op("&&")(func.tstzrange(start_at, end_at))
+
+
+def is_checked_out_since(start_at: ColumnElement[datetime]) -> ColumnElement[bool]:
+    """The upper bound keeps the index scan short, also in a generic plan."""
+    return Booking.checked_out_at.between(start_at, start_at + MAX_STAY_DURATION)
 
 
 class BookingEvent(Model):

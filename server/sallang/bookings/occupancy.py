@@ -17,9 +17,9 @@ from sqlalchemy.dialects.postgresql import ARRAY, array
 from sallang.bookings.models import ACTIVE_STATUSES, Booking, has_status, overlaps_period
 from sallang.bookings.periods import GRID_INTERVAL, GRID_INTERVAL_SEC, STAY_SERVICES, Period
 from sallang.core.clock import to_venue_date, to_venue_instant
-from sallang.core.database import db
+from sallang.core.database import fetch_rows
 from sallang.core.errors import ConflictError
-from sallang.venue.models import Service, ServiceCapacity
+from sallang.venue.models import Service
 from sallang.venue.rules import ServiceSchedule
 from sallang.venue.schedule import SELECT_SCHEDULE, build_service_schedule
 
@@ -45,11 +45,6 @@ SELECT_HELD_SLOTS = select(type_coerce(array(SLOT_BOUNDS), ARRAY(Integer, dimens
 )
 SELECT_OCCUPANCY = SELECT_SCHEDULE.add_columns(
     SELECT_HELD_SLOTS.scalar_subquery().label("held_slots")
-)
-LOCK_CAPACITY = (
-    select(ServiceCapacity.service)
-    .where(ServiceCapacity.service == bindparam("service"))
-    .with_for_update(key_share=True)
 )
 
 
@@ -101,10 +96,6 @@ class Occupancy:
         )
 
 
-def lock_capacity(service: Service) -> None:
-    db.session.execute(LOCK_CAPACITY, {"service": service})
-
-
 def load_occupancy(
     service: Service, first_date: date, last_date: date, excluded_booking_id: UUID | None = None
 ) -> Occupancy:
@@ -117,7 +108,7 @@ def load_occupancy(
         "range_end_at": to_venue_instant(last_date + timedelta(days=1)),
         "excluded_booking_id": excluded_booking_id,
     }
-    rows = db.session.execute(SELECT_OCCUPANCY, parameters).all()
+    rows = fetch_rows(SELECT_OCCUPANCY, parameters)
     held_slots = zip(*rows[0].held_slots, strict=True)
     held_units = [convert_slots_to_units(service, start, end) for start, end in held_slots]
     held_counts = Counter(chain.from_iterable(held_units))

@@ -7,7 +7,8 @@ from itertools import pairwise
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, or_, select
+from sqlalchemy import Uuid, and_, any_, bindparam, exists, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
 from sallang.bookings.occupancy import count_dogs_per_unit, load_occupancy, require_open_dates
@@ -21,7 +22,7 @@ from sallang.bookings.periods import (
 from sallang.bookings.rules import get_cancel_deadline, is_within_cancel_deadline
 from sallang.bookings.schemas import BookingEstimate, BookingRequest, DogEstimate
 from sallang.core.clock import get_current_time, to_venue_date
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from sallang.dogs.models import Dog, DogMember, DogMemberRole
 from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, DogSummary, build_dog_summary
@@ -57,7 +58,7 @@ SELECT_DOG_PRICES = (
     .join_from(Dog, Owner, and_(Owner.dog_id == Dog.id, Owner.role == DogMemberRole.OWNER))
     .join(PriceRule, PriceRule.service == bindparam("service"))
     .outerjoin(BreedGroup, BreedGroup.id == PriceRule.breed_group_id)
-    .where(Dog.id.in_(bindparam("dog_ids", expanding=True)))
+    .where(Dog.id == any_(bindparam("dog_ids", type_=ARRAY(Uuid))))
 )
 # Taking the capacity lock here saves the request one statement.
 SELECT_DOG_PRICES_AND_LOCK_CAPACITY = SELECT_DOG_PRICES.join(
@@ -123,7 +124,7 @@ def load_priced_dogs(
 ) -> list[PricedDog]:
     statement = SELECT_DOG_PRICES_AND_LOCK_CAPACITY if lock else SELECT_DOG_PRICES
     parameters = {"dog_ids": request.dog_ids, "service": request.service, "user_id": user.id}
-    rows = list(db.session.execute(statement, parameters))
+    rows = fetch_rows(statement, parameters)
     dogs = [select_priced_dog(rows, dog_id, user, is_for_customer) for dog_id in request.dog_ids]
     if len({dog.owner_id for dog in dogs}) > 1:
         raise InvalidInputError("owners_differ", "all dogs of a request must have the same owner")

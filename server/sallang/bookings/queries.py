@@ -29,7 +29,7 @@ from sallang.bookings.schemas import (
     BookingTimelineEntry,
 )
 from sallang.core.clock import get_current_time
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows, inline_constant
 from sallang.core.errors import NotFoundError
 from sallang.core.pagination import Paginator
 from sallang.dogs.models import Dog, DogMember
@@ -68,9 +68,10 @@ IS_UPCOMING = or_(
     has_status(BookingStatus.CHECKED_IN),
     and_(has_status(*OPEN_STATUSES), Booking.end_at > bindparam("now")),
 )
-SELECT_UPCOMING = SELECT_BOOKING_SUMMARIES.where(IS_OF_USER, IS_UPCOMING)
+# IS TRUE keeps PostgreSQL from also scanning the status index, which has every open booking.
+SELECT_UPCOMING = SELECT_BOOKING_SUMMARIES.where(IS_OF_USER, IS_UPCOMING.is_(True))
 SELECT_HOME_BOOKINGS = SELECT_UPCOMING.order_by(Booking.start_at, Booking.id).limit(
-    HOME_BOOKING_COUNT
+    inline_constant(HOME_BOOKING_COUNT)
 )
 PAGINATORS = {
     "upcoming": Paginator(SELECT_UPCOMING, Booking.start_at, Booking.id, is_descending=False),
@@ -172,7 +173,7 @@ def filter_visible_rows(rows: Sequence[Any], viewer: CurrentUser, resource_id: U
 
 
 def list_group_bookings(group_id: UUID) -> list[BookingSummary]:
-    rows = db.session.execute(SELECT_GROUP, {"group_id": group_id})
+    rows = fetch_rows(SELECT_GROUP, {"group_id": group_id})
     return [build_booking_summary(row) for row in rows]
 
 
@@ -187,7 +188,7 @@ def get_booking_detail(viewer: CurrentUser, booking_id: UUID) -> BookingDetail:
         reason="",
         created_at=booking.created_at,
     )
-    events = db.session.execute(SELECT_TIMELINE, {"booking_id": booking_id})
+    events = fetch_rows(SELECT_TIMELINE, {"booking_id": booking_id})
     # A family member may belong to only some of the group's dogs.
     is_group_visible = viewer.is_staff or booking.user_id == viewer.id
     group_id = booking.group_id if is_group_visible else None
@@ -208,5 +209,5 @@ def list_user_bookings(user_id: UUID, query: BookingListQuery) -> BookingPage:
 
 def list_upcoming_bookings(user_id: UUID) -> list[BookingSummary]:
     """Return the next few bookings of the user's dogs, including those in care now."""
-    rows = db.session.execute(SELECT_HOME_BOOKINGS, {"user_id": user_id, "now": get_current_time()})
+    rows = fetch_rows(SELECT_HOME_BOOKINGS, {"user_id": user_id, "now": get_current_time()})
     return [build_booking_summary(row) for row in rows]

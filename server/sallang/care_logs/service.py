@@ -2,9 +2,9 @@ from collections.abc import Iterable
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import DateTime, and_, bindparam, or_, select
 
-from sallang.bookings.models import Booking, BookingStatus, has_status
+from sallang.bookings.models import Booking, BookingStatus, has_status, is_checked_out_since
 from sallang.care_logs.models import ONE_LOG_PER_DAY_CONSTRAINT, DailyCareLog
 from sallang.care_logs.schemas import (
     CareLog,
@@ -14,7 +14,7 @@ from sallang.care_logs.schemas import (
     CareLogValues,
 )
 from sallang.core.clock import get_current_time, get_venue_date, to_venue_instant
-from sallang.core.database import db, translate_constraint_violation
+from sallang.core.database import db, fetch_rows, translate_constraint_violation
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.core.pagination import PageQuery, Paginator
 from sallang.dogs.models import Dog
@@ -41,10 +41,12 @@ CARE_LOG_PAGINATOR = Paginator(
     .where(DailyCareLog.dog_id == bindparam("dog_id")),
     DailyCareLog.date,
 )
+DAY_START = bindparam("day_start", type_=DateTime(timezone=True))
 WAS_IN_CARE = and_(
     Booking.checked_in_at < bindparam("day_end"),
-    or_(has_status(BookingStatus.CHECKED_IN), Booking.checked_out_at >= bindparam("day_start")),
+    or_(has_status(BookingStatus.CHECKED_IN), is_checked_out_since(DAY_START)),
 )
+SELECT_DOG_IDS_IN_CARE = select(Booking.dog_id).where(WAS_IN_CARE)
 SELECT_ROSTER = (
     select(*DOG_SUMMARY_COLUMNS, Booking.service, *CARE_LOG_COLUMNS)
     .join_from(Booking, Dog)
@@ -62,13 +64,22 @@ def list_care_logs(dog_id: UUID, query: PageQuery) -> CareLogPage:
     return CareLogPage(items=[CareLog.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
+def build_day_parameters(day: date) -> dict[str, object]:
+    day_start = to_venue_instant(day)
+    return {"day": day, "day_start": day_start, "day_end": day_start + timedelta(days=1)}
+
+
+def list_dog_ids_in_care(day: date) -> set[UUID]:
+    if day > get_venue_date():
+        return set()
+    return {row.dog_id for row in fetch_rows(SELECT_DOG_IDS_IN_CARE, build_day_parameters(day))}
+
+
 def list_roster(day: date) -> list[CareLogRosterEntry]:
     """Each dog that was in care on `day`, with its earliest booking and its log, if any."""
     if day > get_venue_date():
         return []
-    day_start = to_venue_instant(day)
-    parameters = {"day": day, "day_start": day_start, "day_end": day_start + timedelta(days=1)}
-    rows = {row.dog_id: row for row in db.session.execute(SELECT_ROSTER, parameters)}
+    rows = {row.dog_id: row for row in fetch_rows(SELECT_ROSTER, build_day_parameters(day))}
     return [
         CareLogRosterEntry(
             dog=build_dog_summary(row),
@@ -93,7 +104,7 @@ def notify_members(dog_ids: Iterable[UUID], day: date) -> None:
 def create_care_logs(author_id: UUID, values: CareLogCreate) -> None:
     """Write the same log for every dog, or for none. An existing log is never overwritten."""
     dog_ids = set(values.dog_ids)
-    if absent_ids := dog_ids - {entry.dog.id for entry in list_roster(values.date)}:
+    if absent_ids := dog_ids - list_dog_ids_in_care(values.date):
         details = {"dogIds": [str(dog_id) for dog_id in absent_ids]}
         raise ConflictError("dog_not_checked_in", f"dog not in care on {values.date}", details)
     columns = values.model_dump(exclude={"dog_ids"})

@@ -12,7 +12,7 @@ from sallang.care_records.models import DoseRecord, StayMedicine
 from sallang.care_records.rules import is_scheduled_on, list_due_times
 from sallang.care_records.schemas import DoseCreate, DoseRecordResponse, StayDose
 from sallang.core.clock import get_current_time, get_venue_date, to_venue_instant
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, ForbiddenError, NotFoundError
 from sallang.diary.models import ReminderKind
 from sallang.diary.reminders import get_reminder
@@ -37,6 +37,11 @@ SELECT_DAY_RECORDS = SELECT_RECORDS.where(
 SELECT_BOOKING_RECORDS = SELECT_RECORDS.where(
     DoseRecord.booking_id == bindparam("booking_id")
 ).order_by(DoseRecord.date.desc(), DoseRecord.time.desc())
+INSERT_RECORD = (
+    insert(DoseRecord)
+    .on_conflict_do_nothing(constraint="uq_dose_records_dose")
+    .returning(*DoseRecord.__table__.columns)
+)
 
 SELECT_MEDICINES = (
     select(StayMedicine, Booking, *DOG_SUMMARY_COLUMNS)
@@ -64,12 +69,12 @@ def build_record_response(user: CurrentUser, row: Any) -> DoseRecordResponse:
 
 
 def list_day_records(user: CurrentUser, dog_id: UUID, day: date) -> list[DoseRecordResponse]:
-    rows = db.session.execute(SELECT_DAY_RECORDS, {"dog_ids": [dog_id], "date": day})
+    rows = fetch_rows(SELECT_DAY_RECORDS, {"dog_ids": [dog_id], "date": day})
     return [build_record_response(user, row) for row in rows]
 
 
 def list_booking_records(user: CurrentUser, booking_id: UUID) -> list[DoseRecordResponse]:
-    rows = db.session.execute(SELECT_BOOKING_RECORDS, {"booking_id": booking_id})
+    rows = fetch_rows(SELECT_BOOKING_RECORDS, {"booking_id": booking_id})
     return [build_record_response(user, row) for row in rows]
 
 
@@ -87,7 +92,7 @@ def list_due_doses(user: CurrentUser, booking_id: UUID | None = None) -> list[St
     dog_ids = [row.dog_id for row in medicine_rows]
     records = {
         (row.dog_id, row.schedule_id, row.time): build_record_response(user, row)
-        for row in db.session.execute(SELECT_DAY_RECORDS, {"dog_ids": dog_ids, "date": today})
+        for row in fetch_rows(SELECT_DAY_RECORDS, {"dog_ids": dog_ids, "date": today})
     }
     doses = []
     for row in medicine_rows:
@@ -114,17 +119,14 @@ def insert_record(
     user: CurrentUser, dog_id: UUID, dose: DoseCreate, label: str, booking_id: UUID | None = None
 ) -> DoseRecordResponse:
     """Of concurrent calls for one dose, one inserts and the others learn who gave it."""
-    new_id = db.session.scalar(
-        insert(DoseRecord)
-        .values(
-            dog_id=dog_id, label=label, booking_id=booking_id, given_by_id=user.id, **dict(dose)
+    values = {"dog_id": dog_id, "label": label, "booking_id": booking_id, "given_by_id": user.id}
+    if rows := fetch_rows(INSERT_RECORD, values | dict(dose)):
+        (row,) = rows
+        can_undo = can_undo_dose(user, row)
+        return DoseRecordResponse(
+            **row._asdict(), given_by_name=user.display_name, can_undo=can_undo
         )
-        .on_conflict_do_nothing(constraint="uq_dose_records_dose")
-        .returning(DoseRecord.id)
-    )
     for record in list_day_records(user, dog_id, dose.date):
-        if record.id == new_id:
-            return record
         if (record.schedule_id, record.time) == (dose.schedule_id, dose.time):
             raise ConflictError(
                 "dose_already_given",

@@ -9,7 +9,7 @@ from sallang.bookings.models import Booking
 from sallang.chat.models import ChatMessage, ChatThread
 from sallang.chat.schemas import ChatBooking, ChatMessagePage, ChatMessageQuery, ChatMessageResponse
 from sallang.chat.threads import find_thread_row
-from sallang.core.database import db
+from sallang.core.database import fetch_rows
 from sallang.core.pagination import Paginator
 from sallang.dogs.models import Dog
 from sallang.images.models import StoredFile
@@ -58,7 +58,7 @@ def build_message_response(row: Any) -> ChatMessageResponse:
 
 
 def get_message(message_id: UUID) -> ChatMessageResponse:
-    row = db.session.execute(SELECT_MESSAGE, {"message_id": message_id}).one()
+    row = fetch_rows(SELECT_MESSAGE, {"message_id": message_id})[0]
     return build_message_response(row)
 
 

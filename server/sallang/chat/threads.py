@@ -13,7 +13,7 @@ from sallang.chat.schemas import (
     ChatThreadResponse,
     ChatThreadState,
 )
-from sallang.core.database import db
+from sallang.core.database import db, inline_constant
 from sallang.core.errors import NotFoundError
 from sallang.core.pagination import Paginator
 from sallang.core.sockets import STAFF_ROOM, emit_after_commit, get_user_room
@@ -35,7 +35,7 @@ LAST_MESSAGE_PREVIEW = (
     select(func.left(ChatMessage.text, PREVIEW_LENGTH))
     .where(ChatMessage.thread_id == ChatThread.id)
     .order_by(ChatMessage.sequence.desc())
-    .limit(1)
+    .limit(inline_constant(1))
     .scalar_subquery()
 )
 SELECT_THREADS = select(

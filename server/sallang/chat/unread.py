@@ -4,7 +4,7 @@ from sqlalchemy import Boolean, bindparam, func, select
 
 from sallang.chat.models import ChatThread
 from sallang.chat.schemas import UnreadCounts
-from sallang.core.database import db
+from sallang.core.database import fetch_rows
 from sallang.notifications.inbox import COUNT_UNREAD_NOTIFICATIONS
 from sallang.users.access import CurrentUser
 
@@ -21,4 +21,4 @@ SELECT_UNREAD_COUNTS = select(
 
 def get_unread_counts(user: CurrentUser) -> UnreadCounts:
     parameters = {"user_id": user.id, "is_staff": user.is_staff}
-    return UnreadCounts.model_validate(db.session.execute(SELECT_UNREAD_COUNTS, parameters).one())
+    return UnreadCounts.model_validate(fetch_rows(SELECT_UNREAD_COUNTS, parameters)[0])

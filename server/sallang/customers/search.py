@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Text, Uuid, and_, any_, bindparam, func, or_, select, union
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from sallang.core.database import db
+from sallang.core.database import fetch_rows
 from sallang.core.pagination import Paginator
 from sallang.core.schemas import normalize_code, normalize_typed_text
 from sallang.customers.models import build_search_key, list_ngrams, split_into_pairs
@@ -42,7 +42,7 @@ def ends_with_digits(phone_number: Any) -> ColumnElement[bool]:
 
 # An account has no name until it completes onboarding.
 SELECT_CUSTOMERS = select(User.id, User.display_name, User.auth_id, User.contact_phone).where(
-    User.display_name > ""
+    User.display_name != ""
 )
 MATCHES = union(
     SELECT_CUSTOMERS.where(
@@ -77,7 +77,7 @@ def parse_phone_digits(search_text: str) -> str | None:
 
 def load_dogs(user_ids: list[UUID]) -> defaultdict[tuple[UUID, DogMemberRole], list[DogSummary]]:
     dogs = defaultdict(list)
-    for row in db.session.execute(SELECT_MEMBER_DOGS, {"user_ids": user_ids}):
+    for row in fetch_rows(SELECT_MEMBER_DOGS, {"user_ids": user_ids}):
         dogs[row.user_id, row.role].append(build_dog_summary(row))
     return dogs
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select
 
 from sallang.bookings.queries import list_upcoming_bookings
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.customers.models import CustomerNote
 from sallang.customers.schemas import CustomerDetail, CustomerNoteResponse, CustomerRequest
@@ -36,7 +36,7 @@ def build_customer_detail(customer: User) -> CustomerDetail:
         created_at=customer.created_at,
         shared_dogs=dogs[customer.id, DogMemberRole.FAMILY],
         upcoming_bookings=list_upcoming_bookings(customer.id),
-        notes=db.session.execute(SELECT_NOTES, {"customer_id": customer.id}).all(),
+        notes=fetch_rows(SELECT_NOTES, {"customer_id": customer.id}),
     )
 
 

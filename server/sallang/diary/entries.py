@@ -6,7 +6,13 @@ from sqlalchemy import and_, bindparam, delete, exists, func, or_, select, tuple
 from sqlalchemy.orm import aliased
 
 from sallang.core.clock import get_venue_date
-from sallang.core.database import db, translate_constraint_violation
+from sallang.core.database import (
+    db,
+    fetch_rows,
+    inline_constant,
+    is_one_of,
+    translate_constraint_violation,
+)
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.core.pagination import Paginator
 from sallang.diary.models import DiaryEntry, DiaryEntryType
@@ -32,7 +38,7 @@ SELECT_LATEST_WEIGHT = (
     select(DiaryEntry.value_kg)
     .where(DiaryEntry.dog_id == bindparam("dog_id"), DiaryEntry.type == DiaryEntryType.WEIGHT)
     .order_by(DiaryEntry.date.desc(), DiaryEntry.sequence_number.desc())
-    .limit(1)
+    .limit(inline_constant(1))
 )
 
 LaterEntry = aliased(DiaryEntry)
@@ -53,7 +59,7 @@ SELECT_HOME_ENTRIES = (
     .join(DogMember, DogMember.dog_id == DiaryEntry.dog_id)
     .where(
         DogMember.user_id == bindparam("user_id"),
-        DiaryEntry.type.in_([DiaryEntryType.DDAY, DiaryEntryType.VACCINE]),
+        is_one_of(DiaryEntry.type, [DiaryEntryType.DDAY, DiaryEntryType.VACCINE]),
         or_(DiaryEntry.type == DiaryEntryType.DDAY, IS_LATEST_VACCINATION),
     )
 )
@@ -73,7 +79,7 @@ def list_entries(dog_id: UUID, query: DiaryEntryQuery) -> DiaryEntryPage:
 
 def list_home_diary_entries(user_id: UUID) -> list[DiaryEntryResponse]:
     """Return the D-days and latest vaccinations, from which the app derives what is coming up."""
-    rows = db.session.execute(SELECT_HOME_ENTRIES, {"user_id": user_id})
+    rows = fetch_rows(SELECT_HOME_ENTRIES, {"user_id": user_id})
     return [DiaryEntryResponse.model_validate(row._asdict()) for row in rows]
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import and_, bindparam, select
 
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import NotFoundError
 from sallang.dog_profiles.schemas import DogResponse
 from sallang.dogs.edit_access import can_edit_dog
@@ -50,7 +50,7 @@ def build_dog_response(row: Any, can_edit: bool) -> DogResponse:
 
 def list_user_dogs(user_id: UUID) -> list[DogResponse]:
     """List the user's real dogs, their own before those that were shared with them."""
-    rows = db.session.execute(SELECT_USER_PROFILES, {"user_id": user_id})
+    rows = fetch_rows(SELECT_USER_PROFILES, {"user_id": user_id})
     return [build_dog_response(row, row.role == DogMemberRole.OWNER) for row in rows]
 
 

@@ -1,6 +1,8 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Double, cast
+
 from sallang.core.schemas import ResponseSchema
 from sallang.core.storage import build_thumbnail_url
 from sallang.dogs.models import Dog, DogCoat, DogEars
@@ -30,7 +32,7 @@ DOG_SUMMARY_COLUMNS = (
     Dog.id.label("dog_id"),
     Dog.name.label("dog_name"),
     Dog.breed.label("dog_breed"),
-    Dog.weight_kg.label("dog_weight_kg"),
+    cast(Dog.weight_kg, Double).label("dog_weight_kg"),
     Dog.photo_key.label("dog_photo_key"),
     Dog.coat.label("dog_coat"),
     Dog.ears.label("dog_ears"),

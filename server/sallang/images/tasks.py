@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, delete, exists, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, exists, literal, or_, select
 
 from sallang.core.clock import get_current_time
 from sallang.core.database import db
@@ -41,14 +41,15 @@ def delete_unreferenced_files(keys: list[str] | None = None) -> None:
         .with_for_update(skip_locked=True)
     )
     if keys is not None:
-        unreferenced_keys = unreferenced_keys.where(StoredFile.key.in_(keys))
+        unreferenced_keys = unreferenced_keys.where(
+            StoredFile.key == any_(literal(keys, ARRAY(Text)))
+        )
     statement = delete(StoredFile).where(StoredFile.key.in_(unreferenced_keys))
     for key in db.session.scalars(statement.returning(StoredFile.key)):
         delete_file_directory(key)
 
 
-def enqueue_file_cleanup(keys: Iterable[str | None] | None = None) -> None:
-    """Call after deleting or replacing references. Omit `keys` after a cascading delete."""
-    known_keys = None if keys is None else [key for key in keys if key]
-    if known_keys != []:
+def enqueue_file_cleanup(keys: Iterable[str | None]) -> None:
+    """Call in the transaction that deletes or replaces references to `keys`."""
+    if known_keys := [key for key in keys if key]:
         enqueue_after_commit(delete_unreferenced_files, known_keys)

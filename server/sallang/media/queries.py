@@ -9,7 +9,7 @@ from sqlalchemy.orm import aliased
 
 from sallang.bookings.models import Booking, BookingStatus, has_status, overlaps_period
 from sallang.core.clock import get_venue_date, to_venue_instant
-from sallang.core.database import db
+from sallang.core.database import fetch_rows, inline_constant
 from sallang.core.pagination import PageQuery, Paginator
 from sallang.core.storage import FileVariant, build_file_url, build_thumbnail_url
 from sallang.dogs.models import Dog, DogMember
@@ -37,7 +37,7 @@ SELECT_ITEMS = (
     .join_from(Media, StoredFile)
     .outerjoin(Booking, Booking.id == Media.booking_id)
 )
-SELECT_GALLERY_ITEMS = SELECT_ITEMS.where(Media.status != MediaStatus.FAILED)
+SELECT_GALLERY_ITEMS = SELECT_ITEMS.where(Media.status != inline_constant(MediaStatus.FAILED))
 SELECT_UPLOAD_ITEMS = SELECT_ITEMS.where(Media.storage_key == bindparam("storage_key"))
 
 OtherTag = aliased(Media)
@@ -78,7 +78,7 @@ CARE_SERVICE = (
     select(Booking.service)
     .where(Booking.dog_id == Dog.id, has_status(BookingStatus.CHECKED_IN))
     .order_by(Booking.start_at)
-    .limit(1)
+    .limit(inline_constant(1))
     .scalar_subquery()
 )
 HOME_DOGS = (
@@ -92,7 +92,7 @@ HOME_DOGS = (
 LATEST_ITEMS = (
     SELECT_GALLERY_ITEMS.where(Media.dog_id == HOME_DOGS.c.id)
     .order_by(Media.created_at.desc(), Media.id.desc())
-    .limit(HOME_ITEM_COUNT)
+    .limit(inline_constant(HOME_ITEM_COUNT))
     .lateral()
 )
 SELECT_HOME_MEDIA = (
@@ -129,12 +129,12 @@ def fetch_media_page(paginator: Paginator, query: PageQuery, **parameters: objec
 
 
 def list_upload_items(storage_key: str) -> MediaPage:
-    rows = db.session.execute(SELECT_UPLOAD_ITEMS, {"storage_key": storage_key})
+    rows = fetch_rows(SELECT_UPLOAD_ITEMS, {"storage_key": storage_key})
     return MediaPage(items=[build_media_item(row) for row in rows])
 
 
 def get_tags(storage_key: str) -> MediaTags:
-    rows = db.session.execute(SELECT_TAGGED_DOGS, {"storage_key": storage_key})
+    rows = fetch_rows(SELECT_TAGGED_DOGS, {"storage_key": storage_key})
     return MediaTags(dogs=[build_dog_summary(row) for row in rows])
 
 
@@ -148,13 +148,13 @@ def list_targets() -> list[UploadTarget]:
             is_checked_in=row.is_checked_in,
             today_media_count=row.today_media_count,
         )
-        for row in db.session.execute(SELECT_UPLOAD_TARGETS, parameters)
+        for row in fetch_rows(SELECT_UPLOAD_TARGETS, parameters)
     ]
 
 
 def get_home_media(user_id: UUID) -> HomeMedia:
     """The user's dogs and their latest media. A file that shows two of the dogs appears once."""
-    rows = db.session.execute(SELECT_HOME_MEDIA, {"user_id": user_id}).all()
+    rows = fetch_rows(SELECT_HOME_MEDIA, {"user_id": user_id})
     dog_rows = {row.home_dog_id: row for row in rows}.values()
     media_rows = {row.storage_key: row for row in rows if row.storage_key}.values()
     latest_rows = sorted(media_rows, key=lambda row: (row.created_at, row.id), reverse=True)

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select
 
 from sallang.bookings.models import Booking, BookingStatus, has_status
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.images.models import StoredFile
 from sallang.images.tasks import enqueue_file_cleanup
@@ -26,7 +26,7 @@ SELECT_CHECKED_IN_BOOKINGS = (
 
 def get_checked_in_booking_ids(dog_ids: Collection[UUID]) -> dict[UUID, UUID]:
     """Map each dog's id to its booking's id, or refuse if any dog is not checked in."""
-    rows = db.session.execute(SELECT_CHECKED_IN_BOOKINGS, {"dog_ids": list(dog_ids)})
+    rows = fetch_rows(SELECT_CHECKED_IN_BOOKINGS, {"dog_ids": list(dog_ids)})
     booking_ids = {row.dog_id: row.id for row in rows}
     if absent_ids := [str(dog_id) for dog_id in dog_ids if dog_id not in booking_ids]:
         raise ConflictError("dog_not_checked_in", "Dog not checked in", {"dogIds": absent_ids})
@@ -84,7 +84,8 @@ def replace_tags(storage_key: str, dog_ids: Collection[UUID]) -> None:
     media_rows = lock_upload(storage_key)
     if not media_rows:
         raise NotFoundError("upload", storage_key)
-    add_tags(media_rows[0], set(dog_ids) - {media.dog_id for media in media_rows})
+    if new_dog_ids := set(dog_ids) - {media.dog_id for media in media_rows}:
+        add_tags(media_rows[0], new_dog_ids)
     db.session.execute(
         delete(Media).where(Media.storage_key == storage_key, Media.dog_id.not_in(dog_ids))
     )

@@ -12,7 +12,7 @@ from sqlalchemy import bindparam, delete, func, select, update
 
 from sallang.core.adapters import DeliveryError, get_adapters
 from sallang.core.clock import get_current_time
-from sallang.core.database import db
+from sallang.core.database import db, inline_constant
 from sallang.core.push import PushPayload
 from sallang.core.transactions import transaction
 from sallang.notifications.models import MutedCategory, Notification, PushToken
@@ -40,7 +40,7 @@ SELECT_DUE_IDS = (
     select(Notification.id)
     .where(IS_DUE)
     .order_by(Notification.next_push_at, Notification.id)
-    .limit(500)
+    .limit(inline_constant(500))
 )
 SELECT_PUSH = (
     SELECT_NOTIFICATION_CONTENT.join(User, User.id == Notification.user_id)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import Boolean, bindparam, func, or_, select, update
 
-from sallang.core.database import db
+from sallang.core.database import db, is_one_of
 from sallang.core.locales import Locale
 from sallang.core.pagination import PageQuery, Paginator
 from sallang.notifications.models import Notification
@@ -17,11 +17,11 @@ from sallang.users.access import CurrentUser
 # A former staff member no longer sees notifications about customers.
 IS_VISIBLE = (
     Notification.user_id == bindparam("user_id"),
-    or_(bindparam("is_staff", type_=Boolean), Notification.type.not_in(STAFF_TYPES)),
+    or_(bindparam("is_staff", type_=Boolean), ~is_one_of(Notification.type, STAFF_TYPES)),
 )
 INBOX_PAGINATOR = Paginator(
     SELECT_NOTIFICATION_CONTENT.add_columns(Notification.is_read).where(
-        *IS_VISIBLE, Notification.type.not_in(PUSH_ONLY_TYPES)
+        *IS_VISIBLE, ~is_one_of(Notification.type, PUSH_ONLY_TYPES)
     ),
     Notification.id,
 )

@@ -11,7 +11,7 @@ from sqlalchemy import Select, Uuid, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sallang.core.clock import get_current_time
-from sallang.core.database import db
+from sallang.core.database import fetch_rows
 from sallang.core.locales import Locale, LocalizedText
 from sallang.core.sockets import STAFF_ROOM, emit_after_commit, get_user_room
 from sallang.core.tasks import enqueue_after_commit
@@ -118,7 +118,7 @@ def notify_users(
     default_route = definition.route_template.format(dog_id=dog_id, subject_id=subject_id)
     now = get_current_time()
     user_ids = [] if isinstance(recipients, Select) else list(recipients)
-    rows = db.session.execute(
+    rows = fetch_rows(
         build_insert_statement(recipients if isinstance(recipients, Select) else USERS_BY_ID),
         {
             "user_ids": user_ids,
@@ -134,7 +134,7 @@ def notify_users(
             "new_next_push_at": now,
             "new_created_at": now,
         },
-    ).all()
+    )
 
     rooms = [get_user_room(user_id) for user_id, _ in rows]
     if notification_type in STAFF_BOARD_TYPES:

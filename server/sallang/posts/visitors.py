@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import DateTime, and_, any_, bindparam, func, or_, select
 
-from sallang.bookings.models import Booking, BookingStatus, has_status
+from sallang.bookings.models import Booking, BookingStatus, has_status, is_checked_out_since
 from sallang.core.clock import get_venue_date, to_venue_instant
 from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, InvalidInputError
@@ -14,16 +14,17 @@ from sallang.posts.feed import POST_DOG_COLUMNS, build_post_dog
 from sallang.posts.schemas import PostDog
 from sallang.users.access import CurrentUser
 
+DAY_START = bindparam("day_start", type_=DateTime(timezone=True))
 VISITING_DOG_IDS = select(Booking.dog_id).where(
     or_(
         has_status(BookingStatus.CHECKED_IN),
-        and_(has_status(BookingStatus.COMPLETED), Booking.checked_out_at >= bindparam("day_start")),
+        and_(has_status(BookingStatus.COMPLETED), is_checked_out_since(DAY_START)),
     )
 )
 SELECT_VISIT = VISITING_DOG_IDS.where(Booking.dog_id == bindparam("dog_id")).limit(1)
 SELECT_VISITOR_DOGS = (
     select(*POST_DOG_COLUMNS)
-    .where(Dog.id.in_(VISITING_DOG_IDS), Dog.allows_visitor_posts)
+    .where(Dog.id == any_(func.array(VISITING_DOG_IDS.scalar_subquery())), Dog.allows_visitor_posts)
     .order_by(Dog.name, Dog.id)
 )
 

@@ -59,13 +59,17 @@ class DogPrice:
     breed_surcharge_krw: int
 
 
+def count_charged_dates(service: Service, start_at: dt.datetime, end_at: dt.datetime) -> int:
+    night_count = (to_venue_date(end_at) - to_venue_date(start_at)).days
+    return night_count if service == Service.HOTEL else night_count + 1
+
+
 def list_charged_dates(
     service: Service, start_at: dt.datetime, end_at: dt.datetime
 ) -> list[dt.date]:
     """Return the venue dates of a booking. A hotel night belongs to the date it starts on."""
     first_date = to_venue_date(start_at)
-    night_count = (to_venue_date(end_at) - first_date).days
-    date_count = night_count if service == Service.HOTEL else night_count + 1
+    date_count = count_charged_dates(service, start_at, end_at)
     return [first_date + dt.timedelta(days=offset) for offset in range(date_count)]
 
 
@@ -74,7 +78,7 @@ def count_units(service: Service, start_at: dt.datetime, end_at: dt.datetime) ->
         return math.ceil((end_at - start_at) / dt.timedelta(hours=1))
     if service == Service.GROOMING:
         return 1
-    return len(list_charged_dates(service, start_at, end_at))
+    return count_charged_dates(service, start_at, end_at)
 
 
 def calculate_estimate(

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from sallang.core.database import db, translate_constraint_violation
+from sallang.core.database import db, fetch_rows, translate_constraint_violation
 from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError
 from sallang.dogs.rules import SizeClass, calculate_size_class
 from sallang.pricing.models import BreedGroup, PriceRule
@@ -43,11 +43,11 @@ def build_dog_price(rule: Any, breed: str) -> DogPrice:
 
 def get_dog_price(service: Service, weight_kg: Decimal | float, breed: str) -> DogPrice:
     parameters = {"service": service, "size_class": calculate_size_class(weight_kg)}
-    return build_dog_price(db.session.execute(SELECT_PRICE_RULE, parameters).one(), breed)
+    return build_dog_price(fetch_rows(SELECT_PRICE_RULE, parameters)[0], breed)
 
 
 def get_price_list() -> PriceList:
-    rows = db.session.execute(SELECT_PRICE_RULES).all()
+    rows = fetch_rows(SELECT_PRICE_RULES)
     rules = {
         (row.service, row.size_class): PriceRuleResponse(
             service=row.service,

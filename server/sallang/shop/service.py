@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
 
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.images.models import StoredFile
 from sallang.images.schemas import STORED_IMAGE_COLUMNS, build_stored_image
@@ -29,7 +29,7 @@ def build_item_response(row: Any) -> ShopItemResponse:
 
 
 def list_items(*, includes_hidden: bool) -> list[ShopItemResponse]:
-    rows = db.session.execute(SELECT_ITEMS if includes_hidden else SELECT_VISIBLE_ITEMS)
+    rows = fetch_rows(SELECT_ITEMS if includes_hidden else SELECT_VISIBLE_ITEMS)
     return [build_item_response(row) for row in rows]
 
 
@@ -48,7 +48,7 @@ def save_item(user_id: UUID, item: ShopItem, values: ShopItemInput) -> ShopItemR
         setattr(item, name, value)
     db.session.add(item)
     db.session.flush()
-    return build_item_response(db.session.execute(SELECT_ITEM, {"item_id": item.id}).one())
+    return build_item_response(fetch_rows(SELECT_ITEM, {"item_id": item.id})[0])
 
 
 def create_item(user_id: UUID, values: ShopItemInput) -> ShopItemResponse:

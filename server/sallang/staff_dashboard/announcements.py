@@ -2,24 +2,19 @@ from uuid import UUID
 
 from sallang.core.clock import get_current_time
 from sallang.core.errors import ConflictError
-from sallang.notifications.recipients import ALL_USERS
-from sallang.notifications.service import notify_users
-from sallang.notifications.types import NotificationType
+from sallang.core.tasks import enqueue_after_commit
+from sallang.staff_dashboard.tasks import send_pending_announcements
 from sallang.venue.models import Announcement
 
 
 def notify_of_announcement(announcement: Announcement, actor_id: UUID) -> None:
-    """Notify every user, once per announcement."""
+    """Notify every user once, in a task, since the work grows with the number of users."""
     if announcement.pushed_at:
         raise ConflictError(
             "announcement_already_pushed",
             f"announcement {announcement.id} was pushed at {announcement.pushed_at}",
         )
     announcement.pushed_at = get_current_time()
-    notify_users(
-        ALL_USERS,
-        NotificationType.ANNOUNCEMENT,
-        actor_id=actor_id,
-        text=announcement.title,
-        route="/announcements",
-    )
+    announcement.pushed_by_id = actor_id
+    announcement.is_push_pending = True
+    enqueue_after_commit(send_pending_announcements)

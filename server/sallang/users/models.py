@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sallang.core.database import CreationTime, Model, UuidPrimaryKey
@@ -27,7 +27,10 @@ class ConsentType(StrEnum):
 
 class User(Model):
     __tablename__ = "users"
-    __table_args__ = (CheckConstraint("bone_balance >= 0", name="bone_balance_not_negative"),)
+    __table_args__ = (
+        CheckConstraint("bone_balance >= 0", name="bone_balance_not_negative"),
+        Index("ix_users_suspended", "display_name", "id", postgresql_where=text("is_suspended")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     # The verified phone number (E.164) or e-mail address. A customer added by staff has none.

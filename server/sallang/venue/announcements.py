@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import NotFoundError
 from sallang.core.pagination import PageQuery, Paginator
 from sallang.venue.models import VENUE_INFO_ID, Announcement, VenueInfo
@@ -17,8 +17,8 @@ ANNOUNCEMENT_PAGINATOR = Paginator(
 
 
 def find_pinned_announcement() -> AnnouncementResponse | None:
-    row = db.session.execute(SELECT_PINNED_ANNOUNCEMENT).first()
-    return AnnouncementResponse.model_validate(row) if row else None
+    rows = fetch_rows(SELECT_PINNED_ANNOUNCEMENT)
+    return AnnouncementResponse.model_validate(rows[0]) if rows else None
 
 
 def list_announcements(query: PageQuery) -> AnnouncementPage:

@@ -1,7 +1,8 @@
 import datetime as dt
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, Text, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -81,4 +82,9 @@ class Announcement(Model):
     body: Mapped[str]
     is_pinned: Mapped[bool] = mapped_column(default=False)
     pushed_at: Mapped[dt.datetime | None]
+    pushed_by_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    # True from the push until a task has created every user's notification.
+    is_push_pending: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]

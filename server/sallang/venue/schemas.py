@@ -1,5 +1,6 @@
 import datetime as dt
 import re
+from functools import lru_cache
 from typing import Annotated
 from uuid import UUID
 
@@ -83,6 +84,7 @@ class PhoneContact(ResponseSchema):
     display_number: str
 
 
+@lru_cache(maxsize=4096)
 def build_phone_contact(number: str | None) -> PhoneContact | None:
     if number is None:
         return None

@@ -18,12 +18,14 @@ EXAMPLE_NAMES_BY_OUTCOMES = {
         listNotificationSettings updateNotificationSetting registerPushToken listBookingSlots
         getBookingAvailability listBookings listDogs createDog listReminders uploadImage
         createStamp getBoneSummary listBoneTransactions listVouchers getMeadow createVirtualDog
-        listPosts listPosts:friends listPosts:search createPost getPost likePost unlikePost
+        listPosts listPosts:friends listPosts:search listPosts:rareSearch
+        createPost getPost likePost unlikePost
         listComments createComment listBlockedUsers unblockUser sendChatMessage getVenue
         listAnnouncements getPriceList listShopItems
     """,
     # Staff.
     (401, 403, 403, 403, OK, OK): """
+        listCustomers:phone listCustomers:all
         listCustomers createCustomer getCustomer updateCustomer deleteCustomer listCustomerBookings
         createCustomerNote deleteCustomerNote createOwnerInvite confirmBooking rejectBooking
         checkInBooking checkOutBooking undoBookingCheckIn undoBookingCheckOut estimateReschedule
@@ -34,7 +36,7 @@ EXAMPLE_NAMES_BY_OUTCOMES = {
         liftSuspension listVisitorDogs listChatThreads updateVenue getCapacity updateCapacity
         saveSpecialDate deleteSpecialDate createAnnouncement updateAnnouncement deleteAnnouncement
         pushAnnouncement updatePriceList createBreedGroup updateBreedGroup deleteBreedGroup
-        getStaffBoard getStaffBoard:tomorrow
+        getStaffBoard getStaffBoard:today getStaffBoard:tomorrow
         listStaffShopItems createShopItem updateShopItem deleteShopItem
         reorderShopItems listPendingRequests listVenueDoses recordVenueDose
     """,
@@ -59,6 +61,7 @@ EXAMPLE_NAMES_BY_OUTCOMES = {
         updateDog deleteDog createInvite estimateBooking requestBooking requestBooking:group
         createDiaryEntry updateDiaryEntry deleteDiaryEntry createReminder updateReminder
         deleteReminder updateMeadowDog saveCareSheet replaceStayMedicines deleteDoseRecord
+        replaceStayMedicines:checkedIn
     """,
     # The dog's owner, and staff.
     (401, 404, 403, OK, OK, OK): """

@@ -152,11 +152,11 @@ def test_has_media_counts_only_todays_uploads(staff, dog, commit, clock):
 
 
 @pytest.mark.parametrize("booking_count", [1, 20])
-def test_board_runs_three_statements(staff, create_booking, record_statements, booking_count):
+def test_board_runs_two_statements(staff, create_booking, record_statements, booking_count):
     for index in range(booking_count):
         create_booking("requested" if index % 2 else "checked_in")
 
     with record_statements() as statements:
         get_board(staff)
 
-    assert len(statements) == 3
+    assert len(statements) == 2

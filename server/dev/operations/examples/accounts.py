@@ -59,6 +59,12 @@ EXAMPLES = {
     "listCustomers": Example(
         "staff", query=lambda context: {"search": context.get_result("getDog")["name"]}
     ),
+    "listCustomers:phone": Example(
+        "staff",
+        query=lambda context: {
+            "search": context.get_result("getProfile")["contactPhone"] or "4321"
+        },
+    ),
     "listCustomers:all": Example("staff"),
     "createCustomer": Example("staff", CUSTOMER),
     "getCustomer": Example("staff", path=build_owner_path),

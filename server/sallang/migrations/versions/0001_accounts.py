@@ -33,6 +33,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
     )
+    op.create_index(
+        "ix_users_suspended",
+        "users",
+        ["display_name", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_suspended"),
+    )
     op.create_index(op.f("ix_users_role"), "users", ["role"], unique=False)
     op.create_table(
         "auth_sessions",

@@ -16,8 +16,19 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("is_pinned", sa.Boolean(), nullable=False),
         sa.Column("pushed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pushed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pushed_by_id"],
+            ["users.id"],
+            name=op.f("fk_announcements_pushed_by_id"),
+            ondelete="SET NULL",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_index(
+        op.f("ix_announcements_pushed_by_id"), "announcements", ["pushed_by_id"], unique=False
     )
     op.create_index(
         "ix_announcements_created_at_id", "announcements", ["created_at", "id"], unique=False
