@@ -7,13 +7,13 @@ from uuid import UUID
 from sqlalchemy import select
 
 from sallang.bookings.models import Booking, BookingEvent, BookingEventType, BookingStatus
+from sallang.bookings.occupancy import load_occupancy
 from sallang.core.clock import get_current_time, to_venue_date
 from sallang.core.database import db
 from sallang.dogs.models import Dog, DogMember, DogMemberRole
 from sallang.pricing.rules import calculate_estimate
 from sallang.pricing.service import get_dog_price
 from sallang.venue.models import Service
-from sallang.venue.schedule import load_service_schedule
 
 DEFAULT_DURATION = timedelta(hours=2)
 REQUEST_LEAD_TIME = timedelta(days=3)
@@ -70,7 +70,7 @@ def insert_booking(
         .join(DogMember)
         .where(Dog.id == dog_id, DogMember.role == DogMemberRole.OWNER)
     ).one()
-    schedule = load_service_schedule(service, to_venue_date(start_at), to_venue_date(end_at))
+    schedule = load_occupancy(service, to_venue_date(start_at), to_venue_date(end_at)).schedule
     price = get_dog_price(service, dog.weight_kg or 0, dog.breed)
     estimate = calculate_estimate(price, schedule, start_at, end_at)
     event_types = EVENT_TYPES_BY_STATUS[BookingStatus(status)]

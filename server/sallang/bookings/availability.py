@@ -85,7 +85,7 @@ def list_slots(query: SlotQuery) -> SlotList:
     )
 
 
-def count_remaining_at_quietest_time(occupancy: Occupancy, start_indexes: range) -> int:
+def count_max_remaining(occupancy: Occupancy, start_indexes: range) -> int:
     slot_count = count_min_slots(occupancy.schedule)
     best_count = 0
     for index in start_indexes:
@@ -121,7 +121,7 @@ def get_day_availability(
     if schedule.service in STAY_SERVICES:
         remaining_count = count_remaining_on_date(occupancy, day)
     elif schedule.service == Service.PLAYROOM:
-        remaining_count = count_remaining_at_quietest_time(occupancy, start_indexes)
+        remaining_count = count_max_remaining(occupancy, start_indexes)
     else:
         remaining_count = count_remaining_sessions(occupancy, start_indexes, dog_count)
 

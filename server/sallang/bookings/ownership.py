@@ -1,4 +1,4 @@
-"""What happens to bookings when a dog or an account is deleted, or a customer is handed over."""
+"""Cancels and anonymizes bookings for a deletion, and transfers them between accounts."""
 
 from uuid import UUID
 

@@ -18,7 +18,7 @@ def reject_stale_requests() -> None:
 
 # Runs hourly, so that a booking confirmed later in the day, or a missed run, is still covered.
 @define_task(schedule=crontab(minute=0, hour="10-21"))
-def remind_of_tomorrows_bookings() -> None:
+def send_booking_reminders() -> None:
     tomorrow_start_at = to_venue_instant(get_venue_date() + timedelta(days=1))
     records = lock_bookings(
         has_status(BookingStatus.CONFIRMED),

@@ -1,4 +1,4 @@
-"""Stores a message once, numbers it, and tells both sides."""
+"""Stores a message idempotently, assigns its sequence, and emits it to the customer and staff."""
 
 from uuid import UUID
 
@@ -79,7 +79,7 @@ def record_latest_message(thread: ChatThread, message: ChatMessageResponse) -> N
         thread.unread_staff += 1
 
 
-def notify_other_side(message: ChatMessageResponse) -> None:
+def notify_recipients(message: ChatMessageResponse) -> None:
     is_reply = message.is_from_staff
     notify_users(
         [message.customer_id] if is_reply else ALL_STAFF,
@@ -115,7 +115,7 @@ def store_message(user: CurrentUser, request: ChatMessageCreate) -> ChatMessageR
     record_latest_message(thread, message)
     emit_after_commit("message:new", message, list_thread_rooms(thread))
     emit_thread_state(thread)
-    notify_other_side(message)
+    notify_recipients(message)
     return message
 
 

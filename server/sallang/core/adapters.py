@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Literal, Protocol, cast
 
-from flask import current_app
+from flask import Flask, current_app
+from werkzeug.local import LocalProxy
 
 from sallang.core.push import PushSender
 from sallang.core.settings import Settings
@@ -44,6 +45,11 @@ class Adapters:
     socket_message_queue_url: str | None
     socket_async_mode: Literal["gevent", "threading"]
     socket_origins: tuple[str, ...]
+
+
+def get_app() -> Flask:
+    """Return the app itself, which unlike `current_app` stays usable after its context ends."""
+    return cast("LocalProxy[Flask]", current_app)._get_current_object()
 
 
 def get_adapters() -> Adapters:

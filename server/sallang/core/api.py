@@ -6,20 +6,19 @@ from typing import Any, cast, get_type_hints
 from uuid import UUID
 
 import spectree
-from flask import Flask, Response, current_app, request
+from flask import Response, request
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from werkzeug.local import LocalProxy
 
+from sallang.core.adapters import get_app
 from sallang.core.idempotency import run_idempotently
 from sallang.core.request_parsing import buffer_request_body, create_input_parsers
 from sallang.core.schemas import ErrorResponse, ResponseSchema
 from sallang.core.transactions import (
-    Callback,
     begin_read_only_work,
     commit_transaction,
     roll_back_transaction,
-    run_callbacks,
+    run_callbacks_in_context,
 )
 
 MAX_JSON_BODY_BYTES = 64 * 1024
@@ -48,15 +47,6 @@ api = spectree.SpecTree(
     validation_error_model=ErrorResponse,
     security_schemes=[{"name": "bearer", "data": {"type": "http", "scheme": "bearer"}}],
 )
-
-
-def run_callbacks_after_response(response: Response, callbacks: list[Callback]) -> None:
-    app = cast("LocalProxy[Flask]", current_app)._get_current_object()
-
-    @response.call_on_close
-    def run_in_app_context() -> None:
-        with app.app_context():
-            run_callbacks(callbacks)
 
 
 def document_view(view: View, status: int, is_authenticated: bool) -> View:
@@ -131,7 +121,7 @@ def define_endpoint(
                 roll_back_transaction()
                 raise
             if callbacks:
-                run_callbacks_after_response(response, callbacks)
+                response.call_on_close(partial(run_callbacks_in_context, get_app(), callbacks))
             response.headers["Cache-Control"] = "no-store"
             return response
 

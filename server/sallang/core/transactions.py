@@ -4,6 +4,8 @@ import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
+from flask import Flask
+
 from sallang.core.database import db
 
 logger = logging.getLogger(__name__)
@@ -27,6 +29,11 @@ def run_callbacks(callbacks: list[Callback]) -> None:
             callback()
         except Exception:
             logger.exception("transaction callback failed")
+
+
+def run_callbacks_in_context(app: Flask, callbacks: list[Callback]) -> None:
+    with app.app_context():
+        run_callbacks(callbacks)
 
 
 def begin_read_only_work() -> None:

@@ -8,7 +8,7 @@ from sallang.core.database import CreationTime, Model, UuidPrimaryKey
 
 
 class Invite(Model):
-    """A single-use code. It adds a family member, or hands over a customer that staff added."""
+    """A single-use code. It adds a family member, or transfers a customer that staff added."""
 
     __tablename__ = "invites"
 

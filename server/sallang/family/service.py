@@ -1,6 +1,5 @@
 """Creates, revokes and redeems invites."""
 
-import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -10,6 +9,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sallang.core.clock import get_current_time
+from sallang.core.codes import generate_code
 from sallang.core.database import db
 from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
 from sallang.core.rate_limits import enforce_rate_limit
@@ -25,9 +25,6 @@ from sallang.notifications.types import NotificationType
 from sallang.users.access import CurrentUser
 from sallang.users.models import User
 
-# Omits the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V.
-CODE_ALPHABET = "34679ACDEFGHJKMNPRTWXY"
-CODE_LENGTH = 6
 INVITE_LIFETIME = timedelta(hours=48)
 MAX_FAILED_ATTEMPTS = 10
 ATTEMPT_WINDOW = timedelta(hours=1)
@@ -48,9 +45,9 @@ def insert_invite(created_by_id: UUID, customer_id: UUID | None = None) -> Invit
         "customer_id": customer_id,
         "expires_at": get_current_time() + INVITE_LIFETIME,
     }
+    # Retry on a code collision.
     while True:
-        code = "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
-        if invite := db.session.scalar(INSERT_INVITE, values | {"code": code}):
+        if invite := db.session.scalar(INSERT_INVITE, values | {"code": generate_code()}):
             return invite
 
 

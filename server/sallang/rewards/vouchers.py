@@ -1,22 +1,18 @@
 """The voucher life cycle: issue, select a service, then reserve and use, or redeem."""
 
-import secrets
 from uuid import UUID
 
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sallang.core.clock import get_current_time
+from sallang.core.codes import generate_code
 from sallang.core.database import db
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.core.pagination import Paginator
 from sallang.rewards.models import Voucher, VoucherService, VoucherStatus
 from sallang.rewards.rules import calculate_voucher_expiry, calculate_voucher_status
 from sallang.venue.models import Service
-
-# Omits characters that look alike: 0 and O; 1, I and L.
-CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
-CODE_LENGTH = 6
 
 # The booking service of which a voucher covers one unit.
 BOOKING_SERVICES = {
@@ -44,16 +40,12 @@ VOUCHER_PAGINATOR = Paginator(
 )
 
 
-def generate_voucher_code() -> str:
-    return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
-
-
 def issue_voucher(user_id: UUID) -> Voucher:
     now = get_current_time()
     columns = {"user_id": user_id, "issued_at": now, "expires_at": calculate_voucher_expiry(now)}
     # Retry on a code collision.
     while True:
-        voucher = db.session.scalar(INSERT_VOUCHER, {**columns, "code": generate_voucher_code()})
+        voucher = db.session.scalar(INSERT_VOUCHER, {**columns, "code": generate_code()})
         if voucher is not None:
             return voucher
 

@@ -7,12 +7,12 @@ from functools import cache
 from threading import Thread
 from typing import Any, cast
 
-from flask import Flask, current_app, request
+from flask import Flask, request
 from flask_socketio import disconnect, join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 from sqlalchemy import select
-from werkzeug.local import LocalProxy
 
+from sallang.core.adapters import get_app
 from sallang.core.clock import get_current_time
 from sallang.core.database import db
 from sallang.core.error_handlers import convert_to_api_error
@@ -21,10 +21,9 @@ from sallang.core.request_parsing import validate_input
 from sallang.core.schemas import RequestSchema, ResponseSchema
 from sallang.core.sockets import STAFF_ROOM, get_user_room, socketio
 from sallang.core.transactions import (
-    Callback,
     commit_transaction,
     roll_back_transaction,
-    run_callbacks,
+    run_callbacks_in_context,
     transaction,
 )
 from sallang.users.access import CurrentUser, authenticate_access_token, get_session_user
@@ -40,10 +39,6 @@ user_by_socket_id: dict[str, CurrentUser] = {}
 
 def get_socket_id() -> str:
     return cast(str, request.sid)  # type: ignore[attr-defined]
-
-
-def get_app() -> Flask:
-    return cast("LocalProxy[Flask]", current_app)._get_current_object()
 
 
 def build_error_body(error: Exception) -> dict[str, Any]:
@@ -115,11 +110,6 @@ def authenticate_socket(auth: object = None) -> None:
 @socketio.on("disconnect")
 def unregister_socket(_reason: str) -> None:
     user_by_socket_id.pop(get_socket_id(), None)
-
-
-def run_callbacks_in_context(app: Flask, callbacks: list[Callback]) -> None:
-    with app.app_context():
-        run_callbacks(callbacks)
 
 
 def register_socket_event(

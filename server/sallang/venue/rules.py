@@ -65,6 +65,3 @@ class ServiceSchedule:
         if self.service != Service.PLAYROOM:
             return venue_hours
         return venue_hours.intersect(self.playroom_hours.get_hours(day))
-
-    def get_bookable_hours(self, day: date) -> TimeRange | None:
-        return None if self.get_override(day).is_closed else self.get_opening_hours(day)

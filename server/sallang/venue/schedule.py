@@ -1,12 +1,10 @@
-"""Loads a service's hours, capacity and special dates in one statement."""
+"""The statement that selects a service's hours, capacity and special dates, and its mapping."""
 
 from collections.abc import Sequence
-from datetime import date
 from typing import Any
 
 from sqlalchemy import bindparam, select, true
 
-from sallang.core.database import db
 from sallang.venue.models import Service, ServiceCapacity, SpecialDate, VenueInfo
 from sallang.venue.rules import DateOverride, ServiceSchedule, TimeRange, WeeklyHours
 
@@ -38,7 +36,6 @@ SELECT_SCHEDULE = (
     )
     .where(ServiceCapacity.service == bindparam("service"))
 )
-LOCK_SCHEDULE = SELECT_SCHEDULE.with_for_update(of=ServiceCapacity, key_share=True)
 
 
 def build_venue_hours(venue: Any) -> WeeklyHours:
@@ -83,12 +80,3 @@ def build_service_schedule(service: Service, rows: Sequence[Any]) -> ServiceSche
             row.special_date: build_date_override(service, row) for row in rows if row.special_date
         },
     )
-
-
-def load_service_schedule(
-    service: Service, first_date: date, last_date: date, *, lock: bool = False
-) -> ServiceSchedule:
-    """Both dates are included. `lock` locks the service's capacity row."""
-    parameters = {"service": service, "first_date": first_date, "last_date": last_date}
-    rows = db.session.execute(LOCK_SCHEDULE if lock else SELECT_SCHEDULE, parameters).all()
-    return build_service_schedule(service, rows)

@@ -111,7 +111,7 @@ def test_availability_counts_hotel_nights_without_the_check_out_date(owner, dog,
     ]
 
 
-def test_availability_is_full_when_fewer_places_than_dogs_remain(owner, dog, commit):
+def test_availability_is_full_when_remaining_capacity_is_below_dog_count(owner, dog, commit):
     commit(set_capacity, "daycare", 2)
     create_booking(owner, dog)
 

@@ -1,7 +1,7 @@
 import pytest
 
 from dev.reward_factories import insert_voucher
-from sallang.bookings.tasks import reject_stale_requests, remind_of_tomorrows_bookings
+from sallang.bookings.tasks import reject_stale_requests, send_booking_reminders
 from tests.support.bookings import (
     advance_booking,
     create_booking,
@@ -81,6 +81,6 @@ def test_confirmed_booking_is_reminded_once_the_day_before(
 
     for hour in (10, 11):
         clock.freeze_time(f"2027-{day}T{hour}:00:00+09:00")
-        remind_of_tomorrows_bookings()
+        send_booking_reminders()
 
     assert list_notification_types(owner).count("booking_tomorrow") == expected_count

@@ -175,7 +175,9 @@ def test_retried_request_returns_the_first_booking(owner, dog, commit):
     assert (second_response.status_code, second_response.json) == (201, first_response.json)
 
 
-def test_concurrent_requests_for_the_last_place_create_one_booking(create_user, create_dog, commit):
+def test_concurrent_requests_for_the_last_capacity_unit_create_one_booking(
+    create_user, create_dog, commit
+):
     commit(set_capacity, "daycare", 1)
     owners = [create_user() for _ in range(20)]
     dogs = [create_dog(owner) for owner in owners]

@@ -140,7 +140,7 @@ def test_editing_medicine_keeps_dose_record(owner, staff, stay):
 
 
 @pytest.mark.usefixtures("reminder")
-def test_second_member_learns_who_gave_home_dose(owner, family_member, dog):
+def test_duplicate_home_dose_error_names_the_first_giver(owner, family_member, dog):
     post_home_dose(family_member, dog)
 
     response = post_home_dose(owner, dog)

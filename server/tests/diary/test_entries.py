@@ -129,10 +129,15 @@ def test_entry_cannot_be_changed_through_another_dog(owner, dog, stranger, creat
     assert list_entries(owner, dog) == [entry]
 
 
-def test_family_member_reads_but_cannot_write(owner, family_member, dog):
+def test_family_member_reads_entries(owner, family_member, dog):
     entry = add_weight(owner, dog, "2027-03-01", 9.0)
 
     assert list_entries(family_member, dog) == [entry]
+
+
+def test_family_member_cannot_write_entries(owner, family_member, dog):
+    entry = add_weight(owner, dog, "2027-03-01", 9.0)
+
     assert post_entry(family_member, dog, type="dday", title="Trip").status_code == 403
     assert family_member.put(get_entry_path(entry), json=entry).status_code == 403
     assert family_member.delete(get_entry_path(entry)).status_code == 403

@@ -112,15 +112,27 @@ def test_hidden_post_stays_queued_after_its_reporters_are_deleted(
     assert list_queue(staff) == [("post", True, [])]
 
 
-def test_three_reporters_hide_a_comment_until_staff_restore_it(owner, stranger, reporters, staff):
+@pytest.fixture
+def hidden_comment_paths(owner, stranger, reporters):
     post_path = create_post(owner)
     comment_path = create_comment(stranger, post_path, "Rude")
     for reporter in reporters:
         report_content(reporter, comment_path, "abuse")
+    return post_path, comment_path
+
+
+def test_three_reporters_hide_a_comment_and_queue_it(hidden_comment_paths, owner, staff):
+    post_path, _ = hidden_comment_paths
 
     assert list_comment_bodies(owner, post_path) == []
     assert list_queue(staff) == [("comment", True, ["abuse", "abuse", "abuse"])]
+
+
+def test_restore_comment_shows_it(hidden_comment_paths, owner, staff):
+    post_path, comment_path = hidden_comment_paths
+
     staff.post(f"{comment_path}/restore")
+
     assert list_comment_bodies(owner, post_path) == ["Rude"]
 
 

@@ -35,8 +35,11 @@ def test_unblock_user_shows_their_posts_again(owner, stranger):
     assert list_post_bodies(owner) == ["Hello"]
 
 
-def test_block_user_returns_409_for_the_caller_and_for_staff(owner, staff):
+def test_block_user_returns_409_for_the_caller(owner):
     assert owner.put(f"/me/blocked-users/{owner.id}").status_code == 409
+
+
+def test_block_user_returns_409_for_staff(owner, staff):
     assert owner.put(f"/me/blocked-users/{staff.id}").status_code == 409
 
 

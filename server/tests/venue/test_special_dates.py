@@ -1,8 +1,6 @@
-from datetime import date, time
+from datetime import date, datetime
 
-from sallang.venue.models import Service
-from sallang.venue.rules import TimeRange
-from sallang.venue.schedule import load_service_schedule
+from sallang.core.clock import VENUE_TIME_ZONE
 
 SATURDAY = date(2027, 3, 6)
 
@@ -11,8 +9,14 @@ def save_special_date(client, **fields):
     return client.put("/venue/special-dates", json={"date": "2027-03-06", **fields})
 
 
-def get_bookable_hours(commit, service):
-    return commit(load_service_schedule, service, SATURDAY, SATURDAY).get_bookable_hours(SATURDAY)
+def get_slot_range(user, service):
+    """Return the first start and the last end of Saturday's slots in venue time, if it has any."""
+    query = {"service": service, "date": SATURDAY.isoformat()}
+    slots = user.get("/bookings/slots", query_string=query).json["items"]
+    bounds = [slots[0]["startAt"], slots[-1]["endAt"]] if slots else []
+    return [
+        f"{datetime.fromisoformat(bound).astimezone(VENUE_TIME_ZONE):%H:%M}" for bound in bounds
+    ]
 
 
 def test_save_special_date_replaces_the_settings_of_that_date(staff):
@@ -40,22 +44,22 @@ def test_guardian_cannot_save_a_special_date(owner):
     assert save_special_date(owner).status_code == 403
 
 
-def test_delete_special_date_restores_the_regular_hours(staff, commit):
+def test_delete_special_date_restores_the_regular_hours(staff):
     save_special_date(staff, closedServices=["daycare"])
 
     staff.delete("/venue/special-dates?date=2027-03-06")
 
-    assert get_bookable_hours(commit, Service.DAYCARE) == TimeRange(time(10), time(22))
+    assert get_slot_range(staff, "daycare") == ["10:00", "22:00"]
 
 
-def test_closure_applies_only_to_the_listed_service(staff, commit):
+def test_closure_applies_only_to_the_listed_service(staff):
     save_special_date(staff, closedServices=["grooming"])
 
-    assert get_bookable_hours(commit, Service.GROOMING) is None
-    assert get_bookable_hours(commit, Service.DAYCARE) == TimeRange(time(10), time(22))
+    assert get_slot_range(staff, "grooming") == []
+    assert get_slot_range(staff, "daycare") == ["10:00", "22:00"]
 
 
-def test_playroom_runs_where_special_hours_overlap_its_own(staff, commit):
+def test_playroom_runs_where_special_hours_overlap_its_own(staff):
     save_special_date(staff, hours={"opensAt": "07:00", "closesAt": "15:00"})
 
-    assert get_bookable_hours(commit, Service.PLAYROOM) == TimeRange(time(10), time(15))
+    assert get_slot_range(staff, "playroom") == ["10:00", "15:00"]
