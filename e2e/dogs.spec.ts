@@ -39,3 +39,25 @@ test('the profile leads to the diary, which has the weight saved on the profile'
 
   await expect(page.getByRole('button', { name: /15\.1 kg/ })).toBeVisible();
 });
+
+test('a photo from the library becomes the profile photo', async ({ createUser, openApp }) => {
+  const guardian = await createUser();
+  const dog = await guardian.api.post('/dogs', {
+    name: 'Bori',
+    breed: 'mixed',
+    sex: 'female',
+    weightKg: 8.2,
+  });
+  const page = await openApp(guardian, `/dogs/${dog.id}/edit`);
+
+  await page.getByRole('button', { name: 'Add a photo' }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose from library' }).click();
+  await (await fileChooser).setFiles('assets/icon.png');
+  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect
+    .poll(async () => (await guardian.api.get(`/dogs/${dog.id}`)).photoUrl)
+    .toEqual(expect.stringContaining('/files/'));
+});
