@@ -11,22 +11,23 @@ const MAX_REASON_LENGTH = 200;
 
 export const REPORT_REASONS = ['spam', 'abuse', 'inappropriate', 'privacy', 'other'] as const;
 
-export const postSchema = z
-  .object({
-    board: z.enum(['community', 'friends']),
-    dogId: z.string().nullable(),
-    body: z.string().trim().max(MAX_POST_LENGTH),
-    images: z.array(z.custom<StoredImage>()),
-  })
-  .refine(({ body, images }) => body !== '' || images.length > 0, {
-    path: ['body'],
-    error: () => i18n.t('community:errors.post_empty'),
-  })
-  .refine(({ board, dogId }) => board === 'community' || dogId !== null, {
-    path: ['dogId'],
-    error: () => i18n.t('community:errors.post_dog_required'),
-  })
-  .transform(({ images, ...post }) => ({ ...post, imageKeys: images.map(({ key }) => key) }));
+export const createPostSchema = ({ requiresDog }: { requiresDog: boolean }) =>
+  z
+    .object({
+      board: z.enum(['community', 'friends']),
+      dogId: z.string().nullable(),
+      body: z.string().trim().max(MAX_POST_LENGTH),
+      images: z.array(z.custom<StoredImage>()),
+    })
+    .refine(({ body, images }) => body !== '' || images.length > 0, {
+      path: ['body'],
+      error: () => i18n.t('community:errors.post_empty'),
+    })
+    .refine(({ dogId }) => !requiresDog || dogId !== null, {
+      path: ['dogId'],
+      error: () => i18n.t('community:errors.post_dog_required'),
+    })
+    .transform(({ images, ...post }) => ({ ...post, imageKeys: images.map(({ key }) => key) }));
 
 export const commentSchema = z.object({ body: z.string().trim().min(1).max(MAX_COMMENT_LENGTH) });
 

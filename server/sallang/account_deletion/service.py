@@ -9,6 +9,7 @@ from sqlalchemy import CompoundSelect, bindparam, delete, select, union
 from sallang.auth.models import SignInCode
 from sallang.bookings.ownership import release_user_bookings
 from sallang.chat.models import ChatMessage, ChatThread
+from sallang.chat.threads import delete_staff_replies
 from sallang.core.database import db, is_one_of
 from sallang.core.errors import ConflictError
 from sallang.core.idempotency import erase_stored_responses
@@ -44,6 +45,13 @@ def list_viewer_ids(dog_ids: Sequence[UUID]) -> Sequence[UUID]:
     return db.session.scalars(union(staff_ids, member_ids)).all()
 
 
+def require_no_owned_dog(user_id: UUID) -> None:
+    """Refuse if a concurrent request added a dog. The lock blocks any further one."""
+    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update())
+    if list_owned_dog_ids(user_id):
+        raise ConflictError("conflict", f"user {user_id} received a dog during the deletion")
+
+
 def delete_user(user: User) -> None:
     release_user_bookings(user.id)
     dog_ids = list_owned_dog_ids(user.id)
@@ -52,6 +60,8 @@ def delete_user(user: User) -> None:
         delete_dog_rows(dog_id)
     if user.role == UserRole.ADMIN:
         require_another_admin(user.id)
+    delete_staff_replies(user.id)
+    require_no_owned_dog(user.id)
     enqueue_file_cleanup(db.session.scalars(SELECT_USER_FILE_KEYS, {"user_id": user.id}))
     db.session.execute(delete(User).filter_by(id=user.id))
     db.session.execute(delete(SignInCode).filter_by(identifier=user.auth_id))

@@ -118,7 +118,7 @@ def list_due_doses(user: CurrentUser, booking_id: UUID | None = None) -> list[St
 def insert_record(
     user: CurrentUser, dog_id: UUID, dose: DoseCreate, label: str, booking_id: UUID | None = None
 ) -> DoseRecordResponse:
-    """Of concurrent calls for one dose, one inserts and the others learn who gave it."""
+    """Of concurrent calls for one dose, one inserts and the others raise `dose_already_given`."""
     values = {"dog_id": dog_id, "label": label, "booking_id": booking_id, "given_by_id": user.id}
     if rows := fetch_rows(INSERT_RECORD, values | dict(dose)):
         (row,) = rows

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import Select, bindparam, delete, func, select
 
 from sallang.chat.models import ChatMessage, ChatThread
 from sallang.chat.schemas import (
@@ -118,3 +118,23 @@ def mark_thread_read(user: CurrentUser, request: ChatReadRequest) -> ChatThreadS
         thread.unread_user = count_messages_after(thread.id, sequence, is_from_staff=True)
         thread.user_read_sequence = sequence
     return emit_thread_state(thread)
+
+
+def delete_staff_replies(sender_id: UUID) -> None:
+    """Delete the user's replies to customers, and recount the unread replies of those threads."""
+    is_reply = (ChatMessage.sender_id == sender_id, ChatMessage.is_from_staff)
+    threads = db.session.scalars(
+        select(ChatThread)
+        .where(
+            ChatThread.id.in_(select(ChatMessage.thread_id).where(*is_reply)),
+            ChatThread.unread_user > 0,
+        )
+        .order_by(ChatThread.id)
+        .with_for_update(key_share=True)
+    ).all()
+    db.session.execute(delete(ChatMessage).where(*is_reply))
+    for thread in threads:
+        thread.unread_user = count_messages_after(
+            thread.id, thread.user_read_sequence, is_from_staff=True
+        )
+        emit_thread_state(thread)

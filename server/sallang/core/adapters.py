@@ -16,6 +16,10 @@ class DeliveryError(Exception):
     """The mail server or a gateway did not accept a message."""
 
 
+class PushRefusedError(DeliveryError):
+    """The gateway is reachable, but none of one recipient's devices accepted the push."""
+
+
 class Clock(Protocol):
     def get_current_time(self) -> datetime: ...
 

@@ -24,5 +24,8 @@ class PushPayload:
 
 class PushSender(Protocol):
     def send(self, user_id: UUID, notification_type: str, payload: PushPayload) -> list[str]:
-        """Return the tokens reported as unregistered. Raise `DeliveryError` to request a retry."""
+        """Return the tokens reported as unregistered.
+
+        Raise `PushRefusedError`, or `DeliveryError` for a gateway failure, to request a retry.
+        """
         ...

@@ -48,7 +48,7 @@ def lock_customer(customer_id: UUID) -> User:
 
 
 def lock_customer_without_login(customer_id: UUID) -> User:
-    """Staff can edit or hand over only a customer that staff added."""
+    """Staff can edit or transfer only a customer that staff added."""
     customer = lock_customer(customer_id)
     if customer.auth_id is not None:
         raise ConflictError("customer_has_login", f"customer {customer_id} has a login")

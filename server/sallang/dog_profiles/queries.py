@@ -3,14 +3,16 @@ from uuid import UUID
 
 from sqlalchemy import and_, bindparam, select
 
-from sallang.core.database import db, fetch_rows
+from sallang.core.clock import get_current_time
+from sallang.core.database import fetch_rows
 from sallang.core.errors import NotFoundError
-from sallang.dog_profiles.schemas import DogResponse
+from sallang.dog_profiles.schemas import DogDetail, DogResponse
 from sallang.dogs.edit_access import can_edit_dog
 from sallang.dogs.models import Dog, DogMember, DogMemberRole
 from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, build_dog_summary
 from sallang.images.models import StoredFile
 from sallang.images.schemas import STORED_IMAGE_COLUMNS, build_stored_image
+from sallang.meadow.care import calculate_dog_meters
 from sallang.users.access import CurrentUser
 
 IS_USER_MEMBERSHIP = and_(DogMember.dog_id == Dog.id, DogMember.user_id == bindparam("user_id"))
@@ -30,8 +32,10 @@ SELECT_PROFILES = (
 SELECT_USER_PROFILES = SELECT_PROFILES.join(DogMember, IS_USER_MEMBERSHIP).order_by(
     DogMember.role != DogMemberRole.OWNER, Dog.created_at, Dog.id
 )
-SELECT_PROFILE = SELECT_PROFILES.outerjoin(DogMember, IS_USER_MEMBERSHIP).where(
-    Dog.id == bindparam("dog_id")
+SELECT_PROFILE = (
+    SELECT_PROFILES.add_columns(Dog.hunger, Dog.joy, Dog.last_care_at, Dog.created_at)
+    .outerjoin(DogMember, IS_USER_MEMBERSHIP)
+    .where(Dog.id == bindparam("dog_id"))
 )
 
 
@@ -54,8 +58,16 @@ def list_user_dogs(user_id: UUID) -> list[DogResponse]:
     return [build_dog_response(row, row.role == DogMemberRole.OWNER) for row in rows]
 
 
-def get_dog_profile(user: CurrentUser, dog_id: UUID) -> DogResponse:
-    row = db.session.execute(SELECT_PROFILE, {"user_id": user.id, "dog_id": dog_id}).first()
-    if row is None or (row.role is None and not user.is_staff):
+def get_dog_profile(user: CurrentUser, dog_id: UUID) -> DogDetail:
+    rows = fetch_rows(SELECT_PROFILE, {"user_id": user.id, "dog_id": dog_id})
+    if not rows or (rows[0].role is None and not user.is_staff):
         raise NotFoundError("dog", dog_id)
-    return build_dog_response(row, can_edit_dog(user, dog_id, row.role))
+    row = rows[0]
+    meters = calculate_dog_meters(row, get_current_time())
+    return DogDetail(
+        **dict(build_dog_response(row, can_edit_dog(user, dog_id, row.role))),
+        is_virtual=row.dog_is_virtual,
+        hunger=meters.hunger,
+        joy=meters.joy,
+        last_care_at=row.last_care_at,
+    )

@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from sallang.core.api import public_endpoint
 from sallang.dog_profiles import deletion, queries, service
-from sallang.dog_profiles.schemas import BreedPage, DogCreate, DogPage, DogResponse, DogUpdate
+from sallang.dog_profiles.schemas import BreedPage, DogCreate, DogDetail, DogPage, DogUpdate
 from sallang.dogs.breeds import BREED_BY_CODE
 from sallang.dogs.edit_access import get_editable_dog
 from sallang.users.access import get_current_user, user_endpoint
@@ -26,7 +26,7 @@ def list_dogs() -> DogPage:
 
 @blueprint.post("/dogs")
 @user_endpoint(status=201)
-def create_dog(json: DogCreate) -> DogResponse:
+def create_dog(json: DogCreate) -> DogDetail:
     user = get_current_user()
     dog = service.create_dog(user, json)
     return queries.get_dog_profile(user, dog.id)
@@ -34,13 +34,13 @@ def create_dog(json: DogCreate) -> DogResponse:
 
 @blueprint.get("/dogs/<uuid:dog_id>")
 @user_endpoint()
-def get_dog(dog_id: UUID) -> DogResponse:
+def get_dog(dog_id: UUID) -> DogDetail:
     return queries.get_dog_profile(get_current_user(), dog_id)
 
 
 @blueprint.patch("/dogs/<uuid:dog_id>")
 @user_endpoint()
-def update_dog(dog_id: UUID, json: DogUpdate) -> DogResponse:
+def update_dog(dog_id: UUID, json: DogUpdate) -> DogDetail:
     user = get_current_user()
     service.update_dog(user, get_editable_dog(user, dog_id, lock=True), json)
     return queries.get_dog_profile(user, dog_id)

@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from sallang.core.pagination import Page
@@ -54,6 +54,15 @@ class DogResponse(ResponseSchema):
     # Null for staff who are not members.
     role: DogMemberRole | None
     can_edit: bool
+
+
+class DogDetail(DogResponse):
+    """`hunger` and `joy` are the current levels of the meadow's meters."""
+
+    is_virtual: bool
+    hunger: int
+    joy: int
+    last_care_at: datetime
 
 
 class DogPage(Page[DogResponse]):

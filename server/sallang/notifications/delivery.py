@@ -10,7 +10,7 @@ from typing import Any
 
 from sqlalchemy import bindparam, delete, func, select, update
 
-from sallang.core.adapters import DeliveryError, get_adapters
+from sallang.core.adapters import DeliveryError, PushRefusedError, get_adapters
 from sallang.core.clock import get_current_time
 from sallang.core.database import db, inline_constant
 from sallang.core.push import PushPayload
@@ -108,9 +108,12 @@ def deliver_push(notification_id: int) -> None:
 
 
 def deliver_until_failure(notification_ids: list[int]) -> None:
-    """Stop at the first failure, so that a stalled gateway costs one timeout per task."""
-    try:
-        for notification_id in notification_ids:
+    """Stop at the first gateway failure, so that a stalled gateway costs one timeout per task."""
+    for notification_id in notification_ids:
+        try:
             deliver_push(notification_id)
-    except DeliveryError as error:
-        logger.warning("push delivery failed and will be retried: %s", error)
+        except PushRefusedError as error:
+            logger.warning("push %s was refused and will be retried: %s", notification_id, error)
+        except DeliveryError as error:
+            logger.warning("push delivery failed and will be retried: %s", error)
+            return

@@ -7,7 +7,7 @@ from uuid import UUID
 
 import httpx
 
-from sallang.core.adapters import DeliveryError
+from sallang.core.adapters import DeliveryError, PushRefusedError
 from sallang.core.push import PushPayload, PushPlatform, PushSender
 from sallang.core.settings import ProductionSettings
 
@@ -33,7 +33,7 @@ def is_unregistered_error(failure: dict[str, Any]) -> bool:
 
 
 class GorushPushSender:
-    """Needs `core.sync: true` and `log.hide_token: false` in Gorush to learn of failures."""
+    """Needs `core.sync: true` and `log.hide_token: false` in Gorush to receive failures."""
 
     def __init__(self, gateway_url: str, ios_bundle_id: str) -> None:
         self._client = httpx.Client(base_url=gateway_url, timeout=GATEWAY_TIMEOUT)
@@ -51,7 +51,7 @@ class GorushPushSender:
         other_errors = [item.get("error") for item in failures if not is_unregistered_error(item)]
         # A retry after a partial success would alert the other devices again.
         if other_errors and len(failures) >= len(notifications):
-            raise DeliveryError(f"no device of user {user_id} accepted the push: {other_errors}")
+            raise PushRefusedError(f"no device of user {user_id} accepted the push: {other_errors}")
         if other_errors:
             logger.warning("some devices of user %s refused the push: %s", user_id, other_errors)
         return unregistered_tokens

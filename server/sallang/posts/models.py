@@ -36,7 +36,7 @@ class Post(ReportableContent):
 
     __tablename__ = "posts"
     __table_args__ = (
-        CheckConstraint("(board = 'friends') = (dog_id IS NOT NULL)", name="friends_post_has_dog"),
+        CheckConstraint("board = 'friends' OR dog_id IS NULL", name="dog_only_on_friends"),
         Index(None, "board", "created_at", "id"),
         Index(None, "reported_at", "id", postgresql_where=text("reported_at IS NOT NULL")),
         Index(

@@ -62,7 +62,7 @@ class PostUpdate(RequestSchema):
 
 
 class PostCreate(PostUpdate):
-    """The friends board requires `dogId`; the community board ignores it."""
+    """Only the friends board reads `dogId`."""
 
     board: Board
     dog_id: UUID | None = None

@@ -49,7 +49,7 @@ def create_post(user: CurrentUser, draft: PostCreate) -> Post:
     image_keys = draft.image_keys or []
     require_content(draft.body, image_keys)
     post = Post(author_id=user.id, board=draft.board, body=draft.body)
-    if draft.board == Board.FRIENDS:
+    if draft.board == Board.FRIENDS and draft.dog_id:
         post.is_visitor_post = authorize_friends_post(user, draft.dog_id)
         post.dog_id = draft.dog_id
     attach_images(user.id, image_keys, field="imageKeys")

@@ -44,10 +44,8 @@ def require_visitor_dog(dog: Dog) -> None:
         )
 
 
-def authorize_friends_post(user: CurrentUser, dog_id: UUID | None) -> bool:
+def authorize_friends_post(user: CurrentUser, dog_id: UUID) -> bool:
     """Return True for a visitor post by staff, and False for a post of the user's own dog."""
-    if dog_id is None:
-        raise InvalidInputError("post_dog_required", "dogId is required on friends", field="dogId")
     dog, member_role = get_visible_dog(user, dog_id, lock=True)
     if dog.is_virtual:
         raise InvalidInputError("post_dog_required", f"dog {dog_id} is virtual", field="dogId")

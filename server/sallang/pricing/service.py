@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, select
 
 from sallang.core.database import db, fetch_rows, translate_constraint_violation
 from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError
+from sallang.dogs.breeds import BREED_BY_CODE, build_lookup_key
 from sallang.dogs.rules import SizeClass, calculate_size_class
 from sallang.pricing.models import BreedGroup, PriceRule
 from sallang.pricing.rules import UNIT_BY_SERVICE, DogPrice
@@ -35,9 +36,15 @@ SELECT_PRICE_RULES = select(
 SELECT_BREED_GROUPS = select(BreedGroup).order_by(BreedGroup.name, BreedGroup.id)
 
 
+def is_breed_in_group(breed: str, group_breeds: list[str]) -> bool:
+    if breed in BREED_BY_CODE:
+        return breed in group_breeds
+    return build_lookup_key(breed) in map(build_lookup_key, group_breeds)
+
+
 def build_dog_price(rule: Any, breed: str) -> DogPrice:
     """Take a row with the columns of `SELECT_PRICE_RULE`."""
-    is_in_group = breed in (rule.breeds or ())
+    is_in_group = is_breed_in_group(breed, rule.breeds or [])
     return DogPrice(rule.base_krw, rule.breed_surcharge_krw if is_in_group else 0)
 
 

@@ -1,9 +1,14 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
 from sqlalchemy import select
 
 from dev.booking_factories import insert_booking
+from dev.factories import insert_dog
+from sallang.account_deletion import service
 from sallang.bookings.models import Booking
 from sallang.core.database import db
+from sallang.dogs.models import Dog, DogMember
 from tests.support.images import list_stored_files, upload_image
 from tests.support.media import list_gallery, upload_media
 
@@ -145,3 +150,28 @@ def test_staff_retry_after_an_account_deletion_is_not_applied_twice(staff, owner
     owner.delete("/me")
 
     assert staff.post("/staff/customers", **request).json["code"] == "already_applied"
+
+
+def test_delete_account_leaves_no_ownerless_dog_when_one_is_added_concurrently(
+    owner, commit, monkeypatch
+):
+    def add_dog_in_another_transaction(*_):
+        with ThreadPoolExecutor(1) as executor:
+            executor.submit(commit, insert_dog, owner.id).result()
+
+    monkeypatch.setattr(service, "erase_stored_responses", add_dog_in_another_transaction)
+
+    owner.delete("/me")
+
+    ownerless_dog_ids = select(Dog.id).except_(select(DogMember.dog_id))
+    assert commit(lambda: db.session.scalars(ownerless_dog_ids).all()) == []
+
+
+def test_deleting_a_teacher_removes_their_replies_from_the_unread_count(owner, staff, admin):
+    thread_id = owner.post("/chat/messages", json={"text": "Hello"}).json["threadId"]
+    for sender in (staff, staff, admin):
+        sender.post("/chat/messages", json={"threadId": thread_id, "text": "Welcome"})
+
+    staff.delete("/me")
+
+    assert owner.get("/me/unread-counts").json["chatCount"] == 1

@@ -52,7 +52,7 @@ EXAMPLE_NAMES_BY_OUTCOMES = {
     (401, 404, OK, OK, 403, 403): """
         listDiaryEntries performCareAction removeDogMember listDoseRecords recordHomeDose
     """,
-    # The dog's members, who alone learn of each other.
+    # Only the dog's members can list its members.
     (401, 404, OK, OK, 404, 404): """
         getDogFamily
     """,

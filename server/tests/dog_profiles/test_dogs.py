@@ -187,3 +187,11 @@ def test_delete_dog_returns_409_and_keeps_diary_while_checked_in(owner, dog, com
 
     assert (response.status_code, response.json["code"]) == (409, "dog_checked_in")
     assert len(list_entries(owner, dog)) == 1
+
+
+def test_get_dog_returns_the_current_meters(owner, dog, clock):
+    clock.advance_time(hours=2)
+
+    profile = owner.get(f"/dogs/{dog.id}").json
+
+    assert (profile["hunger"], profile["joy"]) == (40, 40)

@@ -3,7 +3,7 @@ from datetime import datetime
 import pytest
 
 from dev.fake_push_sender import FakePushSender
-from sallang.core.adapters import DeliveryError
+from sallang.core.adapters import DeliveryError, PushRefusedError
 from sallang.notifications.recipients import ALL_STAFF, DOG_MEMBERS
 from sallang.notifications.service import notify_users
 from sallang.notifications.tasks import deliver_pushes, retry_pending_pushes
@@ -186,3 +186,19 @@ def test_unregistered_token_is_deleted(monkeypatch, notify_media, owner, outbox)
     notify_media()
 
     assert list_pushes(outbox)[0].data["tokens"] == ""
+
+
+def test_push_refused_for_one_recipient_does_not_delay_the_others(
+    family_member, notify_media, monkeypatch
+):
+    attempted_user_ids = []
+
+    def refuse_push(_sender, user_id, *_):
+        attempted_user_ids.append(user_id)
+        raise PushRefusedError("DeviceTokenNotForTopic")
+
+    monkeypatch.setattr(FakePushSender, "send", refuse_push)
+
+    notify_media()
+
+    assert len(set(attempted_user_ids)) == 2

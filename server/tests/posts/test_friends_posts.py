@@ -77,11 +77,14 @@ def test_posting_another_familys_dog_returns_404(dog, stranger):
     assert post_dog(stranger, dog).status_code == 404
 
 
-def test_friends_post_requires_a_real_dog(owner, create_dog):
-    without_dog = owner.post("/posts", json={"board": "friends", "body": "Hello"})
-    with_virtual_dog = post_dog(owner, create_dog(owner, is_virtual=True))
+def test_friends_post_needs_no_dog(owner):
+    create_post(owner, "Hello", board="friends")
 
-    assert without_dog.json["code"] == with_virtual_dog.json["code"] == "post_dog_required"
+    assert list_post_bodies(owner, board="friends") == ["Hello"]
+
+
+def test_friends_post_refuses_a_virtual_dog(owner, create_dog):
+    assert post_dog(owner, create_dog(owner, is_virtual=True)).json["code"] == "post_dog_required"
 
 
 def test_each_board_lists_only_its_own_posts(dog, owner):

@@ -75,3 +75,11 @@ def test_breed_group_stores_a_typed_breed_as_its_code(staff):
     response = staff.post("/breed-groups", json={"name": "Small", "breeds": ["말티즈", "Maltese"]})
 
     assert response.json["breeds"] == ["maltese"]
+
+
+def test_free_text_breed_matches_its_group_regardless_of_case_and_spaces(staff, commit):
+    group = staff.post("/breed-groups", json={"name": "Rare", "breeds": ["Lagotto mix"]}).json
+    rule = {"service": "hotel", "sizeClass": "M", "baseKrw": 50_000, "breedSurchargeKrw": 5000}
+    staff.patch("/prices", json={"rules": [rule | {"breedGroupId": group["id"]}]})
+
+    assert commit(get_dog_price, Service.HOTEL, 8.2, "lagottomix") == DogPrice(50_000, 5000)

@@ -12,7 +12,7 @@ import { showToast, sizes } from '@/design';
 import { useIsStaff } from '@/hooks/currentUser';
 import { useSavePost } from '@/hooks/posts';
 import type { Board, PostResponse } from '@/network/generated';
-import { MAX_POST_IMAGE_COUNT, MAX_POST_LENGTH, postSchema } from '@/validation/posts';
+import { createPostSchema, MAX_POST_IMAGE_COUNT, MAX_POST_LENGTH } from '@/validation/posts';
 
 import { PostDogField, type DogOption } from './PostDogField';
 import { SuspensionNotice } from './SuspensionNotice';
@@ -35,7 +35,7 @@ export function PostForm({ title, board, dogs, post }: PostFormProps) {
   const [isUploading, setIsUploading] = useState(false);
   const onlyDog = dogs?.length === 1 ? dogs[0] : undefined;
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(postSchema),
+    resolver: zodResolver(createPostSchema({ requiresDog: dogs !== undefined })),
     defaultValues: {
       board,
       dogId: (post?.dog ?? onlyDog)?.id ?? null,

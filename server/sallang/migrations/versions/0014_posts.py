@@ -62,7 +62,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
-            "(board = 'friends') = (dog_id IS NOT NULL)", name=op.f("ck_posts_friends_post_has_dog")
+            "board = 'friends' OR dog_id IS NULL", name=op.f("ck_posts_dog_only_on_friends")
         ),
         sa.ForeignKeyConstraint(
             ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
