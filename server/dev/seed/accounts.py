@@ -42,7 +42,10 @@ class DemoAccounts:
 def seed_customers() -> list[tuple[User, Dog]]:
     customers = []
     for index, (display_name, name, breed, weight_kg, coat, ears) in enumerate(CUSTOMER_ROWS):
-        user = insert_user(display_name=display_name, contact_phone=f"+82102000{1001 + index * 37}")
+        phone_number = f"+82102000{1001 + index * 37}"
+        user = insert_user(
+            auth_id=phone_number, display_name=display_name, contact_phone=phone_number
+        )
         dog = insert_dog(
             user.id,
             name=name,
