@@ -31,40 +31,46 @@ SELECT_USER_FILE_KEYS: CompoundSelect[str | None] = union(
     .join(ChatThread)
     .where(ChatThread.user_id == bindparam("user_id")),
 )
+SELECT_OWNED_DOG_IDS = select(DogMember.dog_id).where(
+    DogMember.user_id == bindparam("user_id"), DogMember.role == DogMemberRole.OWNER
+)
+# The staff and the members of the user's dogs, whose stored responses can hold private data.
+SELECT_VIEWER_IDS: CompoundSelect[UUID] = union(
+    select(User.id).where(is_one_of(User.role, STAFF_ROLES)),
+    select(DogMember.user_id).where(DogMember.dog_id.in_(SELECT_OWNED_DOG_IDS.correlate(None))),
+)
+LOCK_USER = select(User.id).where(User.id == bindparam("user_id")).with_for_update()
+DELETE_USER = delete(User).where(User.id == bindparam("user_id"))
+DELETE_SIGN_IN_CODE = delete(SignInCode).where(SignInCode.identifier == bindparam("auth_id"))
 
 
 def list_owned_dog_ids(user_id: UUID) -> Sequence[UUID]:
-    statement = select(DogMember.dog_id).filter_by(user_id=user_id, role=DogMemberRole.OWNER)
-    return db.session.scalars(statement).all()
-
-
-def list_viewer_ids(dog_ids: Sequence[UUID]) -> Sequence[UUID]:
-    """Return the staff and the dogs' members, whose stored responses can hold private data."""
-    staff_ids = select(User.id).where(is_one_of(User.role, STAFF_ROLES))
-    member_ids = select(DogMember.user_id).where(DogMember.dog_id.in_(dog_ids))
-    return db.session.scalars(union(staff_ids, member_ids)).all()
+    return db.session.scalars(SELECT_OWNED_DOG_IDS, {"user_id": user_id}).all()
 
 
 def require_no_owned_dog(user_id: UUID) -> None:
     """Refuse if a concurrent request added a dog. The lock blocks any further one."""
-    db.session.execute(select(User.id).filter_by(id=user_id).with_for_update())
+    db.session.execute(LOCK_USER, {"user_id": user_id})
     if list_owned_dog_ids(user_id):
         raise ConflictError("conflict", f"user {user_id} received a dog during the deletion")
 
 
 def delete_user(user: User) -> None:
+    parameters = {"user_id": user.id}
     release_user_bookings(user.id)
     dog_ids = list_owned_dog_ids(user.id)
-    erase_stored_responses(list_viewer_ids(dog_ids), [user.id, *dog_ids])
+    viewer_ids = db.session.scalars(SELECT_VIEWER_IDS, parameters).all()
+    erase_stored_responses(viewer_ids, [user.id, *dog_ids])
     for dog_id in dog_ids:
         delete_dog_rows(dog_id)
     if user.role == UserRole.ADMIN:
         require_another_admin(user.id)
     delete_staff_replies(user.id)
     require_no_owned_dog(user.id)
-    enqueue_file_cleanup(db.session.scalars(SELECT_USER_FILE_KEYS, {"user_id": user.id}))
-    db.session.execute(delete(User).filter_by(id=user.id))
-    db.session.execute(delete(SignInCode).filter_by(identifier=user.auth_id))
+    enqueue_file_cleanup(db.session.scalars(SELECT_USER_FILE_KEYS, parameters))
+    db.session.connection().execute(DELETE_USER, parameters)
+    if user.auth_id:
+        db.session.connection().execute(DELETE_SIGN_IN_CODE, {"auth_id": user.auth_id})
     run_after_commit(partial(disconnect_user_sockets, user.id))
 
 

@@ -29,6 +29,11 @@ REQUEST_LIMIT_PER_IDENTIFIER = "5/hour"
 REQUEST_LIMIT_PER_ADDRESS = "120/hour"
 ATTEMPT_LIMIT_PER_ADDRESS = "600/hour"
 
+INSERT_CODE = insert(SignInCode)
+UPSERT_CODE = INSERT_CODE.on_conflict_do_update(
+    index_elements=[SignInCode.identifier], set_=dict(INSERT_CODE.excluded.items())
+)
+
 
 def calculate_code_digest(identifier: str, code: str) -> bytes:
     secret_key = get_settings().secret_key.get_secret_value()
@@ -42,11 +47,7 @@ def store_code(identifier: str, code: str, locale: Locale) -> None:
         "failed_attempt_count": 0,
         "expires_at": get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
     }
-    db.session.execute(
-        insert(SignInCode)
-        .values(identifier=identifier, **values)
-        .on_conflict_do_update(index_elements=[SignInCode.identifier], set_=values)
-    )
+    db.session.connection().execute(UPSERT_CODE, {"identifier": identifier, **values})
 
 
 def deliver_code(identifier: str, code: str, locale: Locale) -> None:

@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from functools import cache
 
 import httpx
 from flask import current_app
@@ -11,6 +12,12 @@ from sallang.core.adapters import DeliveryError
 from sallang.core.settings import ProductionSettings
 
 TIMEOUT_SEC = 5
+
+
+@cache
+def get_host_name() -> str:
+    """`smtplib` would otherwise make a DNS lookup for every connection."""
+    return smtplib.SMTP().local_hostname
 
 
 class VerifiedConnection(Connection):
@@ -26,9 +33,9 @@ class VerifiedConnection(Connection):
         host: smtplib.SMTP
         if settings.smtp_security == "tls":
             context = ssl.create_default_context()
-            host = smtplib.SMTP_SSL(*address, timeout=TIMEOUT_SEC, context=context)
+            host = smtplib.SMTP_SSL(*address, get_host_name(), timeout=TIMEOUT_SEC, context=context)
         else:
-            host = smtplib.SMTP(*address, timeout=TIMEOUT_SEC)
+            host = smtplib.SMTP(*address, get_host_name(), timeout=TIMEOUT_SEC)
         if settings.smtp_security == "starttls":
             host.starttls(context=ssl.create_default_context())
         if settings.smtp_username:

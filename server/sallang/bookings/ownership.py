@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, update
 
 from sallang.bookings.models import (
     OPEN_STATUSES,
@@ -16,9 +16,18 @@ from sallang.bookings.transitions import apply_transition, lock_bookings, return
 from sallang.core.database import db
 from sallang.core.errors import ConflictError
 
+ERASE_EVENT_REASONS = (
+    update(BookingEvent)
+    .where(BookingEvent.booking_id == any_(bindparam("booking_ids", type_=ARRAY(Uuid))))
+    .where(BookingEvent.reason != "")
+    .values(reason="")
+)
+
 
 def cancel_and_anonymize(condition: ColumnElement[bool], actor_id: UUID) -> None:
     records = lock_bookings(condition)
+    if not records:
+        return
     for booking, dog in records:
         if booking.status == BookingStatus.CHECKED_IN:
             raise ConflictError(
@@ -37,9 +46,7 @@ def cancel_and_anonymize(condition: ColumnElement[bool], actor_id: UUID) -> None
         booking.adjustment_reason = ""
     db.session.flush()
     booking_ids = [booking.id for booking, _ in records]
-    db.session.execute(
-        update(BookingEvent).where(BookingEvent.booking_id.in_(booking_ids)).values(reason="")
-    )
+    db.session.connection().execute(ERASE_EVENT_REASONS, {"booking_ids": booking_ids})
 
 
 def release_dog_bookings(dog_id: UUID, actor_id: UUID) -> None:

@@ -89,29 +89,35 @@ def list_due_doses(user: CurrentUser, booking_id: UUID | None = None) -> list[St
             "day_end_at": to_venue_instant(today + ONE_DAY),
         },
     ).all()
+    due_rows = [
+        (row, due_time)
+        for row in medicine_rows
+        for due_time in list_due_times(row.Booking, row.StayMedicine, today, now)
+    ]
+    if not due_rows:
+        return []
     dog_ids = [row.dog_id for row in medicine_rows]
     records = {
         (row.dog_id, row.schedule_id, row.time): build_record_response(user, row)
         for row in fetch_rows(SELECT_DAY_RECORDS, {"dog_ids": dog_ids, "date": today})
     }
     doses = []
-    for row in medicine_rows:
+    for row, due_time in due_rows:
         medicine, booking = row.StayMedicine, row.Booking
-        for due_time in list_due_times(booking, medicine, today, now):
-            record = records.get((row.dog_id, medicine.schedule_id, due_time))
-            if record or booking.status in (BookingStatus.CONFIRMED, BookingStatus.CHECKED_IN):
-                dose = StayDose(
-                    booking_id=booking.id,
-                    dog=build_dog_summary(row),
-                    schedule_id=medicine.schedule_id,
-                    label=medicine.label,
-                    instructions=medicine.instructions,
-                    date=today,
-                    time=due_time,
-                    is_checked_in=booking.status == BookingStatus.CHECKED_IN,
-                    record=record,
-                )
-                doses.append(dose)
+        record = records.get((row.dog_id, medicine.schedule_id, due_time))
+        if record or booking.status in (BookingStatus.CONFIRMED, BookingStatus.CHECKED_IN):
+            dose = StayDose(
+                booking_id=booking.id,
+                dog=build_dog_summary(row),
+                schedule_id=medicine.schedule_id,
+                label=medicine.label,
+                instructions=medicine.instructions,
+                date=today,
+                time=due_time,
+                is_checked_in=booking.status == BookingStatus.CHECKED_IN,
+                record=record,
+            )
+            doses.append(dose)
     return sorted(doses, key=lambda dose: (dose.time, dose.dog.name, dose.label))
 
 

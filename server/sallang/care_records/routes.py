@@ -45,8 +45,7 @@ def get_booking_care(booking_id: UUID) -> BookingCareResponse:
 @blueprint.put("/bookings/<uuid:booking_id>/medicines")
 @user_endpoint()
 def replace_stay_medicines(booking_id: UUID, json: StayMedicineList) -> BookingCareResponse:
-    service.replace_stay_medicines(get_current_user(), booking_id, json.items)
-    return service.get_booking_care(get_current_user(), booking_id)
+    return service.replace_stay_medicines(get_current_user(), booking_id, json.items)
 
 
 @blueprint.get("/staff/doses")

@@ -1,5 +1,6 @@
 """The care sheet of a dog, and the medicine for one of its stays."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select
@@ -17,7 +18,7 @@ from sallang.care_records.schemas import (
     StayMedicineResponse,
 )
 from sallang.core.clock import get_current_time, to_venue_date
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError
 from sallang.diary.entries import ensure_real_dog
 from sallang.diary.models import Reminder, ReminderKind
@@ -27,8 +28,16 @@ from sallang.dogs.models import Dog
 from sallang.users.access import CurrentUser
 from sallang.venue.schemas import build_phone_contact
 
-SELECT_BOOKING_WITH_DUE_DATES = select(Booking, VACCINATION_DUE_DATES).where(
-    Booking.id == bindparam("booking_id")
+SELECT_BOOKING_CARE = (
+    select(Booking, CareSheet, VACCINATION_DUE_DATES)
+    .outerjoin(CareSheet, CareSheet.dog_id == Booking.dog_id)
+    .where(Booking.id == bindparam("booking_id"))
+)
+LOCK_BOOKING_CARE = SELECT_BOOKING_CARE.with_for_update(read=True, of=Booking)
+DELETE_STAY_MEDICINES = (
+    delete(StayMedicine)
+    .where(StayMedicine.booking_id == bindparam("booking_id"))
+    .returning(StayMedicine.times, StayMedicine.days, StayMedicine.end_date)
 )
 SELECT_STAY_MEDICINES = (
     select(StayMedicine)
@@ -47,7 +56,10 @@ SELECT_MEDICINE_REMINDERS = (
 
 
 def get_care_sheet(dog_id: UUID) -> CareSheetResponse:
-    sheet = db.session.get(CareSheet, dog_id)
+    return build_care_sheet_response(db.session.get(CareSheet, dog_id))
+
+
+def build_care_sheet_response(sheet: CareSheet | None) -> CareSheetResponse:
     if sheet is None:
         return CareSheetResponse()
     return CareSheetResponse(
@@ -82,14 +94,25 @@ def list_suggested_medicines(booking: Booking) -> list[StayMedicineResponse]:
     ]
 
 
-def get_booking_care(user: CurrentUser, booking_id: UUID) -> BookingCareResponse:
-    row = db.session.execute(SELECT_BOOKING_WITH_DUE_DATES, {"booking_id": booking_id}).first()
+def get_booking_row(statement: Any, booking_id: UUID) -> Any:
+    row = db.session.execute(statement, {"booking_id": booking_id}).first()
     if row is None or row.Booking.dog_id is None:
         raise NotFoundError("booking", booking_id)
-    booking, due_dates = row
+    return row
+
+
+def get_booking_care(user: CurrentUser, booking_id: UUID) -> BookingCareResponse:
+    row = get_booking_row(SELECT_BOOKING_CARE, booking_id)
     dog, role = get_visible_dog(user, row.Booking.dog_id)
+    can_edit = row.Booking.status in ACTIVE_STATUSES and can_edit_dog(user, dog.id, role)
+    return build_booking_care(user, row, can_edit=can_edit)
+
+
+def build_booking_care(user: CurrentUser, row: Any, *, can_edit: bool) -> BookingCareResponse:
+    """Take a row of `SELECT_BOOKING_CARE`."""
+    booking, care_sheet, due_dates = row
+    booking_id = booking.id
     is_active = booking.status in ACTIVE_STATUSES
-    can_edit = is_active and can_edit_dog(user, dog.id, role)
     medicines = db.session.scalars(SELECT_STAY_MEDICINES, {"booking_id": booking_id}).all()
     schedule_ids = {medicine.schedule_id for medicine in medicines}
     suggestions = list_suggested_medicines(booking) if can_edit else []
@@ -98,8 +121,8 @@ def get_booking_care(user: CurrentUser, booking_id: UUID) -> BookingCareResponse
     records = list_booking_records(user, booking_id)
     flags = build_vaccination_flags(due_dates, to_venue_date(booking.end_at))
     return BookingCareResponse(
-        dog_id=dog.id,
-        care_sheet=get_care_sheet(dog.id),
+        dog_id=booking.dog_id,
+        care_sheet=build_care_sheet_response(care_sheet),
         vaccination_flags=flags if is_active else [],
         medicines=[StayMedicineResponse.model_validate(medicine) for medicine in medicines],
         suggested_medicines=[item for item in suggestions if item.schedule_id not in schedule_ids],
@@ -110,12 +133,12 @@ def get_booking_care(user: CurrentUser, booking_id: UUID) -> BookingCareResponse
     )
 
 
-def validate_medicines(booking: Booking, medicines: list[StayMedicineFields]) -> None:
+def validate_medicines(
+    booking: Booking, medicines: list[StayMedicineFields], saved_schedules: list[Any]
+) -> None:
     if len({medicine.schedule_id for medicine in medicines}) < len(medicines):
         raise InvalidInputError("invalid_input", "each scheduleId must be unique", field="items")
     # A saved schedule is not checked again, so that a changed stay blocks no other edit.
-    saved_medicines = db.session.scalars(SELECT_STAY_MEDICINES, {"booking_id": booking.id})
-    saved_schedules = [(saved.times, saved.days, saved.end_date) for saved in saved_medicines]
     for index, medicine in enumerate(medicines):
         if (medicine.times, medicine.days, medicine.end_date) in saved_schedules:
             continue
@@ -131,15 +154,15 @@ def validate_medicines(booking: Booking, medicines: list[StayMedicineFields]) ->
 
 def replace_stay_medicines(
     user: CurrentUser, booking_id: UUID, medicines: list[StayMedicineFields]
-) -> None:
-    booking = db.session.get(Booking, booking_id, with_for_update={"read": True})
-    if booking is None or booking.dog_id is None:
-        raise NotFoundError("booking", booking_id)
+) -> BookingCareResponse:
+    row = get_booking_row(LOCK_BOOKING_CARE, booking_id)
+    booking = row.Booking
     dog = get_editable_dog(user, booking.dog_id, lock=True)
     if booking.status not in ACTIVE_STATUSES:
         raise ConflictError("stay_has_ended", f"booking {booking_id} is {booking.status}")
-    validate_medicines(booking, medicines)
-    db.session.execute(delete(StayMedicine).where(StayMedicine.booking_id == booking_id))
+    saved_schedules = fetch_rows(DELETE_STAY_MEDICINES, {"booking_id": booking_id})
+    validate_medicines(booking, medicines, saved_schedules)
     db.session.add_all(
         StayMedicine(booking_id=booking_id, dog_id=dog.id, **dict(fields)) for fields in medicines
     )
+    return build_booking_care(user, row, can_edit=True)

@@ -1,5 +1,6 @@
 """Thread lookup, the staff inbox and read state."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -44,6 +45,12 @@ SELECT_THREADS = select(
     func.array(DOG_NAMES).label("dog_names"),
     LAST_MESSAGE_PREVIEW.label("last_message_preview"),
 ).join_from(ChatThread, User)
+LOCK_THREAD = select(ChatThread).with_for_update(key_share=True)
+COUNT_MESSAGES_AFTER = select(func.count()).where(
+    ChatMessage.thread_id == bindparam("thread_id"),
+    ChatMessage.sequence > bindparam("sequence"),
+    ChatMessage.is_from_staff == bindparam("is_from_staff"),
+)
 
 INBOX_ORDER = (ChatThread.awaits_staff, ChatThread.last_message_at, ChatThread.id)
 INBOX_PAGINATOR = Paginator(SELECT_THREADS, *INBOX_ORDER)
@@ -56,20 +63,25 @@ def is_acting_as_staff(user: CurrentUser, thread_id: UUID | None) -> bool:
     return user.is_staff and thread_id is not None
 
 
+@cache
+def add_thread_filter(statement: Select[Any], *, by_user: bool, by_id: bool) -> Select[Any]:
+    if by_user:
+        statement = statement.where(ChatThread.user_id == bindparam("user_id"))
+    return statement.where(ChatThread.id == bindparam("thread_id")) if by_id else statement
+
+
 def find_thread_row(statement: Select[Any], user: CurrentUser, thread_id: UUID | None) -> Any:
-    """Run `statement` on the selected thread. `None` means that the user has no thread yet."""
-    if not is_acting_as_staff(user, thread_id):
-        statement = statement.where(ChatThread.user_id == user.id)
-    if thread_id is not None:
-        statement = statement.where(ChatThread.id == thread_id)
-    row = db.session.execute(statement).first()
+    """Run a module-level `statement` on the selected thread. `None` means that there is none."""
+    by_user = not is_acting_as_staff(user, thread_id)
+    statement = add_thread_filter(statement, by_user=by_user, by_id=thread_id is not None)
+    row = db.session.execute(statement, {"user_id": user.id, "thread_id": thread_id}).first()
     if row is None and thread_id is not None:
         raise NotFoundError("chat thread", thread_id)
     return row
 
 
 def lock_thread(user: CurrentUser, thread_id: UUID | None) -> ChatThread | None:
-    row = find_thread_row(select(ChatThread).with_for_update(key_share=True), user, thread_id)
+    row = find_thread_row(LOCK_THREAD, user, thread_id)
     return row.ChatThread if row else None
 
 
@@ -95,12 +107,8 @@ def emit_thread_state(thread: ChatThread) -> ChatThreadState:
 
 
 def count_messages_after(thread_id: UUID, sequence: int, *, is_from_staff: bool) -> int:
-    statement = select(func.count()).where(
-        ChatMessage.thread_id == thread_id,
-        ChatMessage.sequence > sequence,
-        ChatMessage.is_from_staff == is_from_staff,
-    )
-    return db.session.execute(statement).scalar_one()
+    parameters = {"thread_id": thread_id, "sequence": sequence, "is_from_staff": is_from_staff}
+    return db.session.execute(COUNT_MESSAGES_AFTER, parameters).scalar_one()
 
 
 def mark_thread_read(user: CurrentUser, request: ChatReadRequest) -> ChatThreadState:

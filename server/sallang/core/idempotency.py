@@ -12,7 +12,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask import Response, request
-from sqlalchemy import ForeignKey, Index, Text, delete, insert, or_, update
+from sqlalchemy import ForeignKey, Index, Text, delete, insert, or_, text, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Mapped, mapped_column
@@ -31,11 +31,14 @@ RETENTION = timedelta(days=30)
 ERASED_RESPONSE_BODY = ErrorResponse(
     code="already_applied", message="the request was applied and its response erased", details={}
 ).model_dump_json()
+# An empty response has status 204, and an erased one 409.
+HAS_BODY = text("response_status < 204")
 
 
 class IdempotencyRecord(Model):
     __tablename__ = "idempotency_records"
     __table_args__ = (
+        Index(None, "user_id", postgresql_where=HAS_BODY),
         # Every search scans the pending list, so it has the minimum size of 64 kB.
         Index(
             None,
@@ -121,7 +124,7 @@ def erase_stored_responses(user_ids: Sequence[UUID], resource_ids: Sequence[UUID
     names_resource = IdempotencyRecord.resource_ids.overlap([str(item) for item in resource_ids])
     db.session.execute(
         update(IdempotencyRecord)
-        .where(IdempotencyRecord.response_body.not_in(["", ERASED_RESPONSE_BODY]))
+        .where(HAS_BODY)
         .where(or_(IdempotencyRecord.user_id.in_(user_ids), names_resource))
         .values(response_status=409, response_body=ERASED_RESPONSE_BODY, resource_ids=[])
         .execution_options(synchronize_session=False)

@@ -8,7 +8,7 @@ import shutil
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from enum import StrEnum
-from functools import cache
+from functools import cache, lru_cache
 from pathlib import Path
 
 from itsdangerous import Signer
@@ -81,12 +81,17 @@ def build_file_path(storage_key: str, variant: str, expires_at: int) -> str:
     return f"/files/{storage_key}/{variant}?expires={expires_at}"
 
 
+@lru_cache(maxsize=8192)
+def build_signed_path(secret_key: str, storage_key: str, variant: str, expires_at: int) -> str:
+    path = build_file_path(storage_key, variant, expires_at)
+    return f"{path}&signature={get_signer(secret_key).get_signature(path).decode()}"
+
+
 def build_file_url(storage_key: str, variant: FileVariant) -> str:
     settings = get_settings()
     expires_at = (int(get_current_time().timestamp()) // URL_INTERVAL_SEC + 2) * URL_INTERVAL_SEC
-    path = build_file_path(storage_key, variant, expires_at)
-    signature = get_signer(settings.secret_key.get_secret_value()).get_signature(path)
-    return f"{settings.public_url}{path}&signature={signature.decode()}"
+    secret_key = settings.secret_key.get_secret_value()
+    return settings.public_url + build_signed_path(secret_key, storage_key, variant, expires_at)
 
 
 def build_display_url(storage_key: str) -> str:

@@ -88,21 +88,27 @@ def update_current_weight(dog: Dog) -> None:
     dog.weight_kg = db.session.scalar(SELECT_LATEST_WEIGHT, {"dog_id": dog.id}) or dog.weight_kg
 
 
-def create_entry(dog: Dog, fields: DiaryEntryCreate) -> DiaryEntry:
+def insert_entry(dog: Dog, fields: DiaryEntryCreate) -> DiaryEntry:
     ensure_real_dog(dog)
     validate_entry(fields, get_venue_date())
     entry = DiaryEntry(id=fields.id or uuid4(), dog_id=dog.id, **build_entry_columns(fields))
     id_conflict = ConflictError("conflict", f"diary entry {entry.id} already exists")
     with translate_constraint_violation("pk_diary_entries", id_conflict):
         db.session.add(entry)
-    update_current_weight(dog)
+    return entry
+
+
+def create_entry(dog: Dog, fields: DiaryEntryCreate) -> DiaryEntry:
+    entry = insert_entry(dog, fields)
+    if entry.type == DiaryEntryType.WEIGHT:
+        update_current_weight(dog)
     return entry
 
 
 def record_weight(dog: Dog, weight_kg: float) -> None:
-    """Add a weight entry dated today."""
+    """Add a weight entry dated today. The caller updates the dog's current weight."""
     today = get_venue_date()
-    create_entry(dog, DiaryEntryCreate(type=DiaryEntryType.WEIGHT, date=today, value_kg=weight_kg))
+    insert_entry(dog, DiaryEntryCreate(type=DiaryEntryType.WEIGHT, date=today, value_kg=weight_kg))
 
 
 def update_entry(dog: Dog, entry_id: UUID, fields: DiaryEntryFields) -> DiaryEntry:

@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, func, select
 from sallang.core.clock import get_venue_date
 from sallang.core.database import db
 from sallang.core.errors import ConflictError, ForbiddenError, NotFoundError
-from sallang.diary.entries import ensure_real_dog, record_weight
+from sallang.diary.entries import ensure_real_dog, record_weight, update_current_weight
 from sallang.diary.rules import round_weight, validate_not_in_future
 from sallang.dog_profiles.schemas import DogCreate, DogUpdate
 from sallang.dogs.breeds import get_breed_appearance
@@ -98,3 +98,4 @@ def update_dog(user: CurrentUser, dog: Dog, fields: DogUpdate) -> None:
         set_photo(user, dog, fields.photo_key)
     if fields.weight_kg and round_weight(fields.weight_kg) != dog.weight_kg:
         record_weight(dog, fields.weight_kg)
+        update_current_weight(dog)

@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -40,6 +41,11 @@ DOG_SUMMARY_COLUMNS = (
 )
 
 
+@cache
+def get_appearance(coat: DogCoat, ears: DogEars) -> DogAppearance:
+    return DogAppearance(coat=coat, ears=ears)
+
+
 def build_dog_summary(row: Any) -> DogSummary:
     weight_kg = row.dog_weight_kg
     photo_key = row.dog_photo_key
@@ -50,6 +56,6 @@ def build_dog_summary(row: Any) -> DogSummary:
         weight_kg=weight_kg,
         size_class=calculate_size_class(weight_kg) if weight_kg else None,
         photo_url=build_thumbnail_url(photo_key) if photo_key else None,
-        appearance=DogAppearance(coat=row.dog_coat, ears=row.dog_ears),
+        appearance=get_appearance(row.dog_coat, row.dog_ears),
         is_virtual=row.dog_is_virtual,
     )

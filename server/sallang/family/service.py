@@ -5,12 +5,12 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask import request
-from sqlalchemy import delete, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sallang.core.clock import get_current_time
 from sallang.core.codes import generate_code
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
 from sallang.core.rate_limits import enforce_rate_limit
 from sallang.core.transactions import transaction
@@ -30,6 +30,24 @@ MAX_FAILED_ATTEMPTS = 10
 ATTEMPT_WINDOW = timedelta(hours=1)
 
 INSERT_INVITE = insert(Invite).on_conflict_do_nothing(index_elements=["code"]).returning(Invite)
+LOCK_USER = select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+SELECT_ATTEMPTS_AND_INVITE = select(
+    func.count(),
+    func.min(InviteAttempt.created_at),
+    select(Invite.id).where(Invite.code == bindparam("code")).scalar_subquery(),
+).where(
+    InviteAttempt.user_id == bindparam("user_id"),
+    InviteAttempt.created_at > bindparam("window_start"),
+)
+SELECT_INVITED_DOG_IDS = select(InviteDog.dog_id).where(
+    InviteDog.invite_id == bindparam("invite_id")
+)
+INSERT_MEMBERS = insert(DogMember).on_conflict_do_nothing().returning(DogMember.dog_id)
+SELECT_DOGS = (
+    select(*DOG_SUMMARY_COLUMNS)
+    .where(Dog.id == any_(bindparam("dog_ids", type_=ARRAY(Uuid))))
+    .order_by(Dog.created_at)
+)
 
 
 @dataclass(frozen=True)
@@ -80,17 +98,15 @@ def revoke_invite(user_id: UUID, invite_id: UUID) -> None:
 
 def find_invite_id(user_id: UUID, code: str) -> UUID | None:
     """Look up `code` and record a miss. The lock serializes one user's concurrent guesses."""
-    db.session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    fetch_rows(LOCK_USER, {"user_id": user_id})
     window_start = get_current_time() - ATTEMPT_WINDOW
-    attempt_times = db.session.scalars(
-        select(InviteAttempt.created_at).where(
-            InviteAttempt.user_id == user_id, InviteAttempt.created_at > window_start
-        )
-    ).all()
-    if len(attempt_times) >= MAX_FAILED_ATTEMPTS:
-        retry_after_sec = int((min(attempt_times) - window_start).total_seconds()) + 1
+    parameters = {"user_id": user_id, "window_start": window_start, "code": code}
+    attempt_count, first_attempt_at, invite_id = db.session.execute(
+        SELECT_ATTEMPTS_AND_INVITE, parameters
+    ).one()
+    if attempt_count >= MAX_FAILED_ATTEMPTS:
+        retry_after_sec = int((first_attempt_at - window_start).total_seconds()) + 1
         raise RateLimitError(f"{MAX_FAILED_ATTEMPTS} wrong codes per hour", retry_after_sec)
-    invite_id = db.session.scalar(select(Invite.id).where(Invite.code == code))
     if invite_id is None:
         db.session.add(InviteAttempt(user_id=user_id))
     return invite_id
@@ -116,14 +132,13 @@ def lock_usable_invite(user_id: UUID, code: str) -> Invite:
 
 
 def add_family_member(user_id: UUID, invite_id: UUID) -> list[UUID]:
-    dog_ids = db.session.scalars(select(InviteDog.dog_id).filter_by(invite_id=invite_id)).all()
+    dog_ids = db.session.scalars(SELECT_INVITED_DOG_IDS, {"invite_id": invite_id}).all()
     if not dog_ids:  # Every invited dog has since been deleted.
         raise create_invalid_code_error()
     rows = [
         {"dog_id": dog_id, "user_id": user_id, "role": DogMemberRole.FAMILY} for dog_id in dog_ids
     ]
-    statement = insert(DogMember).on_conflict_do_nothing().returning(DogMember.dog_id)
-    joined_dog_ids = list(db.session.scalars(statement, rows))
+    joined_dog_ids = list(db.session.connection().scalars(INSERT_MEMBERS, rows))
     if not joined_dog_ids:
         raise ConflictError("already_member", f"user {user_id} is a member of every invited dog")
     notify_users(
@@ -143,9 +158,7 @@ def redeem_invite(user: CurrentUser, code: str) -> RedeemedInvite:
 
 
 def build_accepted_invite(invite: RedeemedInvite) -> AcceptedInvite:
-    rows = db.session.execute(
-        select(*DOG_SUMMARY_COLUMNS).where(Dog.id.in_(invite.dog_ids)).order_by(Dog.created_at)
-    )
+    rows = fetch_rows(SELECT_DOGS, {"dog_ids": invite.dog_ids})
     return AcceptedInvite(
         role=DogMemberRole.OWNER if invite.customer_id else DogMemberRole.FAMILY,
         dogs=[build_dog_summary(row) for row in rows],

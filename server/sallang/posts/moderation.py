@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import (
     Select,
     Text,
+    bindparam,
     delete,
     func,
     literal_column,
@@ -34,6 +35,10 @@ AUTO_HIDE_REPORT_COUNT = 3
 TARGET_COLUMNS: dict[type[ReportableContent], Any] = {
     Post: Report.post_id,
     Comment: Report.comment_id,
+}
+DELETE_REVIEWED_REPORTS = {
+    model: delete(Report).where(column == bindparam("content_id"), Report.is_reviewed)
+    for model, column in TARGET_COLUMNS.items()
 }
 
 
@@ -104,8 +109,9 @@ def edit_body(content: ReportableContent, body: str) -> None:
     """Also drop the reviewed reports, so that their authors can report the new version."""
     content.body = body
     content.edited_at = get_current_time()
-    target_column = TARGET_COLUMNS[type(content)]
-    db.session.execute(delete(Report).where(target_column == content.id, Report.is_reviewed))
+    db.session.connection().execute(
+        DELETE_REVIEWED_REPORTS[type(content)], {"content_id": content.id}
+    )
 
 
 def list_reported_content(query: PageQuery) -> ReportedContentPage:

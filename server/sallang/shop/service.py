@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select, update
 
 from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, NotFoundError
@@ -21,6 +21,13 @@ SELECT_ITEMS = (
 )
 SELECT_VISIBLE_ITEMS = SELECT_ITEMS.where(ShopItem.visible)
 SELECT_ITEM = SELECT_ITEMS.where(ShopItem.id == bindparam("item_id"))
+LOCK_ITEMS = select(ShopItem.id, ShopItem.sort).order_by(ShopItem.id).with_for_update()
+ITEM_IDS = bindparam("item_ids", type_=ARRAY(Uuid))
+UPDATE_ORDER = (
+    update(ShopItem)
+    .where(ShopItem.id == any_(ITEM_IDS))
+    .values(sort=func.array_position(ITEM_IDS, ShopItem.id) - 1)
+)
 
 
 def build_item_response(row: Any) -> ShopItemResponse:
@@ -71,7 +78,6 @@ def delete_item(item_id: UUID) -> None:
 
 def reorder_items(item_ids: list[UUID]) -> None:
     index_by_id = {item_id: index for index, item_id in enumerate(item_ids)}
-    items = list(db.session.scalars(select(ShopItem).order_by(ShopItem.id).with_for_update()))
+    items = fetch_rows(LOCK_ITEMS)
     items.sort(key=lambda item: (index_by_id.get(item.id, len(item_ids)), item.sort))
-    for index, item in enumerate(items):
-        item.sort = index
+    db.session.connection().execute(UPDATE_ORDER, {"item_ids": [item.id for item in items]})

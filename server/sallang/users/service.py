@@ -15,6 +15,7 @@ from sallang.users.schemas import ProfileUpdate, UserResponse
 CONSENT_VERSION = 1
 REQUIRED_CONSENT_TYPES = {ConsentType.TERMS, ConsentType.PRIVACY, ConsentType.AGE}
 
+SELECT_USER = select(User).where(User.auth_id == bindparam("auth_id"))
 SELECT_CONSENT_TYPES = (
     select(Consent.type)
     .where(Consent.user_id == bindparam("user_id"), Consent.version == CONSENT_VERSION)
@@ -30,7 +31,7 @@ def get_user(user_id: UUID) -> User:
 
 
 def find_user_by_identifier(identifier: str) -> User | None:
-    return db.session.scalar(select(User).where(User.auth_id == identifier))
+    return db.session.scalar(SELECT_USER, {"auth_id": identifier})
 
 
 def get_or_create_user(identifier: str, locale: Locale = Locale.KO) -> User:

@@ -7,10 +7,11 @@ from sqlalchemy import select, update
 from sallang.core.database import db, fetch_rows
 from sallang.core.errors import NotFoundError
 from sallang.core.pagination import PageQuery, Paginator
-from sallang.venue.models import VENUE_INFO_ID, Announcement, VenueInfo
+from sallang.venue.models import Announcement, VenueInfo
 from sallang.venue.schemas import AnnouncementPage, AnnouncementRequest, AnnouncementResponse
 
 SELECT_PINNED_ANNOUNCEMENT = select(*Announcement.__table__.columns).where(Announcement.is_pinned)
+LOCK_VENUE = select(VenueInfo.id).with_for_update()
 ANNOUNCEMENT_PAGINATOR = Paginator(
     select(*Announcement.__table__.columns), Announcement.created_at, Announcement.id
 )
@@ -28,7 +29,7 @@ def list_announcements(query: PageQuery) -> AnnouncementPage:
 
 def lock_announcements() -> None:
     """Serialize writes on the venue's row, because pinning changes two announcements."""
-    db.session.get_one(VenueInfo, VENUE_INFO_ID, with_for_update=True)
+    fetch_rows(LOCK_VENUE)
 
 
 def get_locked_announcement(announcement_id: UUID) -> Announcement:
@@ -40,7 +41,7 @@ def get_locked_announcement(announcement_id: UUID) -> Announcement:
 
 
 def save_announcement(announcement: Announcement, request: AnnouncementRequest) -> Announcement:
-    if request.is_pinned:
+    if request.is_pinned and not announcement.is_pinned:
         db.session.execute(
             update(Announcement).where(Announcement.is_pinned).values(is_pinned=False)
         )

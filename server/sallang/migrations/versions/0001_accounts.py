@@ -90,6 +90,13 @@ def upgrade() -> None:
         postgresql_with={"gin_pending_list_limit": 64},
     )
     op.create_index(
+        op.f("ix_idempotency_records_user_id"),
+        "idempotency_records",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("response_status < 204"),
+    )
+    op.create_index(
         op.f("ix_idempotency_records_created_at"),
         "idempotency_records",
         ["created_at"],
