@@ -4,7 +4,13 @@ import logging
 
 from flask import Flask, Response, jsonify, request
 from psycopg.errors import NumericValueOutOfRange
-from sqlalchemy.exc import DataError, IntegrityError, InterfaceError, OperationalError
+from sqlalchemy.exc import (
+    DataError,
+    IntegrityError,
+    InterfaceError,
+    NoResultFound,
+    OperationalError,
+)
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm.exc import StaleDataError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
@@ -33,8 +39,8 @@ def convert_to_api_error(error: Exception) -> ApiError:
         api_error = ApiError(error.name.lower().replace(" ", "_"), error.description or error.name)
         api_error.status = error.code or 500
         return api_error
-    if isinstance(error, IntegrityError | StaleDataError):
-        logger.warning("write conflicted with a concurrent change: %s", type(error).__name__)
+    if isinstance(error, IntegrityError | StaleDataError | NoResultFound):
+        logger.warning("request conflicted with a concurrent change: %s", type(error).__name__)
         return ConflictError("conflict", "the request conflicts with a concurrent change")
     if isinstance(error, DataError) and isinstance(error.orig, NumericValueOutOfRange):
         return InvalidInputError("invalid_input", "a number exceeds the range of its column")

@@ -9,6 +9,7 @@ from sallang.account_deletion import service
 from sallang.bookings.models import Booking
 from sallang.core.database import db
 from sallang.dogs.models import Dog, DogMember
+from sallang.meadow import service as meadow_service
 from tests.support.images import list_stored_files, upload_image
 from tests.support.media import list_gallery, upload_media
 
@@ -175,3 +176,27 @@ def test_deleting_a_teacher_removes_their_replies_from_the_unread_count(owner, s
     staff.delete("/me")
 
     assert owner.get("/me/unread-counts").json["chatCount"] == 1
+
+
+def test_request_that_overlaps_the_accounts_deletion_returns_409(owner, clock, monkeypatch):
+    def delete_account_and_get_time():
+        with ThreadPoolExecutor(1) as executor:
+            executor.submit(owner.delete, "/me").result()
+        return clock.get_current_time()
+
+    monkeypatch.setattr(meadow_service, "get_current_time", delete_account_and_get_time)
+
+    assert owner.get("/meadow").status_code == 409
+
+
+def test_deleting_a_family_member_removes_their_membership(owner, dog, family_member):
+    family_member.delete("/me")
+
+    members = owner.get(f"/dogs/{dog.id}/family").json["members"]
+    assert [member["userId"] for member in members] == [str(owner.id)]
+
+
+def test_deleting_the_owner_deletes_a_dog_that_has_family_members(owner, dog, family_member):
+    owner.delete("/me")
+
+    assert family_member.get(f"/dogs/{dog.id}").status_code == 404

@@ -31,6 +31,34 @@ def test_estimate_multiplies_the_price_by_the_units(owner, dog, service, start, 
     assert post_estimate(owner, dog, service, start, end).json["estimateKrw"] == expected_krw
 
 
+@pytest.mark.parametrize(("breed", "expected_krw"), [("poodle", 70_000), ("beagle", 55_000)])
+def test_grooming_estimate_adds_the_surcharge_for_a_breed_in_the_group(
+    owner, create_dog, breed, expected_krw
+):
+    dog = create_dog(owner, breed=breed)
+
+    assert post_estimate(owner, dog, "grooming").json["estimateKrw"] == expected_krw
+
+
+@pytest.mark.parametrize(
+    ("start_at", "expected_night_count", "expected_code"),
+    [
+        ("2027-10-31T02:00:00+01:00", 1, None),
+        ("2027-10-02T03:00:00+02:00", 30, None),
+        ("2027-10-01T03:00:00+02:00", None, "stay_too_long"),
+    ],
+)
+def test_hotel_nights_ignore_the_phones_daylight_saving_time(
+    owner, dog, clock, start_at, expected_night_count, expected_code
+):
+    clock.freeze_time("2027-09-20T09:00:00+09:00")
+    request = build_request(dog, "hotel", startAt=start_at, endAt="2027-11-01T02:00:00+01:00")
+
+    result = owner.post("/bookings/estimate", json=request).json
+
+    assert (result.get("unitCount"), result.get("code")) == (expected_night_count, expected_code)
+
+
 def test_hotel_nights_are_counted_in_venue_dates(owner, dog):
     period = {"startAt": "2027-03-28T01:00:00Z", "endAt": "2027-03-29T01:00:00+02:00"}
 

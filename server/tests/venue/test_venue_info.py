@@ -112,3 +112,11 @@ def test_update_capacity_stores_the_values(staff):
     staff.put("/venue/capacity", json=capacity)
 
     assert staff.get("/venue/capacity").json == capacity
+
+
+def test_updated_hours_change_the_slots(owner, staff):
+    update_venue(staff, hours=HOURS | {"weekday": {"opensAt": "07:00", "closesAt": "22:00"}})
+
+    slots = owner.get("/bookings/slots?service=daycare&date=2027-03-05").json["items"]
+
+    assert slots[0]["startAt"] == "2027-03-04T22:00:00Z"
