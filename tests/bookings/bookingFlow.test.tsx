@@ -93,7 +93,7 @@ test('a family member without a dog of their own is told who can book', async ()
 
   await renderRoute('/bookings/new');
 
-  expect(await screen.findByText(/Only a dog's owner can book/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Only a dog's guardian can book/)).toBeOnTheScreen();
 });
 
 test('staff confirm before they book a customer over capacity', async () => {

@@ -78,7 +78,7 @@ test('a refused write is shown with its reason', async () => {
   await addWeight('8.4');
 
   expect(await screen.findByText("Couldn't save your change to “8.4 kg”")).toBeOnTheScreen();
-  expect(screen.getByText(/Only the dog's owner can do this/)).toBeOnTheScreen();
+  expect(screen.getByText(/Only the dog's guardian can do this/)).toBeOnTheScreen();
 });
 
 test('deleting an entry removes it after a confirmation', async () => {

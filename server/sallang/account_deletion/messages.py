@@ -17,7 +17,7 @@ PAGE_TEXTS: dict[str, LocalizedText] = {
         Locale.ZH: "注销 Sallang 账号",
     },
     "removed": {
-        Locale.KO: "프로필, 반려견, 사진, 다이어리, 이용권, 게시글과 채팅이 바로 삭제돼요.",
+        Locale.KO: "프로필, 강아지, 사진, 다이어리, 이용권, 게시글과 채팅이 바로 삭제돼요.",
         Locale.EN: "Your profile, dogs, photos, diary, vouchers, posts and chat go at once.",
         Locale.JA: "プロフィール、愛犬、写真、日記、利用券、投稿、チャットがすぐに削除されます。",
         Locale.ZH: "个人资料、爱犬、照片、日记、使用券、帖子和聊天记录将立即删除。",
@@ -110,7 +110,7 @@ ERROR_TEXTS: dict[str, LocalizedText] = {
         Locale.ZH: "尝试次数过多，请一小时后再试。",
     },
     "dog_checked_in": {
-        Locale.KO: "반려견이 매장에 있어요. 데려가신 뒤에 삭제할 수 있어요.",
+        Locale.KO: "강아지가 매장에 있어요. 데려가신 뒤에 삭제할 수 있어요.",
         Locale.EN: "Your dog is with us now. You can do this after pick-up.",
         Locale.JA: "愛犬をお預かり中です。お迎えの後に削除できます。",
         Locale.ZH: "爱犬正在店内，接回后即可注销。",

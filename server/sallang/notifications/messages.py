@@ -18,7 +18,7 @@ TEMPLATES: Mapping[NotificationType, Mapping[Locale, tuple[str, str]]] = {
         Locale.KO: ("{dog} 알림장이 도착했어요", "하루를 어떻게 보냈는지 확인해 보세요."),
         Locale.EN: ("{dog}'s report card is here", "See how the day went."),
         Locale.JA: ("{dog}の連絡帳が届きました", "一日の様子を見てみましょう。"),
-        Locale.ZH: ("{dog}的今日报告已送达", "来看看这一天过得怎么样吧。"),
+        Locale.ZH: ("{dog}的每日报告已送达", "来看看这一天过得怎么样吧。"),
     },
     NotificationType.DOSE_GIVEN: {
         Locale.KO: ("{dog} 약을 먹였어요", "{text} · {time} · {actor}"),
@@ -75,7 +75,7 @@ TEMPLATES: Mapping[NotificationType, Mapping[Locale, tuple[str, str]]] = {
         Locale.ZH: ("{actor}老师", "{text}"),
     },
     NotificationType.COMMENT_ADDED: {
-        Locale.KO: ("새 댓글이 달렸어요", "{actor} 님이 내 글에 댓글을 남겼어요."),
+        Locale.KO: ("새 댓글이 달렸어요", "{actor}님이 내 글에 댓글을 남겼어요."),
         Locale.EN: ("New comment", "{actor} commented on your post."),
         Locale.JA: ("新しいコメント", "{actor}さんがあなたの投稿にコメントしました。"),
         Locale.ZH: ("新评论", "{actor}评论了你的帖子。"),
@@ -99,7 +99,7 @@ TEMPLATES: Mapping[NotificationType, Mapping[Locale, tuple[str, str]]] = {
         Locale.ZH: ("Sallang 公告", "{text}"),
     },
     NotificationType.FAMILY_JOINED: {
-        Locale.KO: ("{dog} 가족이 늘었어요", "{actor} 님이 가족으로 참여했어요."),
+        Locale.KO: ("{dog} 가족이 늘었어요", "{actor}님이 가족으로 참여했어요."),
         Locale.EN: ("{dog}'s family has grown", "{actor} joined with an invite."),
         Locale.JA: ("{dog}の家族が増えました", "{actor}さんが家族に加わりました。"),
         Locale.ZH: ("{dog}多了一位家人", "{actor}已通过邀请加入。"),
@@ -117,13 +117,13 @@ TEMPLATES: Mapping[NotificationType, Mapping[Locale, tuple[str, str]]] = {
         Locale.ZH: ("预约取消 · {dog}", BOOKING_BODY),
     },
     NotificationType.STAFF_BOOKING_WITHDRAWN: {
-        Locale.KO: ("예약 취소 · 반려견 프로필 삭제", BOOKING_BODY),
+        Locale.KO: ("예약 취소 · 강아지 프로필 삭제", BOOKING_BODY),
         Locale.EN: ("Cancellation: the dog's profile was deleted", BOOKING_BODY),
         Locale.JA: ("予約キャンセル・愛犬のプロフィール削除", BOOKING_BODY),
         Locale.ZH: ("预约取消 · 狗狗资料已删除", BOOKING_BODY),
     },
     NotificationType.STAFF_CHAT_MESSAGE: {
-        Locale.KO: ("{actor} 님의 문의", "{text}"),
+        Locale.KO: ("{actor}님의 문의", "{text}"),
         Locale.EN: ("Message from {actor}", "{text}"),
         Locale.JA: ("{actor}さんからのメッセージ", "{text}"),
         Locale.ZH: ("{actor}发来消息", "{text}"),
