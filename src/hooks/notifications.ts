@@ -7,6 +7,7 @@ import {
   listNotifications,
   listNotificationSettings,
   markNotificationsRead,
+  markRouteNotificationsRead,
   updateNotificationSetting,
   type NotificationSetting,
 } from '@/network/generated';
@@ -22,6 +23,19 @@ export const notificationKeys = {
   settings: ['notifications', 'settings'] as const,
 };
 
+/** A failure needs no message: the items stay unread until the inbox is next opened. */
+function refreshUnreadCountAfter(request: Promise<unknown>): void {
+  request.then(
+    () => queryClient.invalidateQueries({ queryKey: homeKeys.all }),
+    () => undefined,
+  );
+}
+
+/** Marks the inbox items that open `route` as read. */
+export function markRouteRead(route: string): void {
+  refreshUnreadCountAfter(markRouteNotificationsRead({ body: { route } }));
+}
+
 /** Marks what it loads as read on the server. The items keep `isRead` until the next fetch. */
 export function useNotificationInbox() {
   const inbox = useCursorList({
@@ -34,11 +48,7 @@ export function useNotificationInbox() {
 
   useEffect(() => {
     if (!isFocused || throughId === undefined) return;
-    // A failure needs no message: the items stay unread until the inbox is next opened.
-    markNotificationsRead({ body: { throughId } }).then(
-      () => queryClient.invalidateQueries({ queryKey: homeKeys.all }),
-      () => undefined,
-    );
+    refreshUnreadCountAfter(markNotificationsRead({ body: { throughId } }));
   }, [isFocused, throughId]);
 
   return inbox;

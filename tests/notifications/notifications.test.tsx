@@ -64,6 +64,15 @@ test('a tap that starts the app opens its route', async () => {
   await waitFor(() => expect(app.getPathname()).toBe('/shop'));
 });
 
+test('a tap on a push marks its inbox item as read', async () => {
+  const requests = mockApi('POST /notifications/read-by-route');
+  const adapters = createLaunchAdapters({ type: 'announcement', route: '/announcements' });
+
+  await renderRoute('/', { adapters });
+
+  await waitFor(() => expect(requests[0].body).toEqual({ route: '/announcements' }));
+});
+
 test('a tap with a route outside the app opens nothing', async () => {
   const adapters = createLaunchAdapters({ route: '//example.com/shop' });
 

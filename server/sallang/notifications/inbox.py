@@ -57,3 +57,11 @@ def mark_notifications_read(user_id: UUID, through_id: int) -> None:
         )
         .values(is_read=True)
     )
+
+
+def mark_route_notifications_read(user_id: UUID, route: str) -> None:
+    db.session.execute(
+        update(Notification)
+        .where(Notification.user_id == user_id, ~Notification.is_read, Notification.route == route)
+        .values(is_read=True)
+    )

@@ -8,6 +8,7 @@ from sallang.notifications.schemas import (
     NotificationSettingPage,
     NotificationSettingUpdate,
     PushTokenUpdate,
+    RouteNotificationsReadRequest,
 )
 from sallang.users.access import get_current_user, user_endpoint
 
@@ -24,6 +25,12 @@ def list_notifications(query: PageQuery) -> NotificationPage:
 @user_endpoint()
 def mark_notifications_read(json: NotificationReadRequest) -> None:
     inbox.mark_notifications_read(get_current_user().id, json.through_id)
+
+
+@blueprint.post("/notifications/read-by-route")
+@user_endpoint()
+def mark_route_notifications_read(json: RouteNotificationsReadRequest) -> None:
+    inbox.mark_route_notifications_read(get_current_user().id, json.route)
 
 
 @blueprint.put("/me/push-token")

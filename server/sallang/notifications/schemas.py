@@ -36,6 +36,12 @@ class NotificationReadRequest(RequestSchema):
     through_id: int = Field(ge=1, le=2**53)
 
 
+class RouteNotificationsReadRequest(RequestSchema):
+    """Marks the notifications that open this route as read."""
+
+    route: str = Field(min_length=1, max_length=200)
+
+
 class NotificationSetting(ResponseSchema):
     category: NotificationCategory
     is_enabled: bool

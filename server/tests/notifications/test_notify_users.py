@@ -117,6 +117,22 @@ def test_mark_read_leaves_newer_notifications_unread(notify_media, owner):
     assert [item["isRead"] for item in list_inbox(owner)] == [False, True]
 
 
+def test_mark_route_read_marks_notifications_that_open_the_route(notify_media, owner):
+    notify_media()
+
+    owner.post("/notifications/read-by-route", json={"route": list_inbox(owner)[0]["route"]})
+
+    assert list_inbox(owner)[0]["isRead"] is True
+
+
+def test_mark_route_read_leaves_other_routes_unread(notify_media, owner):
+    notify_media()
+
+    response = owner.post("/notifications/read-by-route", json={"route": "/vouchers"})
+
+    assert (response.status_code, list_inbox(owner)[0]["isRead"]) == (204, False)
+
+
 def test_inbox_statement_count_is_constant(notify_media, owner, record_statements):
     for _ in range(5):
         notify_media()

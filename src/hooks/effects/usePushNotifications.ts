@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '@/device/AdapterContext';
 import type { NotificationData, PushToken } from '@/device/pushNotifications';
+import { markRouteRead } from '@/hooks/notifications';
 import { useLanguage } from '@/i18n/useLanguage';
 import { registerPushToken } from '@/network/generated';
 import { registerSignOutHandler } from '@/services/signOutHandlers';
@@ -43,7 +44,10 @@ export function usePushNotifications(userId: string | undefined): void {
 
   const openRoute = useEffectEvent((data: NotificationData) => {
     const route = getRoute(data);
-    if (route && route !== pathname) router.push(route);
+    if (!route) return;
+    if (route !== pathname) router.push(route);
+    // Only a push has a `type`; a local reminder has no inbox item.
+    if (data.type) markRouteRead(route);
   });
   const isScreenHidden = useEffectEvent((data: NotificationData) => getRoute(data) !== pathname);
 
