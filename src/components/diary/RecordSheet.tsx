@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirmAction, Sheet } from '@/components/ui';
+import { Button, confirmAction, Row, Sheet } from '@/components/ui';
 
 interface RecordSheetProps extends PropsWithChildren {
   title: string;
@@ -32,8 +32,7 @@ export function RecordSheet({ isSaving, onSave, deletion, ...sheet }: RecordShee
       visible
       {...sheet}
       footer={
-        <>
-          <Button label={t('common:actions.save')} loading={isSaving} onPress={onSave} />
+        <Row>
           {deletion && (
             <Button
               label={t('common:actions.delete')}
@@ -41,7 +40,8 @@ export function RecordSheet({ isSaving, onSave, deletion, ...sheet }: RecordShee
               onPress={() => requestDeletion(deletion)}
             />
           )}
-        </>
+          <Button label={t('common:actions.save')} loading={isSaving} onPress={onSave} flex />
+        </Row>
       }
     />
   );

@@ -1,7 +1,6 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from 'expo-router/react-navigation';
@@ -23,6 +22,7 @@ import { createThemedStyles, durationsMs, radius, sizes, spacing } from '@/desig
 import { confirmDiscard } from './confirmation';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 import { useAndroidBack } from './useAndroidBack';
 import { useIsTopSheet } from './useIsTopSheet';
@@ -39,7 +39,7 @@ export interface SheetProps extends PropsWithChildren {
   title: string;
   /** Stays under the title while the content scrolls, such as a search field. */
   header?: ReactNode;
-  /** Buttons after the content. */
+  /** Buttons that stay at the bottom while the content scrolls. */
   footer?: ReactNode;
   /** Takes the full height instead of fitting the content. */
   fullHeight?: boolean;
@@ -114,33 +114,35 @@ function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
       handleIndicatorStyle={styles.handle}
     >
       <IsInSheetContext value>
-        <BottomSheetScrollView
+        <View
           role="dialog"
           aria-modal={isTopSheet}
           aria-hidden={!isTopSheet}
           aria-label={title}
-          keyboardShouldPersistTaps="handled"
-          stickyHeaderIndices={[0]}
+          style={styles.dialog}
         >
-          <View style={styles.header}>
-            <Row>
-              <Text variant="heading" role="heading" flex>
-                {title}
-              </Text>
-              <IconButton
-                icon="close"
-                variant="plain"
-                label={t('actions.close')}
-                onPress={requestClose}
-              />
-            </Row>
-            {header}
-          </View>
-          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <SheetBody
+            header={
+              <>
+                <Row>
+                  <Text variant="heading" role="heading" flex>
+                    {title}
+                  </Text>
+                  <IconButton
+                    icon="close"
+                    variant="plain"
+                    label={t('actions.close')}
+                    onPress={requestClose}
+                  />
+                </Row>
+                {header}
+              </>
+            }
+            footer={footer}
+          >
             {children}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </View>
-        </BottomSheetScrollView>
+          </SheetBody>
+        </View>
       </IsInSheetContext>
     </BottomSheetModal>
   );
@@ -150,11 +152,5 @@ const useStyles = createThemedStyles((colors) => ({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: { backgroundColor: colors.background, borderRadius: radius.sheet },
   handle: { width: sizes.touchTarget, backgroundColor: colors.border },
-  header: {
-    paddingHorizontal: sizes.gutter,
-    paddingBottom: spacing.xs,
-    backgroundColor: colors.background,
-  },
-  content: { gap: spacing.lg, paddingHorizontal: sizes.gutter, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingTop: spacing.xs },
+  dialog: { flex: 1 },
 }));
