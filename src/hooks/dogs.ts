@@ -29,6 +29,12 @@ export function useDogList() {
   });
 }
 
+/** Whether the user follows dogs as a family member and owns none, and so cannot book. */
+export function useIsFamilyOnly(): boolean {
+  const dogs = useDogList().data ?? [];
+  return dogs.length > 0 && dogs.every((dog) => dog.role === 'family');
+}
+
 /** One dog, for its members and for staff. It starts from the cached list, also offline. */
 export function useDog(dogId: string) {
   const queryClient = useQueryClient();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
 import { buildBooking } from '@/testing/bookingBuilders';
+import { buildDog } from '@/testing/diaryBuilders';
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
@@ -14,6 +15,28 @@ test('a booking in the list opens its details', async () => {
   await pressButton(/Wed 10 – Thu 11 Mar · 2 days/);
 
   expect(app.getPathname()).toBe('/bookings/booking-1');
+});
+
+test('a family member who owns no dog is not offered a new booking', async () => {
+  mockApi('GET /bookings', createPage([buildBooking()]));
+  mockApi('GET /dogs', createPage([buildDog({ role: 'family' })]));
+
+  await renderRoute('/booking');
+
+  await screen.findByText(/Only a dog's guardian can book/);
+  expect(screen.queryByRole('button', { name: 'New booking' })).toBeNull();
+});
+
+test('an open booking offers to turn on notifications', async () => {
+  mockApi('GET /bookings/:bookingId', buildBooking());
+  const notificationPermission = {
+    getStatus: async () => 'undetermined' as const,
+    request: jest.fn(),
+  };
+
+  await renderRoute('/bookings/booking-1', { adapters: { notificationPermission } });
+
+  expect(await screen.findByRole('button', { name: 'Turn on notifications' })).toBeOnTheScreen();
 });
 
 test('an adjusted estimate shows both amounts and the reason', async () => {

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { BookingList } from '@/components/bookings/BookingList';
 import { TabHeader } from '@/components/navigation';
 import { FloatingActionButton, IconButton, Screen } from '@/components/ui';
+import { useIsFamilyOnly } from '@/hooks/dogs';
 
 export default function BookingListRoute() {
   const { t } = useTranslation(['booking', 'common']);
   const router = useRouter();
+  const isFamilyOnly = useIsFamilyOnly();
   return (
     <Screen
       header={
@@ -25,11 +27,13 @@ export default function BookingListRoute() {
         </TabHeader>
       }
       floatingAction={
-        <FloatingActionButton
-          icon="add"
-          label={t('flow.title')}
-          onPress={() => router.push('/bookings/new')}
-        />
+        isFamilyOnly ? undefined : (
+          <FloatingActionButton
+            icon="add"
+            label={t('flow.title')}
+            onPress={() => router.push('/bookings/new')}
+          />
+        )
       }
     >
       <BookingList />

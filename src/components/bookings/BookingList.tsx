@@ -2,8 +2,9 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList, SegmentedControl, Stack } from '@/components/ui';
+import { EmptyState, InlineNote, PagedList, SegmentedControl, Stack } from '@/components/ui';
 import { useBookingList, type BookingScope } from '@/hooks/bookings';
+import { useIsFamilyOnly } from '@/hooks/dogs';
 
 import { BookingListItem } from './BookingListItem';
 import { ServiceShortcuts } from './ServiceShortcuts';
@@ -15,6 +16,8 @@ export function BookingList() {
   const router = useRouter();
   const [scope, setScope] = useState<BookingScope>('upcoming');
   const bookings = useBookingList(scope);
+  const isFamilyOnly = useIsFamilyOnly();
+  const bookAction = { label: t('list.bookVisit'), onPress: () => router.push('/bookings/new') };
   return (
     <PagedList
       query={bookings}
@@ -23,7 +26,11 @@ export function BookingList() {
       renderItem={({ item }) => <BookingListItem booking={item} />}
       ListHeaderComponent={
         <Stack gap="lg">
-          <ServiceShortcuts />
+          {isFamilyOnly ? (
+            <InlineNote icon="eye" text={t('flow.familyOnly')} />
+          ) : (
+            <ServiceShortcuts />
+          )}
           <SegmentedControl
             options={SCOPES.map((value) => ({ value, label: t(`list.scopes.${value}`) }))}
             value={scope}
@@ -36,7 +43,7 @@ export function BookingList() {
           compact
           picture="calendar"
           message={t(`list.empty.${scope}`)}
-          action={{ label: t('list.bookVisit'), onPress: () => router.push('/bookings/new') }}
+          action={isFamilyOnly ? undefined : bookAction}
         />
       }
     />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { BookingCareSection } from '@/components/care/BookingCareSection';
+import { NotificationPermissionNotice } from '@/components/notifications/NotificationPermissionNotice';
 import { Card, Text } from '@/components/ui';
 import { isOpenStatus } from '@/domain/bookingStatus';
 import type { BookingDetail } from '@/network/generated';
@@ -20,6 +21,9 @@ export function BookingDetails({ booking }: { booking: BookingDetail }) {
     <>
       <BookingStatusNotice booking={booking} />
       <BookingOverviewCard service={booking.service} dogs={[booking.dog]} periods={[booking]} />
+      {booking.isOwner && isOpenStatus(booking.status) && (
+        <NotificationPermissionNotice reason="booking" />
+      )}
       {booking.note ? (
         <Card gap="xs">
           <Text variant="captionStrong">{t('note.label')}</Text>
