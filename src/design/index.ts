@@ -4,3 +4,4 @@ export * from './theme';
 export * from './toast';
 export * from './tokens';
 export * from './typography';
+export * from './useIsLargeText';

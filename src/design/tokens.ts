@@ -137,4 +137,7 @@ export const textVariants = {
   microStrong: { face: 'bold', fontSize: 11, lineHeight: 15, maxScale: 1.3 },
 } as const;
 
+/** Headers stop growing at this font scale, and rows start to stack above it. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 export type TextVariant = keyof typeof textVariants;

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Divider, DogAvatar, Row, RowContent, ServiceIcon, Text } from '@/components/ui';
-import { sizes } from '@/design';
+import { sizes, useIsLargeText } from '@/design';
 import { isVoidStatus } from '@/domain/bookingStatus';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { BookingSummary } from '@/network/generated';
@@ -13,6 +13,7 @@ import { useBookingFormatters } from './useBookingFormatters';
 export function BookingListItem({ booking }: { booking: BookingSummary }) {
   const { t } = useTranslation();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { formatKrw } = useFormatters();
   const { formatPeriod, formatDogNames } = useBookingFormatters();
 
@@ -26,9 +27,9 @@ export function BookingListItem({ booking }: { booking: BookingSummary }) {
         />
       </Row>
       <Divider />
-      <Row>
+      <Row wrap={isLargeText}>
         {booking.dog && <DogAvatar dog={booking.dog} size={sizes.avatarSmall} />}
-        <Text variant="bodyStrong" numberOfLines={1} flex>
+        <Text variant="bodyStrong" numberOfLines={1} flex={!isLargeText}>
           {formatDogNames([booking.dog])}
         </Text>
         {!isVoidStatus(booking.status) && (

@@ -15,7 +15,7 @@ export function BookingRow({ booking }: { booking: BookingSummary }) {
       leading={<ServiceIcon service={booking.service} />}
       title={formatTitle(booking.service, [booking.dog])}
       subtitle={formatPeriod(booking)}
-      trailing={<BookingStatusBadge status={booking.status} />}
+      detail={<BookingStatusBadge status={booking.status} />}
       onPress={() => router.push(`/bookings/${booking.id}`)}
     />
   );

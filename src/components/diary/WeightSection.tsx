@@ -27,7 +27,7 @@ function WeightRow({ entry, previousEntry, onPress }: WeightRowProps) {
     <RecordRow
       title={formatDate(entry.date, 'withYear')}
       subtitle={entry.memo}
-      trailing={
+      detail={
         <Row gap="md">
           {previousWeightKg ? (
             <Text variant="caption">{formatWeightChange(weightKg - previousWeightKg)}</Text>

@@ -26,7 +26,7 @@ export function DogList({ dogs }: { dogs: DogResponse[] }) {
               .filter(Boolean)
               .join(' · ')}
             leading={<DogAvatar dog={dog} size={sizes.control} />}
-            trailing={dog.role === 'family' ? <Badge label={t('sharedBadge')} /> : undefined}
+            detail={dog.role === 'family' ? <Badge label={t('sharedBadge')} /> : undefined}
             onPress={() => router.push(`/dogs/${dog.id}`)}
           />
         ))}

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
-import { radius, sizes, spacing, tones, useTheme } from '@/design';
+import { radius, sizes, spacing, tones, useTheme, useIsLargeText } from '@/design';
 import type { CareRefusal } from '@/domain/meadowCare';
 import type { CareActionRule } from '@/network/generated';
 
 import { BoneAmount } from './BoneAmount';
 
 const MS_PER_MINUTE = 60_000;
-/** Above this system font scale, the buttons take two rows. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 const CARE_STYLES = {
   meal: { icon: 'restaurant', tone: 'warning' },
@@ -37,7 +35,7 @@ export function CareButton({
 }: CareButtonProps) {
   const { t } = useTranslation('meadow');
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isUnavailable = refusal === 'care_on_cooldown' || refusal === 'meter_full';
   const { icon, tone } = CARE_STYLES[rule.action];
   const { text, tint } = tones[isUnavailable ? 'neutral' : tone];
@@ -60,7 +58,7 @@ export function CareButton({
       style={[
         styles.button,
         { backgroundColor: colors[tint], borderColor: colors[isRunning ? text : tint] },
-        fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.wide,
+        isLargeText && styles.wide,
       ]}
     >
       <Icon name={icon} size={sizes.iconLarge} color={text} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Row, Stack, StepIndicator, Text } from '@/components/ui';
-import { sizes, spacing } from '@/design';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/design';
 
 import { useGoBack } from './useGoBack';
 
@@ -36,18 +36,31 @@ export function NavigationHeader(props: NavigationHeaderProps) {
           />
         </Row>
         <Stack gap="none" style={styles.titles}>
-          <Text variant="heading" role="heading" align="center" numberOfLines={2}>
+          <Text
+            variant="heading"
+            role="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" align="center" numberOfLines={1}>
+            <Text
+              variant="caption"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}
         </Stack>
-        <Row gap="xs" justify="flex-end" style={styles.side}>
-          {step && <Text variant="caption">{`${step.current} / ${step.total}`}</Text>}
-          {trailing}
+        <Row justify="flex-end" style={styles.side}>
+          <Row gap="xs" justify="flex-end" style={styles.trailing}>
+            {step && <Text variant="caption">{`${step.current} / ${step.total}`}</Text>}
+            {trailing}
+          </Row>
         </Row>
       </Row>
       {step && <StepIndicator {...step} />}
@@ -58,6 +71,8 @@ export function NavigationHeader(props: NavigationHeaderProps) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: sizes.gutter, paddingVertical: spacing.sm },
   withSteps: { paddingBottom: spacing.md },
-  side: { flexGrow: 1, minWidth: sizes.touchTarget },
+  side: { flexGrow: 1 },
+  // As wide as the back button even when empty, which keeps the title centered.
+  trailing: { minWidth: sizes.touchTarget },
   titles: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row, Stack, Text } from '@/components/ui';
-import { sizes, spacing } from '@/design';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/design';
 
 interface TabHeaderProps extends PropsWithChildren {
   title: string;
@@ -15,8 +15,17 @@ export function TabHeader({ title, overline, children }: TabHeaderProps) {
   return (
     <Row gap="xs" style={styles.header}>
       <Stack gap="none" flex>
-        {overline ? <Text variant="caption">{overline}</Text> : null}
-        <Text variant="title" role="heading" numberOfLines={2}>
+        {overline ? (
+          <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {overline}
+          </Text>
+        ) : null}
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {title}
         </Text>
       </Stack>

@@ -30,11 +30,9 @@ function NotificationListItem({ notification }: { notification: NotificationResp
         <Stack gap="xxs" flex>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption">{body}</Text>
+          <Text variant="micro">{time}</Text>
         </Stack>
-        <Stack gap="sm" align="flex-end">
-          <Text variant="caption">{time}</Text>
-          {!isRead && <Dot tone="danger" />}
-        </Stack>
+        {!isRead && <Dot tone="danger" />}
       </Row>
     </Card>
   );

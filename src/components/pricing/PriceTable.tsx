@@ -10,6 +10,7 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
+import { useIsLargeText } from '@/design';
 import { SERVICES } from '@/domain/services';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { PriceList, Service } from '@/network/generated';
@@ -33,6 +34,8 @@ export function PriceTable(props: PriceTableProps) {
 function ServicePriceCard({ service, priceList, onEdit }: PriceTableProps & { service: Service }) {
   const { t } = useTranslation(['venue', 'common']);
   const { formatKrw } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const PriceCells = isLargeText ? Stack : Row;
   const serviceName = t(`common:services.${service}`);
   const rules = priceList.rules.filter((rule) => rule.service === service);
   const surchargeRules = rules.filter((rule) => rule.breedSurchargeKrw > 0);
@@ -57,9 +60,9 @@ function ServicePriceCard({ service, priceList, onEdit }: PriceTableProps & { se
           />
         )}
       </Row>
-      <Row align="stretch" gap="xs">
+      <PriceCells align="stretch" gap="xs">
         {rules.map((rule) => (
-          <Card key={rule.sizeClass} variant="inset" padding="sm" gap="none" flex>
+          <Card key={rule.sizeClass} variant="inset" padding="sm" gap="none" flex={!isLargeText}>
             <Text variant="micro" color="textSecondary" align="center">
               {t(`prices.size.${rule.sizeClass}`)}
             </Text>
@@ -68,7 +71,7 @@ function ServicePriceCard({ service, priceList, onEdit }: PriceTableProps & { se
             </Text>
           </Card>
         ))}
-      </Row>
+      </PriceCells>
       {group && (
         <InlineNote
           icon="add-circle-outline"

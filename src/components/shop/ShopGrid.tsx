@@ -1,6 +1,6 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
@@ -14,15 +14,13 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
-import { sizes } from '@/design';
+import { sizes, useIsLargeText } from '@/design';
 import { useShopItems } from '@/hooks/shop';
 import { useVenue } from '@/hooks/venue';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { ShopItemResponse } from '@/network/generated';
 
 import { ShopItemImage } from './ShopItemImage';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.5;
 
 function ShopItemCard({ item }: { item: ShopItemResponse }) {
   const { t } = useTranslation('shop');
@@ -78,7 +76,7 @@ export function ShopGrid() {
   const { t } = useTranslation(['shop', 'venue']);
   const items = useShopItems();
   const registrationNumber = useVenue().data?.businessRegistrationNumber;
-  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsLargeText() ? 1 : 2;
   const rows = splitIntoRows(items.data ?? [], columnCount);
   return (
     <PagedList

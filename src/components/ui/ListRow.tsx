@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, type ColorName } from '@/design';
+import { sizes, spacing, useIsLargeText, type ColorName } from '@/design';
 
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
@@ -16,11 +16,24 @@ interface RowContentProps {
   leading?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** A badge or an amount at the end of the row. With large text it moves under the subtitle. */
+  detail?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** The parts of a row without its container, for use inside a `Row` or a `SelectableCard`. */
 export function RowContent(props: RowContentProps) {
+  const isLargeText = useIsLargeText();
+  const details = (
+    <>
+      {props.value ? (
+        <Text color="textSecondary" style={!isLargeText && styles.value}>
+          {props.value}
+        </Text>
+      ) : null}
+      {props.detail}
+    </>
+  );
   return (
     <>
       {props.leading}
@@ -33,12 +46,9 @@ export function RowContent(props: RowContentProps) {
             {props.subtitle}
           </Text>
         ) : null}
+        {isLargeText && <Row wrap>{details}</Row>}
       </Stack>
-      {props.value ? (
-        <Text color="textSecondary" align="right" style={styles.value}>
-          {props.value}
-        </Text>
-      ) : null}
+      {!isLargeText && details}
       {props.trailing}
     </>
   );
@@ -52,7 +62,7 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({ onPress, action, 'aria-label': label, ...content }: ListRowProps) {
-  const hasChevron = onPress && content.trailing === undefined && !action;
+  const hasChevron = onPress && content.trailing === undefined && !content.detail && !action;
   return (
     <Row>
       {onPress ? (
@@ -80,10 +90,11 @@ interface DetailRowProps {
 
 /** A label and its value on one line, as in an itemized estimate. */
 export function DetailRow({ label, value, color }: DetailRowProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row justify="space-between" align="flex-start" gap="lg">
+    <Row wrap={isLargeText} align="flex-start" gap="none" style={styles.detailRow}>
       <Text color={color ?? 'textSecondary'}>{label}</Text>
-      <Text color={color} align="right">
+      <Text color={color} align="right" style={styles.detailValue}>
         {value}
       </Text>
     </Row>
@@ -99,5 +110,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: spacing.md,
   },
-  value: { maxWidth: '50%' },
+  value: { maxWidth: '50%', textAlign: 'right' },
+  detailRow: { columnGap: spacing.lg },
+  detailValue: { flexGrow: 1 },
 });

@@ -51,7 +51,7 @@ interface InlineNoteProps {
 /** One small line with an icon. A `color` also makes it bold. */
 export function InlineNote({ icon, text, color }: InlineNoteProps) {
   return (
-    <Row>
+    <Row style={styles.inlineNote}>
       <Icon name={icon} size={sizes.iconSmall} color={color ?? 'textSecondary'} />
       <Text variant={color ? 'captionStrong' : 'caption'} color={color}>
         {text}
@@ -79,6 +79,7 @@ export function ConnectionBanner() {
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.control },
+  inlineNote: { flexShrink: 1 },
   action: { marginTop: spacing.xs },
   banner: { marginHorizontal: sizes.gutter, marginBottom: spacing.sm, borderRadius: radius.chip },
 });

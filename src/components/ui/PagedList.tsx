@@ -66,7 +66,7 @@ export function PagedList<Item>({
         if (query.hasNextPage && !query.isFetchNextPageError) fetchNextPage();
       }}
       ListEmptyComponent={
-        <QueryView query={query} skeleton={skeleton}>
+        <QueryView query={query} skeleton={skeleton} compact={Boolean(props.ListHeaderComponent)}>
           {() => empty}
         </QueryView>
       }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '@/design';
+import { sizes, spacing, useIsLargeText } from '@/design';
 
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -18,9 +18,10 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, accessory, detail, action, trailing }: SectionHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row>
-      <Row flex>
+    <Row wrap={isLargeText}>
+      <Row flex={!isLargeText} style={isLargeText && styles.wrappingTitle}>
         <Text variant="subheading" role="heading">
           {title}
         </Text>
@@ -49,6 +50,7 @@ export function Section({ children, ...header }: PropsWithChildren<SectionHeader
 }
 
 const styles = StyleSheet.create({
+  wrappingTitle: { flexGrow: 1, maxWidth: '100%' },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

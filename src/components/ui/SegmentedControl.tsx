@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles, radius, shadows, sizes, spacing } from '@/design';
+import { createThemedStyles, radius, shadows, sizes, spacing, useIsLargeText } from '@/design';
 
 import type { Option } from './Chip';
 import { Text } from './Text';
@@ -20,8 +20,9 @@ export function SegmentedControl<Value extends string | number | boolean>({
   'aria-label': label,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View role="tablist" aria-label={label} style={[styles.track, isLargeText && styles.wrapped]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -51,6 +52,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radius.chip, backgroundColor: colors.neutralTint },
+  wrapped: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: 3 },
   segment: {
     flexGrow: 1,

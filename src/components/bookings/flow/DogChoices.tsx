@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { DogAvatar, Row, RowContent, SelectableCard, Stack, Text } from '@/components/ui';
 import { MAX_DOG_COUNT } from '@/domain/bookingSchedule';
@@ -19,6 +19,7 @@ interface DogChoicesProps {
 export function DogChoices({ dogs, selectedIds, onChange }: DogChoicesProps) {
   const { t } = useTranslation('booking');
   const { formatDogSize } = useBookingFormatters();
+  const { fontScale } = useWindowDimensions();
   return (
     <Stack>
       <Stack gap="none">
@@ -38,7 +39,7 @@ export function DogChoices({ dogs, selectedIds, onChange }: DogChoicesProps) {
               selected={isSelected}
               disabled={otherIds.length === MAX_DOG_COUNT}
               onPress={() => onChange(isSelected ? otherIds : [...otherIds, dog.id])}
-              style={styles.card}
+              style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_CARD_WIDTH * fontScale }}
             >
               <RowContent
                 leading={<DogAvatar dog={dog} />}
@@ -52,5 +53,3 @@ export function DogChoices({ dogs, selectedIds, onChange }: DogChoicesProps) {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1, flexBasis: MIN_CARD_WIDTH } });

@@ -55,7 +55,7 @@ export function ServiceChoices({ selectedDogs, service, onChange }: ServiceChoic
               leading={<ServiceIcon service={option} size={sizes.control} />}
               title={t(`common:services.${option}`)}
               subtitle={t(`serviceDescriptions.${option}`)}
-              trailing={
+              detail={
                 <UnitPrice
                   rules={priceList?.rules.filter((rule) => rule.service === option) ?? []}
                   dogs={selectedDogs}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, confirmAction, Icon, SwitchRow } from '@/components/ui';
-import { createThemedStyles, sizes, spacing } from '@/design';
+import { sizes, spacing } from '@/design';
 import { useSelectVoucherService } from '@/hooks/rewards';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Service, VoucherResponse } from '@/network/generated';
@@ -20,7 +21,6 @@ export function VoucherOffer(props: VoucherOfferProps) {
   const { service, voucher, isAccepted, isApplied, onChange } = props;
   const { t } = useTranslation('booking');
   const { formatDate } = useFormatters();
-  const styles = useStyles();
   const selectService = useSelectVoucherService(voucher.id);
   const title = t(`voucher.titles.${service}`);
   const benefit = t(`voucher.benefits.${service}`);
@@ -38,19 +38,19 @@ export function VoucherOffer(props: VoucherOfferProps) {
   }
 
   return (
-    <Card variant="voucher" padding="xxs" style={styles.card}>
-      <SwitchRow
-        label={voucher.service === null ? t('voucher.unassignedTitle') : title}
-        description={isAccepted ? `${benefit} · ${validity}` : t('errors.voucher_not_accepted')}
-        leading={<Icon name="ticket" size={sizes.iconLarge} color="warning" />}
-        value={isApplied}
-        disabled={!isAccepted || selectService.isPending}
-        onChange={toggleVoucher}
-      />
+    <Card variant="voucher" padding="xxs">
+      <View style={styles.content}>
+        <SwitchRow
+          label={voucher.service === null ? t('voucher.unassignedTitle') : title}
+          description={isAccepted ? `${benefit} · ${validity}` : t('errors.voucher_not_accepted')}
+          leading={<Icon name="ticket" size={sizes.iconLarge} color="warning" />}
+          value={isApplied}
+          disabled={!isAccepted || selectService.isPending}
+          onChange={toggleVoucher}
+        />
+      </View>
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(() => ({
-  card: { paddingLeft: spacing.lg, paddingRight: spacing.lg },
-}));
+const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.md } });

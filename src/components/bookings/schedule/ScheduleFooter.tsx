@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, Row, Skeleton, Stack, Text, type ButtonProps } from '@/components/ui';
-import { spacing } from '@/design';
+import { spacing, useIsLargeText } from '@/design';
 import type { ScheduleSelection } from '@/hooks/useScheduleSelection';
 import { useFormatters } from '@/i18n/useFormatters';
 import { isClientError } from '@/network/apiError';
@@ -45,6 +45,8 @@ export function ScheduleFooter(props: ScheduleFooterProps) {
   const { t } = useTranslation(['booking', 'common']);
   const { formatError, formatDateList } = useBookingFormatters();
   const { isStaffAction } = selection.context;
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Stack : Row;
   const isFull = fullDates.length > 0;
   const isBlocked = !estimate || error !== null || (isFull && !isStaffAction);
   const retryAction = { label: t('common:actions.retry'), onPress: onRetry };
@@ -63,12 +65,12 @@ export function ScheduleFooter(props: ScheduleFooterProps) {
           message={t('datedErrors.capacity_full', { dates: formatDateList(fullDates) })}
         />
       )}
-      <Row gap="md">
-        <Stack gap="none" role="status" flex>
+      <Container gap="md">
+        <Stack gap="none" role="status" flex={!isLargeText}>
           <EstimateSummary {...props} />
         </Stack>
-        <Button flex {...action} disabled={isBlocked || action.disabled} />
-      </Row>
+        <Button flex={!isLargeText} {...action} disabled={isBlocked || action.disabled} />
+      </Container>
     </>
   );
 }

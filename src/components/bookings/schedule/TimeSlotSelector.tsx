@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, Notice, Row, Section, Skeleton, Text } from '@/components/ui';
-import { sizes, spacing } from '@/design';
+import { sizes, spacing, useIsLargeText } from '@/design';
 import type { ScheduleSelection } from '@/hooks/useScheduleSelection';
 import { getErrorMessage } from '@/network/errorMessage';
-
-/** The number of chips that stay visible before the initial one. */
-const LEADING_CHIP_COUNT = 2;
 
 interface TimeSlotSelectorProps {
   title: string;
@@ -23,6 +20,8 @@ interface TimeSlotSelectorProps {
 function TimeChips({ title, field, allowsFullTimes, onChange }: TimeSlotSelectorProps) {
   const { t } = useTranslation('booking');
   const scrollViewRef = useRef<ScrollView>(null);
+  // The number of chips that stay visible before the initial one.
+  const leadingChipCount = useIsLargeText() ? 1 : 2;
   const { options, time: selectedTime } = field;
   const initialIndex = options.findIndex(({ time, isFull }) =>
     selectedTime ? time === selectedTime : !isFull,
@@ -30,7 +29,7 @@ function TimeChips({ title, field, allowsFullTimes, onChange }: TimeSlotSelector
 
   function scrollToInitialChip(contentWidth: number): void {
     const chipWidth = (contentWidth - 2 * sizes.gutter + spacing.sm) / options.length;
-    const x = Math.max(0, initialIndex - LEADING_CHIP_COUNT) * chipWidth;
+    const x = Math.max(0, initialIndex - leadingChipCount) * chipWidth;
     scrollViewRef.current?.scrollTo({ x, animated: false });
   }
 
