@@ -82,8 +82,11 @@ test('a restart repeats only the interrupted upload, under the same key', async 
   expect(listKeys(uploads)).toEqual(['a', 'b', 'b', 'c']);
 });
 
-test('an upload whose key the server already holds counts as sent', async () => {
-  mockUploads(createUploadError(422, 'idempotency_key_reused'));
+test.each([
+  [422, 'idempotency_key_reused'],
+  [409, 'already_applied'],
+])('an upload answered with %i %s counts as sent', async (status, code) => {
+  mockUploads(createUploadError(status, code));
 
   await enqueueFiles('a');
 

@@ -197,7 +197,8 @@ export class UploadQueue {
     } catch (error) {
       if (!uploadQueueStore.getState().uploads.some(({ id }) => id === upload.id)) return;
       // A key is recorded only with a success, so an earlier attempt at this upload did arrive.
-      if (!hasErrorCode(error, 'idempotency_key_reused')) return this.recordFailure(upload, error);
+      const hasArrived = hasErrorCode(error, 'idempotency_key_reused', 'already_applied');
+      if (!hasArrived) return this.recordFailure(upload, error);
     }
     this.setState({ active: null, sentCount: uploadQueueStore.getState().sentCount + 1 });
     await this.remove([upload]);
