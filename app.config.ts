@@ -36,8 +36,12 @@ const PERMISSION_TEXTS = {
   },
 };
 
-// React Native Firebase's plugins fail unless both service files exist.
-const hasFirebase = existsSync(ANDROID_SERVICE_FILE) && existsSync(IOS_SERVICE_FILE);
+const androidServiceFile = existsSync(ANDROID_SERVICE_FILE) ? ANDROID_SERVICE_FILE : undefined;
+const iosServiceFile = existsSync(IOS_SERVICE_FILE) ? IOS_SERVICE_FILE : undefined;
+
+// The plugins fail for a platform without its service file. One file must still enable them:
+// on Android, Crashlytics crashes at launch if Firebase is configured without its Gradle plugin.
+const hasFirebase = Boolean(androidServiceFile ?? iosServiceFile);
 const firebasePlugins = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
 
 const config: ExpoConfig = {
@@ -54,13 +58,13 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    googleServicesFile: hasFirebase ? IOS_SERVICE_FILE : undefined,
+    googleServicesFile: iosServiceFile,
     config: { usesNonExemptEncryption: false },
     infoPlist: PERMISSION_TEXTS.en,
   },
   android: {
     package: APPLICATION_ID,
-    googleServicesFile: existsSync(ANDROID_SERVICE_FILE) ? ANDROID_SERVICE_FILE : undefined,
+    googleServicesFile: androidServiceFile,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0B5369' },
     // The cache and the queues hold personal data.
     allowBackup: false,
