@@ -1,13 +1,22 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { dateTimePicker, type DateTimePickerProps } from './dateTimePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 
 function renderPicker(props: DateTimePickerProps) {
   render(<dateTimePicker.Picker {...props} />);
-  return jest.mocked(NativeDateTimePicker).mock.calls[0][0];
+  const nativePicker =
+    Platform.OS === 'android' ? DateTimePickerAndroid.open : NativeDateTimePicker;
+  return jest.mocked(nativePicker).mock.calls[0][0];
 }
 
 test("the picker opens on the calendar date in the phone's time zone", () => {
@@ -27,3 +36,13 @@ test.each([
 
   expect(onChange).toHaveBeenCalledWith(expectedValue);
 });
+
+if (Platform.OS === 'android') {
+  test('rendering again does not reset the open dialog', () => {
+    const view = render(<dateTimePicker.Picker mode="time" value="08:00" onChange={jest.fn()} />);
+
+    view.rerender(<dateTimePicker.Picker mode="time" value="08:00" onChange={jest.fn()} />);
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  });
+}

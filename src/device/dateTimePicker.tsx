@@ -1,6 +1,8 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { format, parse } from 'date-fns';
-import type { ComponentType } from 'react';
+import { useEffect, useEffectEvent, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 
 import { useLanguage } from '@/i18n/useLanguage';
@@ -29,34 +31,43 @@ const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 // Times are parsed on a date without a daylight saving transition.
 const REFERENCE_DATE = new Date(2000, 0, 1);
 
-function parseValue(value: string, mode: DateTimePickerProps['mode']): Date {
-  return parse(value, VALUE_PATTERNS[mode], REFERENCE_DATE);
+function toNativeProps({ mode, value, minimumDate, maximumDate, onChange }: DateTimePickerProps) {
+  const pattern = VALUE_PATTERNS[mode];
+  const parseText = (text: string) => parse(text, pattern, REFERENCE_DATE);
+  return {
+    mode,
+    value: parseText(value),
+    minimumDate: minimumDate ? parseText(minimumDate) : undefined,
+    maximumDate: maximumDate ? parseText(maximumDate) : undefined,
+    onValueChange: (_event: unknown, date: Date) => onChange(format(date, pattern)),
+  };
 }
 
-function Picker({
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-  onChange,
-  ...props
-}: DateTimePickerProps) {
-  const language = useLanguage();
+function InlinePicker(props: DateTimePickerProps) {
   return (
     <NativeDateTimePicker
-      {...props}
-      mode={mode}
-      display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-      locale={language}
-      value={parseValue(value, mode)}
-      minimumDate={minimumDate ? parseValue(minimumDate, 'date') : undefined}
-      maximumDate={maximumDate ? parseValue(maximumDate, 'date') : undefined}
-      onValueChange={(_event, date) => onChange(format(date, VALUE_PATTERNS[mode]))}
+      {...toNativeProps(props)}
+      display="spinner"
+      locale={useLanguage()}
+      accessibilityLabel={props.accessibilityLabel}
     />
   );
 }
 
-export const dateTimePicker: DateTimePicker = {
-  presentation: Platform.OS === 'android' ? 'dialog' : 'inline',
-  Picker,
-};
+/** Opens once. The library's component would reset the user's selection on every render. */
+function DialogPicker(props: DateTimePickerProps) {
+  const { mode, onDismiss } = props;
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({ ...toNativeProps(props), onDismiss }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+export const dateTimePicker: DateTimePicker =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', Picker: DialogPicker }
+    : { presentation: 'inline', Picker: InlinePicker };
