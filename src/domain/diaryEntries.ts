@@ -1,9 +1,9 @@
-import { addMonths, addYears } from 'date-fns';
+import { monthsInYear } from 'date-fns/constants';
 
 import type { DiaryEntryResponse, DogResponse, Vaccine } from '@/network/generated';
 
 import type { LocalRecord } from './recordWrites';
-import { countCalendarDays, toVenueDate, toVenueDateTime } from './venueTime';
+import { addCalendarMonths, countCalendarDays, toLocalCalendarDate } from './venueTime';
 
 export type DiaryEntry = LocalRecord<DiaryEntryResponse>;
 export type DiaryDog = Pick<DogResponse, 'id' | 'name' | 'birthDate'>;
@@ -44,7 +44,7 @@ export function sortEntries<Entry extends DiaryEntry>(entries: readonly Entry[])
 }
 
 export function suggestDueDate(vaccine: Vaccine, date: string): string {
-  return toVenueDate(addMonths(toVenueDateTime(date), VACCINE_INTERVAL_MONTHS[vaccine]));
+  return addCalendarMonths(date, VACCINE_INTERVAL_MONTHS[vaccine]);
 }
 
 export function formatCountdown(remainingDayCount: number): string {
@@ -54,11 +54,11 @@ export function formatCountdown(remainingDayCount: number): string {
 
 /** The first anniversary on or after `today`. 29 February falls on the 28th in other years. */
 export function findNextAnniversary(date: string, today: string) {
-  const origin = toVenueDateTime(date);
-  const elapsedYearCount = Math.max(0, toVenueDateTime(today).getFullYear() - origin.getFullYear());
-  const hasPassed = toVenueDate(addYears(origin, elapsedYearCount)) < today;
-  const yearCount = hasPassed ? elapsedYearCount + 1 : elapsedYearCount;
-  return { date: toVenueDate(addYears(origin, yearCount)), yearCount };
+  const getYear = (value: string) => toLocalCalendarDate(value).getFullYear();
+  const addYears = (count: number) => addCalendarMonths(date, count * monthsInYear);
+  const elapsedYearCount = Math.max(0, getYear(today) - getYear(date));
+  const yearCount = addYears(elapsedYearCount) < today ? elapsedYearCount + 1 : elapsedYearCount;
+  return { date: addYears(yearCount), yearCount };
 }
 
 function buildEvent(event: Omit<DiaryEvent, 'key' | 'remainingDayCount'>, today: string) {

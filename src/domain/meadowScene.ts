@@ -1,6 +1,6 @@
 import type { DecorationPosition } from '@/network/generated';
 
-import { toVenueDateTime } from './venueTime';
+import { toVenueTime } from './venueTime';
 
 const REFERENCE_WIDTH = 390;
 const REFERENCE_HEIGHT = 520;
@@ -98,7 +98,7 @@ export function findFreePosition(occupiedPositions: DecorationPosition[]): Decor
 }
 
 export function getSkyPhase(now: Date): 'dawn' | 'day' | 'dusk' | 'night' {
-  const hour = toVenueDateTime(now).getHours();
+  const hour = Number(toVenueTime(now).slice(0, 2));
   if (hour < 5 || hour >= 20) return 'night';
   if (hour < 8) return 'dawn';
   return hour < 17 ? 'day' : 'dusk';

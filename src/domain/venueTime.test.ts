@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {
   addCalendarDays,
+  addCalendarMonths,
   countCalendarDays,
   toVenueDate,
   toVenueInstant,
@@ -24,8 +25,22 @@ test('addCalendarDays crosses the end of a month', () => {
   expect(addCalendarDays('2027-02-28', 1)).toBe('2027-03-01');
 });
 
-test("countCalendarDays ignores the daylight saving of the phone's time zone", () => {
-  expect(countCalendarDays('2027-10-02', '2027-11-01')).toBe(30);
+test.each([
+  ['2027-01-31', 1, '2027-02-28'],
+  ['2027-03-14', -12, '2026-03-14'],
+  ['2027-02-28T15:00:00Z', 1, '2027-04-01'],
+])('addCalendarMonths(%s, %i) is %s', (date, monthCount, expectedDate) => {
+  expect(addCalendarMonths(date, monthCount)).toBe(expectedDate);
+});
+
+// Daylight saving ends on 31 October in Berlin, and on 7 November in the tests' Los Angeles.
+test.each([
+  ['2027-10-31', '2027-11-01', 1],
+  ['2027-10-02', '2027-11-01', 30],
+  ['2027-11-07', '2027-11-08', 1],
+  ['2027-10-09', '2027-11-08', 30],
+])('countCalendarDays from %s to %s is %i across daylight saving', (start, end, expectedCount) => {
+  expect(countCalendarDays(start, end)).toBe(expectedCount);
 });
 
 test('toVenueDate and toVenueTime agree with the Asia/Seoul time zone', () => {

@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { addMonths, format, parseISO } from 'date-fns';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 // Asia/Seoul as a fixed offset: Korea has no daylight saving, and Hermes mishandles named zones.
@@ -19,17 +19,14 @@ function toVenueIsoString(timestampMs: number): string {
   return new Date(timestampMs + VENUE_UTC_OFFSET_MS).toISOString();
 }
 
-/**
- * Returns a Date whose fields are in venue time, for date-fns arithmetic in months and years.
- * Each operation on it calls Intl, so use the functions below inside lists and loops.
- */
-export function toVenueDateTime(value: DateValue): TZDate {
-  return new TZDate(toTimestampMs(value), VENUE_UTC_OFFSET);
-}
-
 /** Returns the venue's calendar date as `YYYY-MM-DD`. */
 export function toVenueDate(value: DateValue): string {
   return toVenueIsoString(toTimestampMs(value)).slice(0, 10);
+}
+
+/** Returns the venue's calendar date as a Date in the phone's zone, where date-fns operates. */
+export function toLocalCalendarDate(value: DateValue): Date {
+  return parseISO(toVenueDate(value));
 }
 
 /** Returns the venue's time of day as `HH:mm`. */
@@ -44,6 +41,11 @@ export function toVenueInstant(date: string, time: string): string {
 
 export function addCalendarDays(date: DateValue, dayCount: number): string {
   return toVenueDate(new Date(toTimestampMs(date) + dayCount * millisecondsInDay));
+}
+
+/** A day that the resulting month lacks becomes that month's last day. */
+export function addCalendarMonths(date: DateValue, monthCount: number): string {
+  return format(addMonths(toLocalCalendarDate(date), monthCount), 'yyyy-MM-dd');
 }
 
 /** Counts venue calendar days from `start` to `end`; negative when `end` is earlier. */

@@ -1,7 +1,5 @@
-import { subMonths } from 'date-fns';
-
 import type { DiaryEntry } from './diaryEntries';
-import { toVenueDate, toVenueDateTime } from './venueTime';
+import { addCalendarMonths, toVenueDate } from './venueTime';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const WEIGHT_STEPS_KG = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50];
@@ -21,7 +19,7 @@ export function buildWeightSeries(
   today: string,
 ): WeightPoint[] {
   const monthCount = RANGE_MONTH_COUNTS[range];
-  const firstDate = monthCount ? toVenueDate(subMonths(toVenueDateTime(today), monthCount)) : '';
+  const firstDate = monthCount ? addCalendarMonths(today, -monthCount) : '';
   const points: WeightPoint[] = [];
   for (const { date, valueKg } of entries) {
     if (valueKg === null || date < firstDate || date === points.at(-1)?.date) continue;

@@ -1,11 +1,4 @@
-import {
-  differenceInMinutes,
-  format,
-  isSameMonth,
-  parseISO,
-  setISODay,
-  type Locale,
-} from 'date-fns';
+import { differenceInMinutes, format, isSameMonth, setISODay, type Locale } from 'date-fns';
 import { enGB } from 'date-fns/locale/en-GB';
 import { ja } from 'date-fns/locale/ja';
 import { ko } from 'date-fns/locale/ko';
@@ -13,8 +6,8 @@ import { zhCN } from 'date-fns/locale/zh-CN';
 
 import {
   countCalendarDays,
+  toLocalCalendarDate,
   toTimestampMs,
-  toVenueDate,
   toVenueTime,
   type DateValue,
 } from '@/domain/venueTime';
@@ -132,11 +125,6 @@ export function createFormatters(language: Language) {
 }
 
 export type Formatters = ReturnType<typeof createFormatters>;
-
-/** Returns the venue's calendar date as a Date in the phone's zone, where date-fns formats it. */
-function toLocalCalendarDate(value: DateValue): Date {
-  return parseISO(toVenueDate(value));
-}
 
 function isSameVenueYear(first: DateValue, second: DateValue): boolean {
   return toLocalCalendarDate(first).getFullYear() === toLocalCalendarDate(second).getFullYear();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, DogAvatar, Row, Stack, Text } from '@/components/ui';
 import { sizes } from '@/design';
-import { toVenueDateTime } from '@/domain/venueTime';
+import { toLocalCalendarDate } from '@/domain/venueTime';
 import { useFormatBreed } from '@/hooks/breeds';
 import { useToday } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -37,7 +37,7 @@ export function DogProfileCard({ dog }: { dog: DogResponse }) {
   ];
 
   function formatAge(date: string): string {
-    const monthCount = differenceInMonths(toVenueDateTime(today), toVenueDateTime(date));
+    const monthCount = differenceInMonths(toLocalCalendarDate(today), toLocalCalendarDate(date));
     return monthCount < MONTHS_PER_YEAR
       ? t('age.months', { count: monthCount })
       : t('age.years', { count: Math.floor(monthCount / MONTHS_PER_YEAR) });

@@ -1,5 +1,4 @@
 import { useCalendar } from '@marceloterreiro/flash-calendar';
-import { addMonths } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +11,7 @@ import {
   toggleDates,
   type BookingSchedule,
 } from '@/domain/bookingSchedule';
-import { toVenueDate, toVenueDateTime } from '@/domain/venueTime';
+import { addCalendarMonths } from '@/domain/venueTime';
 import { useMonthAvailability } from '@/hooks/bookings';
 import { useToday } from '@/hooks/useNow';
 import type { ScheduleSelection } from '@/hooks/useScheduleSelection';
@@ -91,9 +90,7 @@ export function AvailabilityCalendar({ selection, onChange }: AvailabilityCalend
           isLoading={availability.isLoading}
           canGoBack={month > toMonth(today)}
           canGoForward={!availability.data || month < toMonth(availability.data.lastBookableDate)}
-          onShift={(monthCount) =>
-            setMonth(toMonth(toVenueDate(addMonths(toVenueDateTime(monthStart), monthCount))))
-          }
+          onShift={(monthCount) => setMonth(toMonth(addCalendarMonths(monthStart, monthCount)))}
         />
         <WeekdayRow onPressColumn={schedule.isRepeating ? toggleColumn : undefined} />
         {weeksList.map((week) => (
