@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { buildUser, createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
 import {
@@ -129,3 +131,14 @@ test('staff move a stay to new dates with its times', async () => {
     estimateKrw: 60_000,
   });
 });
+
+if (Platform.OS === 'android') {
+  test('the back button leaves a screen that a notification opened above the flow', async () => {
+    const app = await reviewDaycare();
+    act(() => router.push('/vouchers'));
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(app.getPathname()).toBe('/bookings/new');
+  });
+}

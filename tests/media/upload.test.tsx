@@ -52,6 +52,16 @@ test('photos are sent with the dogs of the whole selection and their own', async
   expect(uploads.map(listDogIds)).toEqual([['bori'], ['bori', 'kong']]);
 });
 
+test("the selection limit is one that Android's photo picker accepts", async () => {
+  await renderUploadRoute();
+
+  await chooseFromLibrary(PHOTO);
+
+  await screen.findByRole('button', { name: 'Send 1' });
+  const [options] = jest.mocked(launchImageLibraryAsync).mock.calls[0];
+  expect(options?.selectionLimit).toBeLessThanOrEqual(100);
+});
+
 test('an untagged photo stops the send', async () => {
   const uploads = mockUploads();
   await renderUploadRoute();

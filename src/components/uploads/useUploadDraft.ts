@@ -11,7 +11,8 @@ import { useUploadTargets } from '@/hooks/media';
 import { MAX_VIDEO_DURATION_SEC, type PickedFile, type PickRequest } from '@/services/mediaPicker';
 import { getUploadQueue, type TaggedFile } from '@/services/uploadQueue';
 
-const MAX_SELECTION_COUNT = 200;
+/** Android's photo picker throws for a limit above `MediaStore.getPickImagesMaxLimit()`. */
+const MAX_SELECTION_COUNT = 100;
 
 /** The upload screen's unsent selection. `onQueued` follows a successful `send`. */
 export function useUploadDraft(initialDogId: string | undefined, onQueued: () => void) {

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,7 +51,7 @@ export function BookingFlow({
   const releaseGuard = useDiscardGuard(draft.schedule.dates.length > 0 || draft.note !== '');
   const selectedDogs = dogs.filter((dog) => draft.dogIds.includes(dog.id));
   const goToPreviousStep = () => (reviewed ? setReviewed(null) : setIsScheduling(false));
-  useAndroidBack(goToPreviousStep, isScheduling);
+  useAndroidBack(goToPreviousStep, useIsFocused() && isScheduling);
 
   function openBooking(booking: BookingResponse): void {
     playHaptic('success');
