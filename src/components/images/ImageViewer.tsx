@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 
-import { Badge, IconButton, RemoteImage, Row } from '@/components/ui';
+import { Badge, IconButton, RemoteImage, Row, useScreenBlur } from '@/components/ui';
 import { createThemedStyles, sizes, spacing } from '@/design';
 import type { StoredImage } from '@/network/generated';
 
@@ -23,6 +23,7 @@ export function ImageViewer({ images, initialIndex = 0, onClose }: ImageViewerPr
   const windowSize = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const [activeIndex, setActiveIndex] = useState(initialIndex);
+  useScreenBlur(onClose);
   return (
     <Modal
       animationType="fade"

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -20,6 +21,7 @@ import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { useHasOpenSheet } from './useIsTopSheet';
 
 const TOAST_ICONS = {
   success: { name: 'checkmark-circle', color: 'successFill' },
@@ -74,13 +76,27 @@ function ConfirmationSheet() {
   );
 }
 
+/** Keeps TalkBack from reaching the screen under a sheet. Android has no modal views. */
+function ScreenContainer({ children }: PropsWithChildren) {
+  return (
+    <View
+      // A flattened view would be created when a sheet opens, which remounts the native screens.
+      collapsable={false}
+      importantForAccessibility={useHasOpenSheet() ? 'no-hide-descendants' : 'auto'}
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** Hosts sheets, the confirmation sheet and toasts above `children`. */
 export function OverlayProvider({ children }: PropsWithChildren) {
   const { top } = useSafeAreaInsets();
   return (
     <>
       <BottomSheetModalProvider>
-        {children}
+        <ScreenContainer>{children}</ScreenContainer>
         <ConfirmationSheet />
       </BottomSheetModalProvider>
       <Toast config={TOAST_CONFIG} topOffset={top + sizes.control + spacing.md} />

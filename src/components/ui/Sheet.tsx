@@ -3,16 +3,7 @@ import {
   BottomSheetModal,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { NavigationContext } from 'expo-router/react-navigation';
-import {
-  createContext,
-  use,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,6 +17,7 @@ import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 import { useAndroidBack } from './useAndroidBack';
 import { useIsTopSheet } from './useIsTopSheet';
+import { useScreenBlur } from './useScreenBlur';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const BACKDROP_PROPS = { appearsOnIndex: 0, disappearsOnIndex: -1, accessible: false };
@@ -81,18 +73,18 @@ function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
 
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
+    // Unmounting alone starts a close that the hiding keyboard can interrupt, and leaves a sheet
+    // that has not begun to open in the portal.
+    return () => modal?.dismiss();
   }, []);
 
   async function requestClose() {
     if (!isDirty || (await confirmDiscard())) onClose();
   }
   useAndroidBack(requestClose);
-
-  // A tapped notification can open another screen, which the sheet would otherwise cover.
-  const navigation = use(NavigationContext);
-  const handleBlur = useEffectEvent(requestClose);
-  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
+  useScreenBlur(requestClose);
 
   return (
     <BottomSheetModal

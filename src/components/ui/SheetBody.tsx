@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, sizes, spacing } from '@/design';
 
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+
 interface SheetBodyProps extends PropsWithChildren {
   header: ReactNode;
   footer?: ReactNode;
@@ -20,12 +22,19 @@ export function SheetBody({ header, footer, children }: SheetBodyProps) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [footerHeight, setFooterHeight] = useState<number>(sizes.control);
+  const { scrollViewRef, contentRef } = useScrollToFocusedInput();
   const bottomPadding = insets.bottom + spacing.lg;
   return (
     <>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={[0]}
+      >
         <View style={styles.header}>{header}</View>
         <View
+          ref={contentRef}
+          collapsable={false}
           style={[
             styles.content,
             { paddingBottom: footer ? footerHeight + spacing.sm : bottomPadding },

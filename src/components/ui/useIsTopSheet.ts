@@ -3,6 +3,10 @@ import { create } from 'zustand';
 
 const useOpenSheetIds = create<string[]>(() => []);
 
+export function useHasOpenSheet(): boolean {
+  return useOpenSheetIds((ids) => ids.length > 0);
+}
+
 /** Registers the calling sheet as open. Returns false while a later sheet covers it. */
 export function useIsTopSheet(): boolean {
   const sheetId = useId();
