@@ -1,13 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { registerSignOutHandler } from '@/services/signOutHandlers';
-import { buildUser, createErrorResponse, mockApi, renderRoute } from '@/testing';
-
-/** Presses the last match, which is the sheet's when a sheet repeats a row's name. */
-async function pressButton(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
-}
+import { buildUser, createErrorResponse, mockApi, pressButton, renderRoute } from '@/testing';
 
 async function signOut() {
   await pressButton('Sign out');
@@ -85,6 +81,23 @@ test("signing out removes the tokens and the user's cached data", async () => {
 
   expect(await adapters.tokenStorage.read()).toBeNull();
   expect((await AsyncStorage.getItem('queryCache')) ?? '').not.toContain('Jiwoo');
+});
+
+test('signing out removes the cached photos', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  await renderRoute('/settings');
+
+  await signOut();
+
+  expect(clearDiskCache).toHaveBeenCalled();
+});
+
+test('a screen reader cannot reach the screen under a sheet', async () => {
+  await renderRoute('/settings');
+
+  await pressButton(/Language/);
+
+  expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
 });
 
 test('signing out warns about unsent writes', async () => {

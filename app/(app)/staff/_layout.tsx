@@ -7,5 +7,10 @@ import { useIsStaff } from '@/hooks/currentUser';
 export default function StaffLayout() {
   const { t } = useTranslation();
   if (!useIsStaff()) return <UnavailableScreen message={t('errors.forbidden')} />;
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      {/* A stack that remounts has lost its state and opens its first screen. */}
+      <Stack.Screen name="menu" />
+    </Stack>
+  );
 }

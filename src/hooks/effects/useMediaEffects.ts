@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { useEffect } from 'react';
 
 import { showToast } from '@/design';
@@ -14,10 +15,15 @@ function refetchMedia(): void {
   for (const queryKey of MEDIA_DEPENDENT_KEYS) void queryClient.invalidateQueries({ queryKey });
 }
 
-/** Runs the upload queue while a user is signed in. */
+async function clearImageCache(): Promise<void> {
+  await Image.clearDiskCache();
+}
+
+/** Runs the upload queue while a user is signed in, and removes their photos at sign-out. */
 export function useMediaEffects(): void {
   const { id: userId } = useCurrentUser();
   const adapters = useAdapters();
+  useEffect(() => registerSignOutHandler({ cleanUp: clearImageCache }), []);
   useEffect(() => {
     const queue = new UploadQueue(userId, adapters, {
       onIdle: refetchMedia,
