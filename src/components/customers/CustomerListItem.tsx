@@ -1,10 +1,15 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, DogAvatar, Row, RowContent, UserAvatar } from '@/components/ui';
 import type { CustomerSummary } from '@/network/generated';
 
-export function CustomerListItem({ customer }: { customer: CustomerSummary }) {
+export const CustomerListItem = memo(function CustomerListItem({
+  customer,
+}: {
+  customer: CustomerSummary;
+}) {
   const { t } = useTranslation('customers');
   const { id, displayName, dogs, phone, hasLogin } = customer;
   const dogNames = dogs.map(({ name }) => name).join(', ');
@@ -20,4 +25,4 @@ export function CustomerListItem({ customer }: { customer: CustomerSummary }) {
       </Row>
     </Card>
   );
-}
+});
