@@ -14,9 +14,9 @@ interface LoadedList<Item> {
   hasMore: boolean;
 }
 
-export function splitIntoRows<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / GALLERY_COLUMN_COUNT) }, (_, index) =>
-    items.slice(index * GALLERY_COLUMN_COUNT, (index + 1) * GALLERY_COLUMN_COUNT),
+export function splitIntoRows<Item>(items: Item[], columnCount = GALLERY_COLUMN_COUNT): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, index) =>
+    items.slice(index * columnCount, (index + 1) * columnCount),
   );
 }
 

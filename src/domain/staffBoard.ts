@@ -34,7 +34,7 @@ export function getStayPosition(booking: BoardBooking, date: string): number {
 }
 
 /** On today's board, a dog that was due on an earlier day is still expected. */
-export function isArriving(booking: BoardBooking, date: string, today: string): boolean {
+function isArriving(booking: BoardBooking, date: string, today: string): boolean {
   return (
     booking.status === 'confirmed' && (date === today || toVenueDate(booking.startAt) === date)
   );

@@ -10,12 +10,12 @@ import * as api from '@/network/generated';
 import type { IdempotencyHeaders } from '@/network/idempotency';
 import { persistentQueryOptions } from '@/query/persistence';
 import { queryClient } from '@/query/queryClient';
-import { enqueueWrite, type WriteDefinition } from '@/services/writeQueue';
+import type { WriteDefinition } from '@/services/writeQueue';
 
 import { dogKeys } from './dogs';
 import { homeKeys } from './home';
 import { rewardKeys } from './rewards';
-import { usePendingWrites } from './writeQueue';
+import { submitWrite, usePendingWrites } from './writeQueue';
 
 export const meadowKeys = { all: ['meadow'] as const };
 
@@ -70,7 +70,7 @@ const AFFECTED_QUERY_KEYS = {
   place: [],
 };
 
-export const meadowWriteDefinition: WriteDefinition<MeadowWrite> = {
+export const meadowWrite: WriteDefinition<MeadowWrite> = {
   type: 'meadow',
   send: sendMeadowWrite,
   async onAcknowledged(_result, write) {
@@ -90,15 +90,8 @@ export const meadowWriteDefinition: WriteDefinition<MeadowWrite> = {
   },
 };
 
-/** Resolves to false, after showing why, if the write could not be stored on the phone. */
-export async function submitMeadowWrite(write: MeadowWrite): Promise<boolean> {
-  try {
-    await enqueueWrite(meadowWriteDefinition, write);
-    return true;
-  } catch (error) {
-    showToast(getErrorMessage(error), 'error');
-    return false;
-  }
+export function submitMeadowWrite(write: MeadowWrite): Promise<boolean> {
+  return submitWrite(meadowWrite, write);
 }
 
 /** The server's meadow with the queued writes applied. Refetched whenever its screen is shown. */
@@ -108,7 +101,7 @@ export function useMeadow() {
     queryFn: fetchMeadow,
     ...persistentQueryOptions,
   });
-  const pendingWrites = usePendingWrites(meadowWriteDefinition);
+  const pendingWrites = usePendingWrites(meadowWrite);
   const meadow = useMemo(
     () => data && pendingWrites.reduce<MeadowState>(applyMeadowWrite, data),
     [data, pendingWrites],

@@ -3,9 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import { showToast } from '@/design/toast';
 import { applyRecordWrite, type RecordWrite } from '@/domain/recordWrites';
 import { i18n } from '@/i18n';
-import { getErrorMessage } from '@/network/errorMessage';
 import { queryClient } from '@/query/queryClient';
-import { enqueueWrite, type WriteDefinition } from '@/services/writeQueue';
 
 /** Applies an acknowledged write to a cached list, without fetching the list again. */
 export async function storeAcknowledgedWrite<Item extends { id: string }>(
@@ -23,18 +21,4 @@ export async function storeAcknowledgedWrite<Item extends { id: string }>(
 export function reportRefusedWrite(queryKey: QueryKey): void {
   showToast(i18n.t('diary:refusal.toast'), 'error');
   void queryClient.invalidateQueries({ queryKey });
-}
-
-/** Resolves to false, after showing the reason, if the write could not be stored on the phone. */
-export async function queueRecordWrite<Item>(
-  definition: WriteDefinition<RecordWrite<Item>>,
-  write: RecordWrite<Item>,
-): Promise<boolean> {
-  try {
-    await enqueueWrite(definition, write);
-    return true;
-  } catch (error) {
-    showToast(getErrorMessage(error), 'error');
-    return false;
-  }
 }

@@ -14,7 +14,7 @@ import { queryClient } from '@/query/queryClient';
 
 import { useApiMutation } from './useApiMutation';
 
-export const shopKeys = {
+const shopKeys = {
   all: ['shop'] as const,
   visible: ['shop', 'visible'] as const,
   staff: ['shop', 'staff'] as const,

@@ -1,12 +1,29 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { showToast } from '@/design/toast';
+import { getErrorMessage } from '@/network/errorMessage';
 import {
+  enqueueWrite,
   writeQueueStore,
   type QueuedWrite,
   type RefusedWrite,
   type WriteDefinition,
 } from '@/services/writeQueue';
+
+/** Resolves to false, after showing the reason, if the write could not be stored on the phone. */
+export async function submitWrite<Payload>(
+  definition: WriteDefinition<Payload>,
+  payload: Payload,
+): Promise<boolean> {
+  try {
+    await enqueueWrite(definition, payload);
+    return true;
+  } catch (error) {
+    showToast(getErrorMessage(error), 'error');
+    return false;
+  }
+}
 
 /** Returns the payloads of the unsent writes of one kind, oldest first. */
 export function usePendingWrites<Payload>({ type }: WriteDefinition<Payload>): Payload[] {

@@ -14,7 +14,7 @@ const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Keeps the stored queue under Android's limit of 2 MB for an AsyncStorage entry. */
-export const MAX_WRITE_COUNT = 800;
+const MAX_WRITE_COUNT = 800;
 
 /** One kind of write. `Payload` must survive JSON serialization. */
 export interface WriteDefinition<Payload = unknown, Result = unknown> {

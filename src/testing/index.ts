@@ -1,4 +1,5 @@
 export * from './builders';
+export * from './interactions';
 export * from './mockApi';
 export * from './render';
 export * from './testAdapters';

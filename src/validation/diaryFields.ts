@@ -7,7 +7,7 @@ import { toVenueDate } from '@/domain/venueTime';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG, roundWeight } from '@/domain/weight';
 import { i18n } from '@/i18n';
 
-import { typedNumber } from './fields';
+import { createNumberField } from './fields';
 
 export const MIN_DATE = '1990-01-01';
 export const MAX_DATE = '2100-12-31';
@@ -17,7 +17,7 @@ const weightRangeError = {
   error: () => i18n.t('dogs:form.weightRange', { minimum: MIN_WEIGHT_KG, maximum: MAX_WEIGHT_KG }),
 };
 
-export const weightField = typedNumber(
+export const weightField = createNumberField(
   z.number().min(MIN_WEIGHT_KG, weightRangeError).max(MAX_WEIGHT_KG, weightRangeError),
 ).transform(roundWeight);
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { optionalTypedNumber, typedNumber } from './fields';
+import { createOptionalNumberField, createNumberField } from './fields';
 
-const weightSchema = typedNumber(z.number().min(0.1).max(120));
+const weightSchema = createNumberField(z.number().min(0.1).max(120));
 
-test('typedNumber reads a decimal comma', () => {
+test('createNumberField reads a decimal comma', () => {
   expect(weightSchema.parse('8,2')).toBe(8.2);
 });
 
@@ -13,10 +13,10 @@ test.each([
   ['heavy', 'Enter a number.'],
   ['0', 'Enter 0.1 or more.'],
   ['121', 'Enter 120 or less.'],
-])('typedNumber refuses %j with "%s"', (text, expectedMessage) => {
+])('createNumberField refuses %j with "%s"', (text, expectedMessage) => {
   expect(weightSchema.safeParse(text).error?.issues[0].message).toBe(expectedMessage);
 });
 
-test('optionalTypedNumber reads a blank field as null', () => {
-  expect(optionalTypedNumber().parse(' ')).toBeNull();
+test('createOptionalNumberField reads a blank field as null', () => {
+  expect(createOptionalNumberField().parse(' ')).toBeNull();
 });

@@ -4,7 +4,7 @@ import { parseTypedNumber } from '@/domain/typedInput';
 import { i18n } from '@/i18n';
 
 /** A text field that holds a number as people type it, checked by `numberSchema`. */
-export function typedNumber(numberSchema: z.ZodNumber = z.number()) {
+export function createNumberField(numberSchema: z.ZodNumber = z.number()) {
   return z
     .string()
     .trim()
@@ -14,10 +14,10 @@ export function typedNumber(numberSchema: z.ZodNumber = z.number()) {
     .pipe(numberSchema);
 }
 
-/** Like `typedNumber`, but an empty field is null. */
-export function optionalTypedNumber(numberSchema: z.ZodNumber = z.number()) {
+/** Like `createNumberField`, but an empty field is null. */
+export function createOptionalNumberField(numberSchema: z.ZodNumber = z.number()) {
   return z
     .string()
     .transform((text) => text.trim() || null)
-    .pipe(typedNumber(numberSchema).nullable());
+    .pipe(createNumberField(numberSchema).nullable());
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { PriceRuleUpdate, Service, SizeClass } from '@/network/generated';
 
-import { optionalTypedNumber, typedNumber } from './fields';
+import { createOptionalNumberField, createNumberField } from './fields';
 
 const MAX_AMOUNT_KRW = 10_000_000;
 
@@ -16,8 +16,8 @@ export const servicePricesSchema = z
       z.object({
         service: z.custom<Service>(),
         sizeClass: z.custom<SizeClass>(),
-        baseKrw: typedNumber(amountKrwSchema),
-        breedSurchargeKrw: optionalTypedNumber(amountKrwSchema),
+        baseKrw: createNumberField(amountKrwSchema),
+        breedSurchargeKrw: createOptionalNumberField(amountKrwSchema),
       }),
     ),
   })

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { typedNumber } from './fields';
+import { createNumberField } from './fields';
 
 export const rescheduleSchema = z.object({
-  estimateKrw: typedNumber(z.number().int().min(0).max(10_000_000)),
+  estimateKrw: createNumberField(z.number().int().min(0).max(10_000_000)),
   reason: z.string().trim().max(200),
 });

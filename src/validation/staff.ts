@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { typedNumber } from './fields';
+import { createNumberField } from './fields';
 import { amountKrwSchema } from './pricing';
 
 const reasonSchema = z.string().trim().max(200);
 
 export const adjustmentSchema = z.object({
-  estimateKrw: typedNumber(amountKrwSchema),
+  estimateKrw: createNumberField(amountKrwSchema),
   reason: reasonSchema.min(1),
 });
 

@@ -8,10 +8,10 @@ import type {
   VenueResponse,
 } from '@/network/generated';
 
-import { typedNumber } from './fields';
+import { createNumberField } from './fields';
 import { amountKrwSchema } from './pricing';
 
-const optionalText = (maxLength: number) =>
+const createOptionalTextField = (maxLength: number) =>
   z
     .string()
     .trim()
@@ -24,10 +24,13 @@ const weeklyHoursSchema = z.object({ weekday: timeRangeSchema, weekend: timeRang
 export const venueSchema = z.object({
   hours: weeklyHoursSchema,
   playroomHours: weeklyHoursSchema,
-  contacts: z.object({ generalPhone: optionalText(40), groomingPhone: optionalText(40) }),
-  socialHandle: optionalText(200),
-  address: optionalText(200),
-  businessRegistrationNumber: optionalText(40),
+  contacts: z.object({
+    generalPhone: createOptionalTextField(40),
+    groomingPhone: createOptionalTextField(40),
+  }),
+  socialHandle: createOptionalTextField(200),
+  address: createOptionalTextField(200),
+  businessRegistrationNumber: createOptionalTextField(40),
 });
 
 export function toVenueFormValues(venue: VenueResponse): z.input<typeof venueSchema> {
@@ -58,7 +61,7 @@ export const specialDateSchema = z
   .discriminatedUnion('hasPeak', [
     specialDateBaseSchema.extend({
       hasPeak: z.literal(true),
-      peakSurchargeKrw: typedNumber(amountKrwSchema.min(1)),
+      peakSurchargeKrw: createNumberField(amountKrwSchema.min(1)),
       peakServices: servicesSchema.min(1),
     }),
     specialDateBaseSchema.extend({

@@ -1,12 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
+import { createErrorResponse, createPage, mockApi, pressButton, renderRoute } from '@/testing';
 import { buildBooking } from '@/testing/bookingBuilders';
 import { buildDog } from '@/testing/diaryBuilders';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('a booking in the list opens its details', async () => {
   mockApi('GET /bookings', createPage([buildBooking()]));

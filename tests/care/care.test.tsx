@@ -8,12 +8,11 @@ import {
   createErrorResponse,
   createPage,
   mockApi,
+  pressButton,
   renderRoute,
   renderWithProviders,
 } from '@/testing';
 import { buildDog, buildDoseRecord } from '@/testing/diaryBuilders';
-
-import { pressButton } from '../diary/interactions';
 
 const CARE_SHEET: CareSheetResponse = {
   contactPhone: null,

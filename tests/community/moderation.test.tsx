@@ -1,11 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser, createPage, mockApi, renderRoute } from '@/testing';
+import { buildUser, createPage, mockApi, pressButton, renderRoute } from '@/testing';
 import { buildAuthor, buildPost, buildReportedContent } from '@/testing/postBuilders';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openPostMenu(post = buildPost()) {
   mockApi('GET /posts', createPage([post]));

@@ -1,11 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser, createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
+import {
+  buildUser,
+  createErrorResponse,
+  createPage,
+  mockApi,
+  pressButton,
+  renderRoute,
+} from '@/testing';
 import { buildAuthor, buildComment, buildPost } from '@/testing/postBuilders';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderPost(post = buildPost()) {
   mockApi('GET /posts/post-1', post);

@@ -10,12 +10,13 @@ import {
   createPage,
   mockApi,
   mockUnreachableServer,
+  pressButton,
   renderRoute,
 } from '@/testing';
 import { buildDiaryEntry, buildDog, buildFiveYearsOfWeights } from '@/testing/diaryBuilders';
 
 import { FakeDiaryServer } from './FakeDiaryServer';
-import { confirmDeletion, pickValue, pressButton } from './interactions';
+import { confirmDeletion, pickValue } from './interactions';
 
 async function openDiary(section: string, entries: DiaryEntryResponse[] = [], dog = buildDog()) {
   mockApi('GET /dogs', createPage([dog]));

@@ -10,11 +10,12 @@ import {
   createPage,
   mockApi,
   mockUnreachableServer,
+  pressButton,
   renderRoute,
 } from '@/testing';
 import { buildDog, buildDoseRecord, buildReminder } from '@/testing/diaryBuilders';
 
-import { confirmDeletion, pickValue, pressButton } from './interactions';
+import { confirmDeletion, pickValue } from './interactions';
 
 const mockPendingRequests = new Map<string, Notifications.NotificationRequestInput>();
 

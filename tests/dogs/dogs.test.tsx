@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
+import { createErrorResponse, createPage, mockApi, pressButton, renderRoute } from '@/testing';
 import { buildBreed, buildDog } from '@/testing/diaryBuilders';
 
-import { pickValue, pressButton } from '../diary/interactions';
+import { pickValue } from '../diary/interactions';
 
 async function fillDogForm(breedText = '몰티즈', breedOption = 'Maltese') {
   fireEvent.changeText(await screen.findByLabelText('Name'), ' Bori ');

@@ -1,6 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser, createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
+import {
+  buildUser,
+  createErrorResponse,
+  createPage,
+  mockApi,
+  pressButton,
+  renderRoute,
+} from '@/testing';
 import { buildMediaDog } from '@/testing/mediaBuilders';
 
 const MEMBERS = [
@@ -10,10 +17,6 @@ const MEMBERS = [
 
 function mockFamily(role: 'owner' | 'family') {
   mockApi('GET /dogs/bori/family', { dog: buildMediaDog(), role, members: MEMBERS, invites: [] });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 }
 
 test('an owner invites to several dogs with one code', async () => {

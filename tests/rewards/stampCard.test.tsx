@@ -2,12 +2,8 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { StampCard } from '@/components/rewards/StampCard';
-import { createErrorResponse, mockApi, renderWithProviders } from '@/testing';
+import { createErrorResponse, mockApi, pressButton, renderWithProviders } from '@/testing';
 import { buildStamp, buildStampCard, buildVoucher } from '@/testing/rewardBuilders';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function getProgress() {
   return screen.getByRole('progressbar', { name: 'Stamp card' });

@@ -1,7 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { StaffBoard } from '@/network/generated';
-import { buildUser, createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
+import {
+  buildUser,
+  createErrorResponse,
+  createPage,
+  mockApi,
+  pressButton,
+  renderRoute,
+} from '@/testing';
 import { buildBoard, buildBoardBooking } from '@/testing/staffBuilders';
 
 const user = buildUser({ role: 'staff' });
@@ -11,10 +18,6 @@ async function renderBoard(overrides: Partial<StaffBoard>) {
   await renderRoute('/staff', { user });
   await screen.findByText('/ 25');
   return requests;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('checking in takes two taps', async () => {

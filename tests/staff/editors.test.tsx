@@ -1,13 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser, createPage, mockApi, renderRoute } from '@/testing';
+import { buildUser, createPage, mockApi, pressButton, renderRoute } from '@/testing';
 import { buildHotelPriceList, buildVenue } from '@/testing/staffBuilders';
 
 const user = buildUser({ role: 'staff' });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('the menu hides the team editor from staff who are not admins', async () => {
   await renderRoute('/staff/menu', { user });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  confirmAction,
+  confirmDeletion,
   FormChoiceField,
   FormTextField,
   Sheet,
@@ -47,12 +47,10 @@ export function CareLogSheet({ date, dogs, careLog, onClose }: CareLogSheetProps
     saveCareLog.mutate({ date, dogIds, careLogId: careLog?.id, values }, { onSuccess });
   });
 
-  async function confirmDeletion(careLogId: string) {
-    const isConfirmed = await confirmAction({
+  async function requestDeletion(careLogId: string) {
+    const isConfirmed = await confirmDeletion({
       title: t('sheet.deleteTitle'),
       message: t('sheet.deleteMessage', { name: names }),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) deleteCareLog.mutate(careLogId, { onSuccess: onClose });
   }
@@ -80,7 +78,7 @@ export function CareLogSheet({ date, dogs, careLog, onClose }: CareLogSheetProps
               label={t('common:actions.delete')}
               variant="dangerTinted"
               loading={deleteCareLog.isPending}
-              onPress={() => confirmDeletion(careLog.id)}
+              onPress={() => requestDeletion(careLog.id)}
             />
           )}
         </>

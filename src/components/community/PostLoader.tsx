@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
-import { isUnavailableError, QueryView, ScrollScreen } from '@/components/ui';
+import { QueryLoader } from '@/components/ui';
 import { usePostById } from '@/hooks/posts';
 import type { PostResponse } from '@/network/generated';
 
@@ -17,12 +17,13 @@ interface PostLoaderProps {
 export function PostLoader({ postId, children }: PostLoaderProps) {
   const { t } = useTranslation('community');
   const query = usePostById(postId);
-  if (query.data && !isUnavailableError(query.error)) return children(query.data, query.refetch);
   return (
-    <ScrollScreen header={<NavigationHeader title={t('kind.post')} fallbackHref="/community" />}>
-      <QueryView query={query} skeleton={<PostListSkeleton />}>
-        {() => null}
-      </QueryView>
-    </ScrollScreen>
+    <QueryLoader
+      query={query}
+      header={<NavigationHeader title={t('kind.post')} fallbackHref="/community" />}
+      skeleton={<PostListSkeleton />}
+    >
+      {(post) => children(post, query.refetch)}
+    </QueryLoader>
   );
 }

@@ -5,6 +5,7 @@ import type { EmptyPictureName } from '@/components/illustrations';
 import {
   Button,
   Card,
+  CardSegment,
   EmptyState,
   InlineNote,
   Notice,
@@ -16,7 +17,6 @@ import {
 import { spacing } from '@/design';
 import type { DogResponse } from '@/network/generated';
 
-import { CardSegment } from './CardSegment';
 import { RefusedWriteNotices } from './RefusedWriteNotices';
 
 interface DiaryListProps<Item> {

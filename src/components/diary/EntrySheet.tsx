@@ -8,8 +8,8 @@ import { playHaptic } from '@/design';
 import { suggestDueDate, type DiaryEntry } from '@/domain/diaryEntries';
 import type { RecordWrite } from '@/domain/recordWrites';
 import { diaryEntryWrite } from '@/hooks/diaryEntries';
-import { queueRecordWrite } from '@/hooks/recordWrites';
 import { useToday } from '@/hooks/useNow';
+import { submitWrite } from '@/hooks/writeQueue';
 import {
   diaryEntrySchema,
   type DiaryEntryFormInput,
@@ -74,7 +74,7 @@ export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () 
   const Fields = FIELDS_BY_TYPE[type];
 
   async function queueWrite(write: RecordWrite<DiaryEntry>) {
-    if (!(await queueRecordWrite(diaryEntryWrite, write))) return;
+    if (!(await submitWrite(diaryEntryWrite, write))) return;
     playHaptic('success');
     onClose();
   }

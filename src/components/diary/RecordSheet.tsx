@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirmAction, Row, Sheet } from '@/components/ui';
+import { Button, confirmDeletion, Row, Sheet } from '@/components/ui';
 
 interface RecordSheetProps extends PropsWithChildren {
   title: string;
@@ -18,11 +18,9 @@ export function RecordSheet({ isSaving, onSave, deletion, ...sheet }: RecordShee
   const { t } = useTranslation(['diary', 'common']);
 
   async function requestDeletion({ subject, message, onConfirm }: NonNullable<typeof deletion>) {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: t('deletionTitle', { subject }),
       message,
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) onConfirm();
   }

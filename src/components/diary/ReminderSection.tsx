@@ -7,9 +7,9 @@ import type { RecordWrite } from '@/domain/recordWrites';
 import { hasEnded, type Reminder } from '@/domain/reminderSchedule';
 import { useRefetchDoses } from '@/hooks/care';
 import { useNotificationAuthorization } from '@/hooks/notificationPermission';
-import { queueRecordWrite } from '@/hooks/recordWrites';
 import { reminderWrite, useReminders } from '@/hooks/reminders';
 import { useNow } from '@/hooks/useNow';
+import { submitWrite } from '@/hooks/writeQueue';
 import type { DogResponse } from '@/network/generated';
 
 import { DiaryList } from './DiaryList';
@@ -62,7 +62,7 @@ export function ReminderSection({ dog }: { dog: DogResponse }) {
   const dogReminders = reminders.filter(({ dogId }) => dogId === dog.id);
 
   async function queueWrite(write: RecordWrite<Reminder>): Promise<boolean> {
-    const isQueued = await queueRecordWrite(reminderWrite, write);
+    const isQueued = await submitWrite(reminderWrite, write);
     const needsPermission = isQueued && write.action !== 'delete' && write.record.enabled;
     if (needsPermission && permission.status === 'undetermined') void permission.request();
     return isQueued;

@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirmAction } from '@/components/ui';
+import { Button, confirmDeletion } from '@/components/ui';
 import { showToast } from '@/design';
 import { useDeleteDog } from '@/hooks/dogs';
 import type { DogResponse } from '@/network/generated';
 
 export function DeleteDogButton({ dog, onDeleted }: { dog: DogResponse; onDeleted: () => void }) {
-  const { t } = useTranslation(['dogs', 'common']);
+  const { t } = useTranslation('dogs');
   const router = useRouter();
   const deletion = useDeleteDog(dog.id);
 
@@ -18,11 +18,9 @@ export function DeleteDogButton({ dog, onDeleted }: { dog: DogResponse; onDelete
   }
 
   async function requestDeletion() {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: t('deletion.title', { name: dog.name }),
       message: t('deletion.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) deletion.mutate(undefined, { onSuccess: leaveDeletedDog });
   }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { NavigationHeader } from '@/components/navigation';
-import { isUnavailableError, QueryView, ScrollScreen } from '@/components/ui';
+import { QueryLoader } from '@/components/ui';
 import { useDog } from '@/hooks/dogs';
 import type { DogResponse } from '@/network/generated';
 
@@ -14,10 +14,9 @@ interface DogLoaderProps {
 /** Shows a screen with the loading, error or unavailable state until `children` can render one. */
 export function DogLoader({ dogId, title, children }: DogLoaderProps) {
   const query = useDog(dogId);
-  if (query.data && !isUnavailableError(query.error)) return children(query.data, query.refetch);
   return (
-    <ScrollScreen header={<NavigationHeader title={title} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </ScrollScreen>
+    <QueryLoader query={query} header={<NavigationHeader title={title} />}>
+      {(dog) => children(dog, query.refetch)}
+    </QueryLoader>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, confirmAction, IconButton, Row } from '@/components/ui';
+import { Button, confirmDeletion, IconButton, Row } from '@/components/ui';
 import { DogTagSheet } from '@/components/uploads/DogTagSheet';
 import { showToast } from '@/design';
 import { useDeleteMedia, useMediaTags, useSetMediaTags } from '@/hooks/media';
@@ -28,12 +28,10 @@ export function StaffMediaActions(props: { mediaId: string; onChanged: () => voi
     setTags.mutate(dogIds, { onSuccess: () => finish(t('common:saved')) });
   }
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
+  async function requestDeletion() {
+    const isConfirmed = await confirmDeletion({
       title: t('viewer.deleteTitle'),
       message: t('viewer.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) deleteMedia.mutate(mediaId, { onSuccess: () => finish(t('viewer.deleted')) });
   }
@@ -55,7 +53,7 @@ export function StaffMediaActions(props: { mediaId: string; onChanged: () => voi
         variant="overlay"
         label={t('common:actions.delete')}
         loading={deleteMedia.isPending}
-        onPress={confirmDeletion}
+        onPress={requestDeletion}
       />
       {isSheetOpen && (
         <DogTagSheet

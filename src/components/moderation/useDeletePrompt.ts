@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction } from '@/components/ui';
+import { confirmDeletion } from '@/components/ui';
 import { showToast } from '@/design';
 import { useDeleteContent, type ContentReference } from '@/hooks/moderation';
 
 export function useDeletePrompt(content: ContentReference, onDeleted?: () => void) {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation('community');
   const deleteContent = useDeleteContent(content);
 
   async function promptDelete() {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmDeletion({
       title: t(`delete.${content.kind}.title`),
       message: t(`delete.${content.kind}.message`),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     deleteContent.mutate(undefined, {

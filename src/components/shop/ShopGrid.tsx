@@ -15,6 +15,7 @@ import {
   Touchable,
 } from '@/components/ui';
 import { sizes, useIsLargeText } from '@/design';
+import { splitIntoRows } from '@/domain/galleryRows';
 import { useShopItems } from '@/hooks/shop';
 import { useVenue } from '@/hooks/venue';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -65,18 +66,12 @@ function ShopGridSkeleton() {
   );
 }
 
-/** Splits `items` into rows, whose cards then share one height. */
-function splitIntoRows(items: ShopItemResponse[], columnCount: number): ShopItemResponse[][] {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, index) =>
-    items.slice(index * columnCount, (index + 1) * columnCount),
-  );
-}
-
 export function ShopGrid() {
   const { t } = useTranslation(['shop', 'venue']);
   const items = useShopItems();
   const registrationNumber = useVenue().data?.businessRegistrationNumber;
   const columnCount = useIsLargeText() ? 1 : 2;
+  // The cards of a row share one height.
   const rows = splitIntoRows(items.data ?? [], columnCount);
   return (
     <PagedList

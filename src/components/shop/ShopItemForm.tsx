@@ -7,7 +7,7 @@ import { ImageInput } from '@/components/images/ImageInput';
 import { NavigationHeader, useGoBack } from '@/components/navigation';
 import {
   Button,
-  confirmAction,
+  confirmDeletion,
   FormScreen,
   FormSwitchRow,
   FormTextField,
@@ -26,12 +26,10 @@ function DeleteItemButton({ item, onDeleted }: { item: ShopItemResponse; onDelet
   const { t } = useTranslation(['shop', 'common']);
   const deleteItem = useDeleteShopItem();
 
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
+  async function requestDeletion() {
+    const isConfirmed = await confirmDeletion({
       title: t('editor.deleteTitle'),
       message: t('editor.deleteMessage', { name: item.name }),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) deleteItem.mutate(item.id, { onSuccess: onDeleted });
   }
@@ -42,7 +40,7 @@ function DeleteItemButton({ item, onDeleted }: { item: ShopItemResponse; onDelet
       icon="trash-outline"
       label={t('editor.delete')}
       loading={deleteItem.isPending}
-      onPress={confirmDeletion}
+      onPress={requestDeletion}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction, IconButton } from '@/components/ui';
+import { confirmDeletion, IconButton } from '@/components/ui';
 
 interface DeleteButtonProps {
   /** `title` and `message` are those of the confirmation sheet. */
@@ -14,10 +14,8 @@ export function DeleteButton({ title, message, loading, onDelete }: DeleteButton
   const { t } = useTranslation();
   const label = t('actions.delete');
 
-  async function confirmDeletion() {
-    if (await confirmAction({ title, message, confirmLabel: label, isDestructive: true })) {
-      onDelete();
-    }
+  async function requestDeletion() {
+    if (await confirmDeletion({ title, message })) onDelete();
   }
 
   return (
@@ -26,7 +24,7 @@ export function DeleteButton({ title, message, loading, onDelete }: DeleteButton
       variant="plain"
       label={label}
       loading={loading}
-      onPress={confirmDeletion}
+      onPress={requestDeletion}
     />
   );
 }

@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { ChipGroup, MultiChipGroup, type Option } from './Chip';
-import { DateInput, TimeInput, type DateInputProps } from './DateInput';
+import { DateInput, type DateInputProps } from './DateInput';
 import { Field, type FieldProps } from './Field';
 import { SegmentedControl } from './SegmentedControl';
 import { TextField, type TextFieldProps } from './TextField';
@@ -47,22 +47,6 @@ export function FormDateInput<Values extends FieldValues, Output>({
   return (
     <DateInput
       onClear={clearable ? () => field.onChange(null) : undefined}
-      {...props}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
-export function FormTimeInput<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Bound<ComponentProps<typeof TimeInput>, Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <TimeInput
       {...props}
       value={field.value}
       onChange={field.onChange}

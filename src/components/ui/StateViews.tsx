@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyPicture, type EmptyPictureName } from '@/components/illustrations';
 import { useGoBack } from '@/components/navigation/useGoBack';
-import { useAdapters } from '@/device/AdapterContext';
 import { hasErrorCode, hasErrorStatus } from '@/network/apiError';
 import { getErrorMessage } from '@/network/errorMessage';
 
@@ -72,21 +71,6 @@ export function UnavailableState({ message }: { message?: string }) {
       title={t('unavailableTitle')}
       message={message ?? t('unavailableMessage')}
       action={{ label: t('goBack'), onPress: goBack }}
-    />
-  );
-}
-
-/** `reason` says why the permission is needed. */
-export function PermissionDeniedState({ reason, compact }: { reason: string; compact?: boolean }) {
-  const { t } = useTranslation('ui');
-  const { systemSettings } = useAdapters();
-  return (
-    <EmptyState
-      picture="lock"
-      title={t('permissionTitle')}
-      message={reason}
-      compact={compact}
-      action={{ label: t('openSettings'), onPress: () => systemSettings.open() }}
     />
   );
 }

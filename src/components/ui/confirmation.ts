@@ -34,6 +34,12 @@ export function confirmAction(options: ConfirmationOptions): Promise<boolean> {
   });
 }
 
+export function confirmDeletion(
+  texts: Pick<ConfirmationOptions, 'title' | 'message'>,
+): Promise<boolean> {
+  return confirmAction({ ...texts, confirmLabel: i18n.t('actions.delete'), isDestructive: true });
+}
+
 export function confirmDiscard(): Promise<boolean> {
   return confirmAction({
     title: i18n.t('ui:discardTitle'),

@@ -11,12 +11,12 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { useBreedList } from '../breeds';
 import { diaryEntryWrite, useDiaryPrefetch } from '../diaryEntries';
 import { useDogList } from '../dogs';
-import { meadowWriteDefinitions } from '../meadowWrites';
+import { meadowWrite } from '../meadow';
 import { useNotificationAuthorization } from '../notificationPermission';
 import { reminderWrite, useReminders } from '../reminders';
 import { useIsWriteQueueLoaded } from '../writeQueue';
 
-const WRITE_DEFINITIONS = [diaryEntryWrite, reminderWrite, ...meadowWriteDefinitions];
+const WRITE_DEFINITIONS = [diaryEntryWrite, reminderWrite, meadowWrite];
 
 function useWriteQueueReplay(): void {
   const userId = useSessionStore((state) => state.session?.userId);

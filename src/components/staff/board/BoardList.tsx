@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, PagedList, Skeleton, Stack } from '@/components/ui';
+import { Button, CardSegment, EmptyState, PagedList, Skeleton, Stack } from '@/components/ui';
 import { sizes, spacing } from '@/design';
 import {
   groupBoardBookings,
@@ -18,7 +18,6 @@ import { useNow } from '@/hooks/useNow';
 import { BoardFilters } from './BoardFilters';
 import { BoardRow } from './BoardRow';
 import type { BoardSheet } from './BoardSheets';
-import { CardSegment } from './CardSegment';
 import { OccupancyTiles } from './OccupancyTiles';
 import { RequestCard } from './RequestCard';
 
