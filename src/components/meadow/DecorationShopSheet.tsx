@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { DecorationPicture } from '@/components/illustrations';
 import { Button, Row, Sheet, Text, Touchable } from '@/components/ui';
-import { createThemedStyles, radius, sizes, spacing } from '@/design';
+import { createThemedStyles, radius, sizes, spacing, useIsLargeText } from '@/design';
 import type { Meadow } from '@/network/generated';
 
 import { BoneAmount } from './BoneAmount';
@@ -94,13 +94,14 @@ interface ShopTileProps {
 function ShopTile({ decoration, onPress }: ShopTileProps) {
   const { t } = useTranslation('meadow');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { name, costBones, isOwned } = decoration;
   const label = t(`decorations.${name}`);
   return (
     <Touchable
       aria-label={`${label}, ${isOwned ? t('shop.owned') : t('bones', { count: costBones })}`}
       onPress={() => onPress(decoration)}
-      style={styles.tile}
+      style={[styles.tile, isLargeText && styles.wideTile]}
     >
       <View style={styles.picture}>
         <DecorationPicture name={name} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
@@ -128,6 +129,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginHorizontal: -spacing.xs,
   },
   tile: { width: '33.33%', alignItems: 'center', paddingHorizontal: spacing.xs },
+  wideTile: { width: '50%' },
   picture: {
     alignSelf: 'stretch',
     alignItems: 'center',

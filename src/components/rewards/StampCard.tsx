@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Row, Stack, Text } from '@/components/ui';
-import { durationsMs, spacing } from '@/design';
+import { durationsMs, spacing, useIsLargeText } from '@/design';
 import { advanceCardToDate, selectLatestCard } from '@/domain/rewards';
 import { useCreateStamp } from '@/hooks/stamps';
 import { useToday } from '@/hooks/useNow';
@@ -16,6 +16,7 @@ import { VoucherServiceSheet } from './VoucherServiceSheet';
 /** Home's attendance card. Every tap goes to the server, which alone decides the date. */
 export function StampCard({ card: homeCard }: { card: StampCardResponse }) {
   const { t } = useTranslation('rewards');
+  const isLargeText = useIsLargeText();
   const createStamp = useCreateStamp();
   const [stamp, setStamp] = useState<StampResponse>();
   const [isCelebrating, setIsCelebrating] = useState(false);
@@ -32,7 +33,7 @@ export function StampCard({ card: homeCard }: { card: StampCardResponse }) {
   return (
     <Card variant="hero">
       <Row wrap justify="space-between">
-        <Stack gap="none" style={styles.summary}>
+        <Stack gap="none" style={[styles.summary, isLargeText && styles.fullWidth]}>
           <Text variant="caption" color="onHeroSecondary">
             {remainingCount > 0 ? t('card.remaining', { count: remainingCount }) : t('card.full')}
           </Text>
@@ -71,4 +72,5 @@ export function StampCard({ card: homeCard }: { card: StampCardResponse }) {
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexBasis: 3 * spacing.xxl },
+  fullWidth: { flexBasis: '100%' },
 });

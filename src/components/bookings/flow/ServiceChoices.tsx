@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowContent, SelectableCard, ServiceIcon, Stack, Text } from '@/components/ui';
-import { sizes } from '@/design';
+import { sizes, useIsLargeText } from '@/design';
 import { SERVICES } from '@/domain/services';
 import { usePriceList } from '@/hooks/pricing';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -20,6 +20,7 @@ interface ServiceChoicesProps {
 function UnitPrice({ rules, dogs }: { rules: PriceRuleResponse[]; dogs: BookableDog[] }) {
   const { t } = useTranslation('booking');
   const { formatKrw } = useFormatters();
+  const isLargeText = useIsLargeText();
   const [firstRule] = rules;
   if (!firstRule) return null;
   const totalKrw = dogs
@@ -27,7 +28,7 @@ function UnitPrice({ rules, dogs }: { rules: PriceRuleResponse[]; dogs: Bookable
     .reduce((sum, baseKrw) => sum + baseKrw, 0);
   const lowestKrw = Math.min(...rules.map((rule) => rule.baseKrw));
   return (
-    <Stack gap="none" align="flex-end">
+    <Stack gap="none" align={isLargeText ? 'flex-start' : 'flex-end'}>
       <Text variant="figure">
         {dogs.length > 0 ? formatKrw(totalKrw) : `${formatKrw(lowestKrw)}~`}
       </Text>
