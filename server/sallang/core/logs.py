@@ -2,7 +2,6 @@
 
 import logging
 import time
-from functools import partial
 from typing import Any
 from uuid import uuid4
 
@@ -52,13 +51,12 @@ def finish_request_log(response: Response) -> Response:
     """The query string is omitted, because it holds URL signatures and search terms."""
     response.headers["X-Request-Id"] = g.request_id
     fields = {
-        "request_id": g.request_id,
         "method": request.method,
         "path": request.path,
         "status": response.status_code,
         "duration_ms": round((time.perf_counter() - g.request_start_sec) * 1000, 1),
     }
-    response.call_on_close(partial(logger.info, "request", extra=fields))
+    logger.info("request", extra=fields)
     return response
 
 
