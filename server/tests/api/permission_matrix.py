@@ -15,6 +15,7 @@ EXAMPLE_NAMES_BY_OUTCOMES = {
     (401, OK, OK, OK, OK, OK): """
         refreshSession signOut getHome getProfile updateProfile recordConsents
         withdrawCrashReportConsent listNotifications markNotificationsRead getUnreadCounts
+        markRouteNotificationsRead
         listNotificationSettings updateNotificationSetting registerPushToken listBookingSlots
         getBookingAvailability listBookings listDogs createDog listReminders uploadImage
         createStamp getBoneSummary listBoneTransactions listVouchers getMeadow createVirtualDog

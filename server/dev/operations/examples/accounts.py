@@ -52,6 +52,7 @@ EXAMPLES = {
     "setUserRole": Example("admin", {"role": "guardian"}, requires=("addStaffMember",)),
     "listNotifications": Example("owner"),
     "markNotificationsRead": Example("owner", {"throughId": 2**31}),
+    "markRouteNotificationsRead": Example("owner", {"route": "/"}),
     "getUnreadCounts": Example("owner"),
     "listNotificationSettings": Example("owner"),
     "updateNotificationSetting": Example("owner", {"category": "comment", "isEnabled": False}),
