@@ -44,3 +44,10 @@ test.each([
 ])('formatRelativeTime of %s is %s', (instant, expectedText) => {
   expect(english.formatRelativeTime(instant, new Date('2027-03-10T03:00:00Z'))).toBe(expectedText);
 });
+
+test.each([
+  ['en', 'Bori, Kong'],
+  ['ja', 'Bori、Kong'],
+] as const)('formatList in %s is %s', (language, expectedText) => {
+  expect(createFormatters(language).formatList(['Bori', 'Kong'])).toBe(expectedText);
+});

@@ -64,6 +64,11 @@ export function createFormatters(language: Language) {
     return `${weightKg.toFixed(1)} kg`;
   }
 
+  /** Bori, Kong. Hermes has no `Intl.ListFormat`. */
+  function formatList(items: string[]): string {
+    return items.join(t('listSeparator'));
+  }
+
   function formatDate(value: DateValue, style: DateStyle = 'short'): string {
     return format(toLocalCalendarDate(value), DATE_PATTERNS[style][language], { locale });
   }
@@ -114,6 +119,7 @@ export function createFormatters(language: Language) {
     formatNumber,
     formatKrw,
     formatWeight,
+    formatList,
     formatDate,
     formatTime: toVenueTime,
     formatDateTime,

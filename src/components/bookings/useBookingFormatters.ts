@@ -24,7 +24,7 @@ export const PRICE_UNITS: Record<Service, PriceUnit> = {
 
 export function useBookingFormatters() {
   const { t } = useTranslation(['booking', 'common']);
-  const { formatDate, formatDateRange, formatTime, formatWeight } = useFormatters();
+  const { formatDate, formatDateRange, formatTime, formatWeight, formatList } = useFormatters();
 
   /** 3 nights */
   function formatUnits(unit: PriceUnit, count: number): string {
@@ -47,7 +47,7 @@ export function useBookingFormatters() {
   }
 
   function formatDogNames(dogs: (Pick<DogSummary, 'name'> | null)[]): string {
-    return dogs.map((dog) => dog?.name ?? t('deletedDog')).join(t('listSeparator'));
+    return formatList(dogs.map((dog) => dog?.name ?? t('deletedDog')));
   }
 
   /** Hotel · Bori */
@@ -61,7 +61,7 @@ export function useBookingFormatters() {
   }
 
   function formatDateList(dates: string[]): string {
-    return dates.map((date) => formatDate(date)).join(t('listSeparator'));
+    return formatList(dates.map((date) => formatDate(date)));
   }
 
   /** Like `getErrorMessage`, but names the dates that caused the error. */

@@ -7,14 +7,15 @@ import type { VaccinationFlag } from '@/network/generated';
 /** One line per problem: overdue, lapsing during the stay, or not recorded. */
 export function VaccinationFlagNote({ flags }: { flags: readonly VaccinationFlag[] }) {
   const { t } = useTranslation(['care', 'diary']);
-  const { formatDate } = useFormatters();
+  const { formatDate, formatList } = useFormatters();
   if (flags.length === 0) return null;
 
   const joinNames = (problem: VaccinationFlag['problem']) =>
-    flags
-      .filter((flag) => flag.problem === problem)
-      .map(({ vaccine }) => t(`diary:vaccines.${vaccine}`))
-      .join(t('listSeparator'));
+    formatList(
+      flags
+        .filter((flag) => flag.problem === problem)
+        .map(({ vaccine }) => t(`diary:vaccines.${vaccine}`)),
+    );
   const [overdueNames, missingNames] = [joinNames('overdue'), joinNames('missing')];
   const lines = [
     overdueNames && t('flags.overdue', { vaccines: overdueNames }),

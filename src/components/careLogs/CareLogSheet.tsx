@@ -12,6 +12,7 @@ import {
 } from '@/components/ui';
 import { playHaptic, showToast } from '@/design';
 import { useDeleteCareLog, useSaveCareLog } from '@/hooks/careLogs';
+import { useFormatters } from '@/i18n/useFormatters';
 import type { CareLog, DogSummary } from '@/network/generated';
 import { careLogSchema, NORMAL_DAY } from '@/validation/careLog';
 
@@ -27,14 +28,15 @@ interface CareLogSheetProps {
 
 /** Starts from a normal day, so that saving one takes a single tap. */
 export function CareLogSheet({ date, dogs, careLog, onClose }: CareLogSheetProps) {
-  const { t } = useTranslation(['careLogs', 'common', 'media']);
+  const { t } = useTranslation(['careLogs', 'common']);
+  const { formatList } = useFormatters();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(careLogSchema),
     defaultValues: careLog ? careLogSchema.parse(careLog) : NORMAL_DAY,
   });
   const saveCareLog = useSaveCareLog();
   const deleteCareLog = useDeleteCareLog();
-  const names = dogs.map(({ name }) => name).join(t('media:nameSeparator'));
+  const names = formatList(dogs.map(({ name }) => name));
   const isSingleDog = dogs.length === 1;
 
   const save = handleSubmit((values) => {

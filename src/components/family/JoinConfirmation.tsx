@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { NavigationHeader } from '@/components/navigation';
 import { Button, DogAvatar, Row, ScrollScreen, Stack, Text } from '@/components/ui';
 import { sizes } from '@/design';
+import { useFormatters } from '@/i18n/useFormatters';
 import type { AcceptedInvite } from '@/network/generated';
 
 export function JoinConfirmation({ invite: { role, dogs } }: { invite: AcceptedInvite }) {
-  const { t } = useTranslation(['family', 'media']);
+  const { t } = useTranslation('family');
+  const { formatList } = useFormatters();
   const router = useRouter();
   const [firstDog] = dogs;
-  const names = dogs.map(({ name }) => name).join(t('media:nameSeparator'));
+  const names = formatList(dogs.map(({ name }) => name));
   return (
     <ScrollScreen
       header={<NavigationHeader title={t('join.title')} />}

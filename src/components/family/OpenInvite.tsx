@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 
 import { confirmAction, IconButton } from '@/components/ui';
 import { useRevokeInvite } from '@/hooks/family';
+import { useFormatters } from '@/i18n/useFormatters';
 import type { FamilyInvite } from '@/network/generated';
 
 import { InviteCodeCard } from './InviteCodeCard';
 
 export function OpenInvite({ invite }: { invite: FamilyInvite }) {
-  const { t } = useTranslation(['family', 'media']);
+  const { t } = useTranslation('family');
+  const { formatList } = useFormatters();
   const revokeInvite = useRevokeInvite();
-  const names = invite.dogNames.join(t('media:nameSeparator'));
+  const names = formatList(invite.dogNames);
 
   async function confirmRevocation() {
     const isConfirmed = await confirmAction({

@@ -39,7 +39,7 @@ function NoMediaCard({ hasDog }: { hasDog: boolean }) {
 /** Which dogs are in care now, and the latest media of all the user's dogs. */
 export function HomeMediaSection({ media: { dogs, items } }: { media: HomeMedia }) {
   const { t } = useTranslation('media');
-  const { formatRelativeTime } = useFormatters();
+  const { formatRelativeTime, formatList } = useFormatters();
   const router = useRouter();
   const now = useNow();
   const dogsInCare = dogs.filter(({ careService }) => careService);
@@ -48,7 +48,7 @@ export function HomeMediaSection({ media: { dogs, items } }: { media: HomeMedia 
 
   function getTitle(): string {
     if (!firstDogInCare?.careService) return t('home.latest');
-    const name = dogsInCare.map((dog) => dog.name).join(t('nameSeparator'));
+    const name = formatList(dogsInCare.map((dog) => dog.name));
     return t(`home.inCare.${dogsInCare.length > 1 ? 'several' : firstDogInCare.careService}`, {
       name,
     });

@@ -5,17 +5,19 @@ import { Button, confirmDeletion, IconButton, Row } from '@/components/ui';
 import { DogTagSheet } from '@/components/uploads/DogTagSheet';
 import { showToast } from '@/design';
 import { useDeleteMedia, useMediaTags, useSetMediaTags } from '@/hooks/media';
+import { useFormatters } from '@/i18n/useFormatters';
 import type { TaggedDog } from '@/services/uploadQueue';
 
 /** Shows who is tagged, and retags or deletes a mistake. `onChanged` follows either change. */
 export function StaffMediaActions(props: { mediaId: string; onChanged: () => void }) {
   const { mediaId, onChanged } = props;
   const { t } = useTranslation(['media', 'common']);
+  const { formatList } = useFormatters();
   const { data: dogs = [] } = useMediaTags(mediaId);
   const setTags = useSetMediaTags(mediaId);
   const deleteMedia = useDeleteMedia();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const names = dogs.map(({ name }) => name).join(t('nameSeparator'));
+  const names = formatList(dogs.map(({ name }) => name));
 
   function finish(message: string) {
     setIsSheetOpen(false);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, DogAvatar, Icon, Row, Touchable } from '@/components/ui';
 import { createThemedStyles, radius, sizes, spacing } from '@/design';
+import { useFormatters } from '@/i18n/useFormatters';
 import type { DogSummary } from '@/network/generated';
 import type { PickedFile } from '@/services/mediaPicker';
 
@@ -20,9 +21,10 @@ interface DraftTileProps {
 
 export function DraftTile({ file, number, isFocused, onPress }: DraftTileProps) {
   const { t } = useTranslation('media');
+  const { formatList } = useFormatters();
   const styles = useStyles();
   const { dogs } = file;
-  const names = dogs.map(({ name }) => name).join(t('nameSeparator')) || t('upload.noTag');
+  const names = formatList(dogs.map(({ name }) => name)) || t('upload.noTag');
   const avatarCount = dogs.length > MAX_AVATAR_COUNT ? MAX_AVATAR_COUNT - 1 : dogs.length;
   return (
     <Touchable

@@ -5,6 +5,7 @@ import { Button, Card, IconButton, ProgressBar, Row, Stack, Text } from '@/compo
 import { radius, sizes } from '@/design';
 import { useUploadPreviewUri, useUploadProgress } from '@/hooks/uploads';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useFormatters } from '@/i18n/useFormatters';
 import { ApiError } from '@/network/apiError';
 import { getErrorMessage } from '@/network/errorMessage';
 import { getUploadQueue, type QueuedUpload } from '@/services/uploadQueue';
@@ -37,6 +38,7 @@ interface UploadQueueRowProps {
 
 export function UploadQueueRow({ upload, onRetag, onCancel }: UploadQueueRowProps) {
   const { t } = useTranslation(['media', 'common']);
+  const { formatList } = useFormatters();
   const previewUri = useUploadPreviewUri(upload);
   return (
     <Card padding="md" gap="sm">
@@ -46,7 +48,7 @@ export function UploadQueueRow({ upload, onRetag, onCancel }: UploadQueueRowProp
         </View>
         <Stack gap="xs" flex>
           <Text variant="bodyStrong" numberOfLines={2}>
-            {upload.dogs.map(({ name }) => name).join(t('nameSeparator'))}
+            {formatList(upload.dogs.map(({ name }) => name))}
           </Text>
           <UploadStatus upload={upload} />
         </Stack>
