@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { NotificationPermissionStatus } from '@/device/notificationPermission';
 import type { NotificationData, NotificationListeners } from '@/device/pushNotifications';
@@ -107,6 +108,17 @@ test('an inbox item opens its route', async () => {
   fireEvent.press(await screen.findByRole('button', { name: /New toys are in/ }));
 
   expect(app.getPathname()).toBe('/shop');
+});
+
+test('an inbox item about the diary returns to the existing tabs', async () => {
+  mockApi('GET /notifications', createPage([{ ...NOTIFICATION, route: '/diary?section=health' }]));
+  const app = await renderRoute('/');
+  fireEvent.press(await screen.findByRole('button', { name: 'Notifications' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: /New toys are in/ }));
+
+  expect(app.getPathname()).toBe('/diary');
+  expect(router.canDismiss()).toBe(false);
 });
 
 test('a socket event refreshes the inbox', async () => {

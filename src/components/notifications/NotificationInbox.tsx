@@ -1,10 +1,10 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Dot, EmptyState, IconTile, PagedList, Row, Stack, Text } from '@/components/ui';
 import { spacing } from '@/design';
 import { toVenueDate } from '@/domain/venueTime';
 import { useNotificationAuthorization } from '@/hooks/notificationPermission';
+import { openNotificationRoute } from '@/hooks/notificationRoutes';
 import { useNotificationInbox } from '@/hooks/notifications';
 import { useToday } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -15,7 +15,6 @@ import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 
 function NotificationListItem({ notification }: { notification: NotificationResponse }) {
   const { t } = useTranslation('notifications');
-  const router = useRouter();
   const { formatTime } = useFormatters();
   const { title, body, category, isRead, route } = notification;
   const time = formatTime(notification.createdAt);
@@ -23,7 +22,7 @@ function NotificationListItem({ notification }: { notification: NotificationResp
     <Card
       padding="md"
       aria-label={[...(isRead ? [] : [t('unread')]), title, body, time].join(', ')}
-      onPress={() => router.push(route)}
+      onPress={() => openNotificationRoute(route)}
     >
       <Row gap="md" align="flex-start">
         <IconTile {...CATEGORY_STYLES[category]} />

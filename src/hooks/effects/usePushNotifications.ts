@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { usePathname, useRouter } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '@/device/AdapterContext';
 import type { NotificationData, PushToken } from '@/device/pushNotifications';
+import { openNotificationRoute } from '@/hooks/notificationRoutes';
 import { markRouteRead } from '@/hooks/notifications';
 import { useLanguage } from '@/i18n/useLanguage';
 import { registerPushToken } from '@/network/generated';
@@ -38,14 +39,13 @@ function useTokenRegistration(userId: string | undefined): void {
 
 export function usePushNotifications(userId: string | undefined): void {
   const { pushNotifications } = useAdapters();
-  const router = useRouter();
   const pathname = usePathname();
   useTokenRegistration(userId);
 
   const openRoute = useEffectEvent((data: NotificationData) => {
     const route = getRoute(data);
     if (!route) return;
-    if (route !== pathname) router.push(route);
+    if (route !== pathname) openNotificationRoute(route);
     // Only a push has a `type`; a local reminder has no inbox item.
     if (data.type) markRouteRead(route);
   });
