@@ -7,7 +7,10 @@ import { ScrollScreen } from '@/components/ui';
 export default function StaffMenuRoute() {
   const { t } = useTranslation('staff');
   return (
-    <ScrollScreen header={<NavigationHeader title={t('menu.title')} fallbackHref="/staff" />} gap="xl">
+    <ScrollScreen
+      header={<NavigationHeader title={t('menu.title')} fallbackHref="/staff" />}
+      gap="xl"
+    >
       <StaffMenu />
     </ScrollScreen>
   );

@@ -20,7 +20,9 @@ export default function CustomersRoute() {
   return (
     <Screen
       header={<NavigationHeader title={t('title')} fallbackHref="/staff" />}
-      footer={<Button label={t('add')} icon="person-add-outline" onPress={() => setIsAdding(true)} />}
+      footer={
+        <Button label={t('add')} icon="person-add-outline" onPress={() => setIsAdding(true)} />
+      }
     >
       <Stack style={{ paddingHorizontal: sizes.gutter, paddingBottom: spacing.sm }}>
         <SearchField
