@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from sallang.bookings.schemas import BookingSummary
-from sallang.core.pagination import Page, PageQuery
+from sallang.core.pagination import MAX_PAGE_SIZE, Page, PageQuery
 from sallang.core.schemas import PhoneNumber, RequestSchema, ResponseSchema
 from sallang.dogs.schemas import DogSummary
 from sallang.users.schemas import DisplayName
@@ -13,6 +13,8 @@ from sallang.venue.schemas import PhoneContact
 
 
 class CustomerQuery(PageQuery):
+    # Staff search as they type, and two screens of rows arrive sooner than four.
+    limit: int = Field(default=15, ge=1, le=MAX_PAGE_SIZE)
     search: str = Field(
         default="",
         max_length=60,
