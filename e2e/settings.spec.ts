@@ -15,6 +15,15 @@ test('the chosen language reaches the server and survives a restart', async ({
   await expect(page.getByRole('heading', { name: '設定' })).toBeVisible();
 });
 
+test('a sheet gives screen readers no untranslated control', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/settings');
+
+  await page.getByRole('button', { name: /Language/ }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Language' })).toBeVisible();
+  await expect(page.getByLabel('Bottom sheet')).toHaveCount(0);
+});
+
 test('deleting the account removes it and signs out', async ({ createUser, openApp }) => {
   const user = await createUser();
   const page = await openApp(user, '/settings');

@@ -1,26 +1,28 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, durationsMs, radius, sizes, spacing } from '@/design';
+import { createThemedStyles, durationsMs, spacing } from '@/design';
 
 import { confirmDiscard } from './confirmation';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { SheetBody } from './SheetBody';
+import {
+  DismissingBackdrop,
+  HIDDEN_FROM_SCREEN_READERS,
+  SheetBackground,
+  SheetHandle,
+  StaticBackdrop,
+} from './SheetFrame';
 import { Text } from './Text';
 import { useAndroidBack } from './useAndroidBack';
 import { useIsTopSheet } from './useIsTopSheet';
 import { useScreenBlur } from './useScreenBlur';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-const BACKDROP_PROPS = { appearsOnIndex: 0, disappearsOnIndex: -1, accessible: false };
 const ANIMATION_CONFIG = { duration: durationsMs.regular };
 
 export const IsInSheetContext = createContext(false);
@@ -44,14 +46,6 @@ export interface SheetProps extends PropsWithChildren {
 /** Children mount when the sheet opens, in a portal outside the screen's React context. */
 export function Sheet({ visible, ...props }: SheetProps) {
   return visible ? <PresentedSheet {...props} /> : null;
-}
-
-function DismissingBackdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior="close" />;
-}
-
-function StaticBackdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} {...BACKDROP_PROPS} pressBehavior={0} />;
 }
 
 /** Keeps VoiceOver from reaching the screen under the sheet. */
@@ -91,7 +85,7 @@ function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
       ref={modalRef}
       // The modal also reports the dismissal that follows an unmount, when the ref is null.
       onDismiss={() => modalRef.current && onClose()}
-      accessible={false}
+      {...HIDDEN_FROM_SCREEN_READERS}
       containerComponent={ModalContainer}
       stackBehavior="push"
       topInset={insets.top + spacing.lg}
@@ -102,8 +96,8 @@ function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={isDirty ? StaticBackdrop : DismissingBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <IsInSheetContext value>
         <View
@@ -140,9 +134,7 @@ function PresentedSheet(props: Omit<SheetProps, 'visible'>) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const useStyles = createThemedStyles(() => ({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  background: { backgroundColor: colors.background, borderRadius: radius.sheet },
-  handle: { width: sizes.touchTarget, backgroundColor: colors.border },
   dialog: { flex: 1 },
 }));
