@@ -7,6 +7,7 @@ import { registerApp } from '@/registerApp';
 
 import { createFakeAdapters } from './adapters';
 import { applyBrowserPolyfills } from './browserPolyfills';
+import { emulateFontScale } from './fontScale';
 import { STORAGE_KEYS } from './storageKeys';
 import { mountToolbar } from './toolbar/mountToolbar';
 
@@ -15,7 +16,10 @@ const apiUrl =
   process.env.EXPO_PUBLIC_API_URL ??
   'http://localhost:8000';
 
+const fontScale = localStorage.getItem(STORAGE_KEYS.fontScale);
+
 applyBrowserPolyfills();
+if (fontScale) emulateFontScale(Number(fontScale));
 
 // Skia reads the CanvasKit global when a route imports it, so it must be loaded first.
 void LoadSkiaWeb({ locateFile: () => canvasKitUrl }).then(() => {

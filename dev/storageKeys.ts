@@ -4,5 +4,6 @@ export const STORAGE_KEYS = {
   session: 'dev.session',
   isToolbarHidden: 'dev.isToolbarHidden',
   notificationPermission: 'dev.notificationPermission',
+  fontScale: 'dev.fontScale',
   deviceEvents: 'dev.deviceEvents',
 };

@@ -44,3 +44,13 @@ export async function seedAppStorage(context: BrowserContext, state: AppState): 
     }
   }, entries);
 }
+
+/** Sets the phone's text size (2 is 200%) from the next page load. Call after `seedAppStorage`. */
+export async function setFontScale(context: BrowserContext, fontScale: number): Promise<void> {
+  await context.addInitScript(
+    ([key, value]) => {
+      if (location.protocol === 'http:') localStorage.setItem(key, value);
+    },
+    [STORAGE_KEYS.fontScale, String(fontScale)] as const,
+  );
+}
