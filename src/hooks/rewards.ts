@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { VOUCHER_BOOKING_SERVICES } from '@/domain/rewards';
 import { isClientError } from '@/network/apiError';
 import {
   getBoneSummary,
@@ -9,8 +8,6 @@ import {
   lookUpVoucher,
   redeemVoucher,
   selectVoucherService,
-  type Service,
-  type VoucherResponse,
   type VoucherService,
 } from '@/network/generated';
 
@@ -32,15 +29,6 @@ export function useVoucherList() {
     // Staff change a voucher's status, so a cached list is always refetched.
     staleTime: 0,
   });
-}
-
-/** The active vouchers that cover `service`, soonest expiry first. */
-export function useApplicableVouchers(service: Service | null | undefined): VoucherResponse[] {
-  const { data: vouchers = [] } = useVoucherList();
-  return vouchers
-    .filter((voucher) => voucher.status === 'active')
-    .filter((voucher) => voucher.service && VOUCHER_BOOKING_SERVICES[voucher.service] === service)
-    .reverse();
 }
 
 export function useSelectVoucherService(voucherId: string) {

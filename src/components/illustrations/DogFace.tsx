@@ -2,7 +2,7 @@ import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { palette } from './palette';
 
-export const DOG_EXPRESSIONS = {
+const DOG_EXPRESSIONS = {
   happy: { eyes: 'open', mouth: 'tongue' },
   calm: { eyes: 'open', mouth: 'closed' },
   joyful: { eyes: 'smiling', mouth: 'wide' },

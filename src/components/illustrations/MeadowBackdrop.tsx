@@ -10,7 +10,7 @@ import { Cloud, Flower, Moon, Sparkle, Sun } from './Scenery';
 export const BACKDROP_WIDTH = 390;
 
 // prettier-ignore
-export const SKY_COLORS = {
+const SKY_COLORS = {
   dawn: { sky: ['#C5D3F5', '#FFE3C9'], hill: '#C4E0B4', fence: '#FFF9EE', far: '#9FD39A', near: '#8CC88C' },
   day: { sky: ['#A9DFF0', '#F0FAF3'], hill: '#B8E3B4', fence: '#FFF9EE', far: '#94D397', near: '#83C98A' },
   dusk: { sky: ['#B9A3E3', '#FFC59B'], hill: '#AFC596', fence: '#FFEBD6', far: '#8FBE86', near: '#7BB27C' },
