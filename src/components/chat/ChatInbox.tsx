@@ -15,6 +15,7 @@ import {
   Text,
   UserAvatar,
 } from '@/components/ui';
+import { useIsLargeText } from '@/design';
 import { useChatInbox } from '@/hooks/chat';
 import { useNow } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -26,6 +27,7 @@ function ThreadListItem({ thread, now }: { thread: ChatThreadResponse; now: Date
   const { t } = useTranslation('chat');
   const router = useRouter();
   const { formatRelativeTime } = useFormatters();
+  const isLargeText = useIsLargeText();
   const { customerName, unreadStaff } = thread;
   const dogNames = thread.dogNames.join(', ');
   const topic = t(`topics.${thread.topic}`);
@@ -43,8 +45,8 @@ function ThreadListItem({ thread, now }: { thread: ChatThreadResponse; now: Date
       <Row gap="md" align="flex-start">
         <UserAvatar name={customerName} />
         <Stack gap="xs" flex>
-          <Row>
-            <Text variant="bodyStrong" numberOfLines={1} flex>
+          <Row wrap={isLargeText} justify="space-between">
+            <Text variant="bodyStrong" numberOfLines={1} flex={!isLargeText}>
               {customerName}
               {dogNames ? <Text variant="caption">{`  ${dogNames}`}</Text> : null}
             </Text>

@@ -40,7 +40,7 @@ export function CountdownRow({ event, showsDogName, showsMemo, onPress }: Countd
       title={showsDogName && event.entry ? `${title} · ${event.dog.name}` : title}
       subtitle={showsMemo && event.entry?.memo ? `${detail}\n${event.entry.memo}` : detail}
       leading={<IconTile {...getEventIcon(event)} />}
-      trailing={
+      detail={
         <Text variant="figure" color={getCountdownColor(event)}>
           {formatCountdown(event.remainingDayCount)}
         </Text>

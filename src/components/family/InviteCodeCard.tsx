@@ -4,7 +4,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share, StyleSheet } from 'react-native';
 
-import { Button, Card, Row, Stack, Text } from '@/components/ui';
+import { Button, ButtonRow, Card, Row, Stack, Text } from '@/components/ui';
 import { showToast, spacing } from '@/design';
 import { useFormatters } from '@/i18n/useFormatters';
 
@@ -47,7 +47,7 @@ export function InviteCodeCard({ code, expiresAt, title, children }: InviteCodeC
         </Stack>
         {children}
       </Row>
-      <Row>
+      <ButtonRow>
         <Button
           label={t('invite.copy')}
           icon="copy-outline"
@@ -64,7 +64,7 @@ export function InviteCodeCard({ code, expiresAt, title, children }: InviteCodeC
           flex
           onPress={shareLink}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

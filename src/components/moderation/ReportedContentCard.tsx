@@ -2,7 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { AuthorLine } from '@/components/community/AuthorLine';
 import { ImageCarousel } from '@/components/community/ImageCarousel';
-import { Badge, Button, Card, confirmAction, InlineNote, Row, Stack, Text } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  ButtonRow,
+  Card,
+  confirmAction,
+  InlineNote,
+  Row,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { showToast } from '@/design';
 import { useRestoreContent, useSetUserSuspended } from '@/hooks/moderation';
 import type { ReportedContentResponse } from '@/network/generated';
@@ -73,7 +83,7 @@ export function ReportedContentCard({ content }: { content: ReportedContentRespo
         <ImageCarousel images={content.images} />
       </Card>
       <ReasonList reasons={content.reasons} />
-      <Row>
+      <ButtonRow>
         <Button
           flex
           size="small"
@@ -91,7 +101,7 @@ export function ReportedContentCard({ content }: { content: ReportedContentRespo
             restoreContent.mutate(undefined, { onSuccess: () => showToast(t('queue.reviewed')) })
           }
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

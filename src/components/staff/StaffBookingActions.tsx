@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, Button, IconButton, Row, type SheetAction } from '@/components/ui';
+import { ActionSheet, Button, ButtonRow, IconButton, type SheetAction } from '@/components/ui';
 import type { BookingDetail } from '@/network/generated';
 
 import { AdjustmentSheet } from './AdjustmentSheet';
@@ -64,7 +64,7 @@ export function StaffBookingActions({ booking }: { booking: BookingDetail }) {
   }
 
   return (
-    <Row>
+    <ButtonRow>
       <IconButton
         icon="ellipsis-horizontal"
         variant="tinted"
@@ -109,6 +109,6 @@ export function StaffBookingActions({ booking }: { booking: BookingDetail }) {
       {sheetName === 'cancel' && <CancellationSheet {...sheetProps} />}
       {sheetName === 'checkIn' && <CheckInSheet {...sheetProps} />}
       {sheetName === 'checkOut' && <CheckOutSheet {...sheetProps} />}
-    </Row>
+    </ButtonRow>
   );
 }

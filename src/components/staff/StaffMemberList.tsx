@@ -52,7 +52,7 @@ export function StaffMemberList({ members }: { members: StaffMemberResponse[] })
             title={getMemberName(member)}
             subtitle={member.authId}
             leading={<UserAvatar name={member.displayName} />}
-            trailing={
+            detail={
               <Badge
                 label={t(`team.roles.${member.role}`)}
                 tone={member.role === 'admin' ? 'warning' : 'primary'}

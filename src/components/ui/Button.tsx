@@ -1,8 +1,19 @@
+import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { opacity, radius, shadows, sizes, spacing, useTheme, type ColorName } from '@/design';
+import {
+  opacity,
+  radius,
+  shadows,
+  sizes,
+  spacing,
+  useIsLargeText,
+  useTheme,
+  type ColorName,
+} from '@/design';
 
 import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -24,7 +35,7 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
-  /** Takes an equal share of a `Row`. */
+  /** Takes an equal share of a row or, with large text, a share that fits its label. */
   flex?: boolean;
 }
 
@@ -41,6 +52,7 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { background, border, content } = BUTTON_VARIANTS[variant];
   return (
     <Touchable
@@ -53,7 +65,7 @@ export function Button({
         styles.button,
         styles[size],
         { backgroundColor: colors[background], borderColor: colors[border] },
-        flex && styles.flex,
+        flex && (isLargeText ? styles.fitLabel : styles.flex),
         disabled && styles.disabled,
         style,
       ]}
@@ -67,6 +79,15 @@ export function Button({
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+/** Holds `flex` buttons. With large text, a button that does not fit moves to the next line. */
+export function ButtonRow({ children }: PropsWithChildren) {
+  return (
+    <Row align="stretch" wrap={useIsLargeText()}>
+      {children}
+    </Row>
   );
 }
 
@@ -96,6 +117,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
   },
   flex: { flex: 1 },
+  fitLabel: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: opacity.disabled },
   floating: { borderRadius: radius.full, boxShadow: shadows.floating },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { sizes } from '@/design';
+import { sizes, useIsLargeText } from '@/design';
 
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -26,9 +26,10 @@ export function Stepper({
   formatValue = String,
 }: StepperProps) {
   const { t } = useTranslation('ui');
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="xs">
-      <Text variant="bodyStrong" flex>
+    <Row gap="xs" wrap={isLargeText}>
+      <Text variant="bodyStrong" flex={!isLargeText} style={isLargeText && { width: '100%' }}>
         {label}
       </Text>
       <IconButton
@@ -38,7 +39,13 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text variant="figure" align="center" aria-live="polite" style={{ minWidth: sizes.control }}>
+      <Text
+        variant="figure"
+        align="center"
+        aria-live="polite"
+        flex={isLargeText}
+        style={{ minWidth: sizes.control }}
+      >
         {formatValue(value)}
       </Text>
       <IconButton

@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createThemedStyles, durationsMs, opacity, radius, sizes, spacing } from '@/design';
+import {
+  createThemedStyles,
+  durationsMs,
+  opacity,
+  radius,
+  sizes,
+  spacing,
+  useIsLargeText,
+} from '@/design';
 
 import { Icon } from './Icon';
 import { RowContent } from './ListRow';
@@ -49,13 +57,15 @@ export function Switch({ children, ...props }: ToggleProps & { children?: ReactN
 
 interface SwitchRowProps extends ToggleProps {
   description?: string;
+  /** A decoration, which large text leaves no room for. */
   leading?: ReactNode;
 }
 
 export function SwitchRow({ description, leading, ...props }: SwitchRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Switch {...props}>
-      <RowContent title={props.label} subtitle={description} leading={leading} />
+      <RowContent title={props.label} subtitle={description} leading={!isLargeText && leading} />
     </Switch>
   );
 }

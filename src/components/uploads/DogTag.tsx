@@ -10,6 +10,7 @@ import {
   showToast,
   sizes,
   spacing,
+  useIsLargeText,
 } from '@/design';
 import type { UploadTarget } from '@/network/generated';
 
@@ -24,6 +25,7 @@ export function DogTag({ target, state, onToggle }: DogTagProps) {
   const { dog, isCheckedIn, todayMediaCount } = target;
   const { t } = useTranslation('media');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const hasNoPhoto = isCheckedIn && todayMediaCount === 0;
 
   function handlePress() {
@@ -43,7 +45,7 @@ export function DogTag({ target, state, onToggle }: DogTagProps) {
       aria-label={`${dog.name}, ${getStatusText()}`}
       aria-checked={state}
       onPress={handlePress}
-      style={styles.tag}
+      style={[styles.tag, isLargeText && styles.wideTag]}
     >
       <View style={[styles.ring, state && styles.taggedRing, !isCheckedIn && styles.dimmed]}>
         <DogAvatar dog={dog} size={sizes.control} />
@@ -69,6 +71,7 @@ export function DogTag({ target, state, onToggle }: DogTagProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   tag: { width: sizes.control + spacing.lg, alignItems: 'center' },
+  wideTag: { width: sizes.avatarLarge },
   ring: {
     padding: spacing.xxs,
     borderRadius: radius.full,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TileRow } from '@/components/media/TileRow';
-import { Button, EmptyState, IconButton, Row, Stack, Text } from '@/components/ui';
+import { Button, ButtonRow, EmptyState, IconButton, Row, Stack, Text } from '@/components/ui';
 import { sizes, spacing } from '@/design';
 import { splitIntoRows } from '@/domain/galleryRows';
 
@@ -39,11 +39,11 @@ export function DraftGrid({ controller }: { controller: UploadDraftController })
         <EmptyState picture="photos" message={t('upload.prompt')} />
         <Stack gap="sm">
           <Button {...libraryAction} />
-          <Row align="stretch">
+          <ButtonRow>
             {cameraActions.map((action) => (
               <Button key={action.icon} {...action} variant="tinted" size="small" flex />
             ))}
-          </Row>
+          </ButtonRow>
         </Stack>
       </ScrollView>
     );

@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, IconButton, ProgressBar, Row, Stack, Text } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  IconButton,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { radius, sizes } from '@/design';
 import { useUploadPreviewUri, useUploadProgress } from '@/hooks/uploads';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -55,7 +64,7 @@ export function UploadQueueRow({ upload, onRetag, onCancel }: UploadQueueRowProp
         <IconButton icon="close" variant="plain" label={t('queue.cancel')} onPress={onCancel} />
       </Row>
       {upload.failure && (
-        <Row>
+        <ButtonRow>
           {upload.failure.code === 'dog_not_checked_in' && (
             <Button
               label={t('tags.change')}
@@ -72,7 +81,7 @@ export function UploadQueueRow({ upload, onRetag, onCancel }: UploadQueueRowProp
             flex
             onPress={() => getUploadQueue().retry([upload.id])}
           />
-        </Row>
+        </ButtonRow>
       )}
     </Card>
   );

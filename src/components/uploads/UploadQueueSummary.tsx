@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ProgressBar, Row, Text } from '@/components/ui';
+import { Button, ButtonRow, Card, ProgressBar, Text } from '@/components/ui';
 import { useQueuedUploads, useSentUploadCount } from '@/hooks/uploads';
 import { getUploadQueue, listPresentDogs, type QueuedUpload } from '@/services/uploadQueue';
 
@@ -34,7 +34,7 @@ export function UploadQueueSummary({ onCancelAll }: { onCancelAll: () => void })
         />
       )}
       {uploads.length > 1 && (
-        <Row>
+        <ButtonRow>
           <Button
             label={t('queue.cancelAll')}
             variant="secondary"
@@ -51,7 +51,7 @@ export function UploadQueueSummary({ onCancelAll }: { onCancelAll: () => void })
               onPress={() => getUploadQueue().retry(failedIds)}
             />
           )}
-        </Row>
+        </ButtonRow>
       )}
     </Card>
   );

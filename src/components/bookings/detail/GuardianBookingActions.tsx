@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row } from '@/components/ui';
+import { Button, ButtonRow } from '@/components/ui';
 import { isOpenStatus } from '@/domain/bookingStatus';
 import type { BookingDetail } from '@/network/generated';
 
@@ -14,7 +14,7 @@ export function GuardianBookingActions({ booking }: { booking: BookingDetail }) 
   const { service, dogId, status } = booking;
   const params = dogId ? { service, dogId } : { service };
   return (
-    <Row align="stretch">
+    <ButtonRow>
       {isOpenStatus(status) && (
         <Button
           flex
@@ -30,6 +30,6 @@ export function GuardianBookingActions({ booking }: { booking: BookingDetail }) 
         label={t('detail.bookAgain')}
         onPress={() => router.push({ pathname: '/bookings/new', params })}
       />
-    </Row>
+    </ButtonRow>
   );
 }

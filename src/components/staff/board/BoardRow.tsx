@@ -36,7 +36,7 @@ export function BoardRow({ booking, date, now, onOpenSheet }: BoardRowProps) {
       title={name}
       subtitle={subtitle}
       leading={dog ? <DogAvatar dog={dog} /> : <ServiceIcon service={service} />}
-      trailing={!nextAction && <BookingStatusBadge status={status} />}
+      detail={!nextAction && <BookingStatusBadge status={status} />}
       onPress={() =>
         status === 'checked_in' ? onOpenSheet('menu') : router.push(`/bookings/${id}`)
       }

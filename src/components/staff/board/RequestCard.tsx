@@ -4,7 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { BookingStatusBadge } from '@/components/bookings/BookingStatusBadge';
 import { useBookingFormatters } from '@/components/bookings/useBookingFormatters';
 import { VaccinationFlagNote } from '@/components/care/VaccinationFlagNote';
-import { Button, Card, DogAvatar, InlineNote, Row, Stack, Text, Touchable } from '@/components/ui';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  DogAvatar,
+  InlineNote,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { useIsLargeText } from '@/design';
 import { isStay } from '@/domain/staffBoard';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { BoardBooking } from '@/network/generated';
@@ -25,6 +36,7 @@ export function RequestCard({ booking, bookings, onReject }: RequestCardProps) {
   const { formatDogNames } = useBookingFormatters();
   const describeDog = useDescribeDog();
   const confirmation = useConfirmRequest(booking);
+  const isLargeText = useIsLargeText();
   const isGroup = bookings.length > 1;
   // A dog's last booking has the vaccination flags for the whole request.
   const lastBookings = [...new Map(bookings.map((item) => [item.dog?.id, item])).values()];
@@ -47,8 +59,8 @@ export function RequestCard({ booking, bookings, onReject }: RequestCardProps) {
         <Row gap="md">
           {booking.dog && <DogAvatar dog={booking.dog} />}
           <Stack gap="xxs" flex>
-            <Row>
-              <Row gap="xs" align="baseline" wrap flex>
+            <Row wrap={isLargeText}>
+              <Row gap="xs" align="baseline" wrap flex={!isLargeText} style={{ flexShrink: 1 }}>
                 <Text variant="bodyStrong">{name}</Text>
                 {hasOneDog && booking.dog && (
                   <Text variant="caption">{describeDog(booking.dog)}</Text>
@@ -69,7 +81,7 @@ export function RequestCard({ booking, bookings, onReject }: RequestCardProps) {
             <VaccinationFlagNote flags={vaccinationFlags} />
           </Stack>
         ))}
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           flex
           size="small"
@@ -87,7 +99,7 @@ export function RequestCard({ booking, bookings, onReject }: RequestCardProps) {
           loading={confirmation.isPending || confirmation.isSuccess}
           onPress={confirmation.confirmAll}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
