@@ -57,8 +57,8 @@ def get_app() -> Flask:
 
 
 def get_adapters() -> Adapters:
-    return cast(Adapters, current_app.extensions["adapters"])
+    return cast(Adapters, get_app().extensions["adapters"])
 
 
 def get_settings() -> Settings:
-    return cast(Settings, current_app.extensions["settings"])
+    return cast(Settings, get_app().extensions["settings"])

@@ -2,6 +2,7 @@
 
 import logging
 import time
+from functools import partial
 from typing import Any
 from uuid import uuid4
 
@@ -55,8 +56,14 @@ def finish_request_log(response: Response) -> Response:
         "path": request.path,
         "status": response.status_code,
         "duration_ms": round((time.perf_counter() - g.request_start_sec) * 1000, 1),
+        "request_id": g.request_id,
     }
-    logger.info("request", extra=fields)
+    write_log = partial(logger.info, "request", extra=fields)
+    # Werkzeug runs no close callback for a file that it passes directly to the server.
+    if response.direct_passthrough:
+        write_log()
+    else:
+        response.call_on_close(write_log)
     return response
 
 
