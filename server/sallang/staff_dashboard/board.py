@@ -48,6 +48,7 @@ from sallang.care_records.alerts import (
 from sallang.core.clock import get_venue_date, to_venue_date, to_venue_instant
 from sallang.core.database import fetch_rows, inline_constant
 from sallang.core.pagination import PageQuery, Paginator
+from sallang.dogs.models import Dog
 from sallang.media.models import Media
 from sallang.staff_dashboard.schemas import (
     BoardBooking,
@@ -124,23 +125,21 @@ BOARD_BOOKING_IDS = union_all(
         )
     )
 )
-BOARD_BOOKINGS = (
-    SELECT_BOARD_BOOKINGS.add_columns(IS_IN_FIRST_REQUEST.label("is_in_first_request"))
-    .where(Booking.id == any_(func.array(BOARD_BOOKING_IDS.scalar_subquery())))
-    .subquery()
-)
+IS_ON_BOARD = Booking.id == any_(func.array(BOARD_BOOKING_IDS.scalar_subquery()))
 # A service without a booking has one row, whose `id` is null.
 SELECT_BOARD = (
     select(
-        BOARD_BOOKINGS,
+        *SELECT_BOARD_BOOKINGS.selected_columns,
+        IS_IN_FIRST_REQUEST.label("is_in_first_request"),
         ServiceCapacity.service.label("capacity_service"),
         ServiceCapacity.capacity,
         REQUEST_COUNT.label("request_count"),
     )
     .outerjoin_from(
-        ServiceCapacity, BOARD_BOOKINGS, BOARD_BOOKINGS.c.service == ServiceCapacity.service
+        ServiceCapacity, Booking, and_(Booking.service == ServiceCapacity.service, IS_ON_BOARD)
     )
-    .order_by(BOARD_BOOKINGS.c.start_at, BOARD_BOOKINGS.c.id)
+    .outerjoin(Dog, Dog.id == Booking.dog_id)
+    .order_by(Booking.start_at, Booking.id)
 )
 
 
