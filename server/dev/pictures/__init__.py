@@ -9,10 +9,13 @@ from dev.pictures.canvas import Canvas
 from dev.pictures.dog import SHADOW, draw_dog
 from dev.pictures.products import PRODUCTS
 from dev.pictures.scenes import SCENE_HEIGHT, SCENE_WIDTH, SCENES
+from sallang.core.database import db
+from sallang.core.storage import open_file_directory
 from sallang.dogs.models import Dog, DogCoat, DogEars
 from sallang.images.models import StoredFile
 from sallang.images.processing import ProcessedImage, encode_variants
-from sallang.images.service import add_stored_file, write_image_files
+from sallang.images.reservations import reserve_storage_key
+from sallang.images.service import insert_stored_file, write_image_files
 
 # Pillow draws without anti-aliasing, so pictures are drawn larger and then reduced.
 OVERSAMPLING = 2
@@ -40,9 +43,12 @@ def render_dog_picture(coat: DogCoat, ears: DogEars, scene_index: int) -> Proces
 
 
 def insert_picture(uploader_id: UUID, image: ProcessedImage) -> StoredFile:
-    stored_file = add_stored_file(uploader_id, image)
+    storage_key = reserve_storage_key()
+    with open_file_directory(storage_key) as directory:
+        write_image_files(directory, image)
+    insert_stored_file(storage_key, uploader_id, image)
+    stored_file = db.session.get_one(StoredFile, storage_key)
     stored_file.was_attached = True
-    write_image_files(stored_file.key, image)
     return stored_file
 
 

@@ -97,13 +97,14 @@ def define_endpoint(
 
         def dispatch_request(path_arguments: dict[str, Any]) -> Response:
             is_read = request.method in READ_METHODS
-            if is_read:
+            if is_read or is_upload:
                 begin_read_only_work()
-            elif not is_upload:
+            else:
                 # A slow client must not hold a database connection while it sends its body.
                 buffer_request_body()
             user_id = authenticate() if authenticate else None
             if is_upload:
+                # This releases the connection before the file is received.
                 commit_transaction()
             key = None if is_read else request.headers.get("Idempotency-Key")
             if user_id and key and stores_response:

@@ -6,7 +6,7 @@ import logging
 import os
 import shutil
 from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from contextlib import AbstractContextManager, contextmanager, suppress
 from enum import StrEnum
 from functools import cache, lru_cache
 from pathlib import Path
@@ -38,9 +38,8 @@ def get_file_directory(storage_key: str) -> Path:
 
 
 @contextmanager
-def open_file_directory(storage_key: str) -> Iterator[Path]:
-    """Yield the key's directory for writing. A full or read-only disk is reported as 503."""
-    directory = get_file_directory(storage_key)
+def open_directory(directory: Path) -> Iterator[Path]:
+    """Create `directory` and yield it for writing. A full or read-only disk is reported as 503."""
     try:
         directory.mkdir(parents=True, exist_ok=True)
         yield directory
@@ -49,6 +48,10 @@ def open_file_directory(storage_key: str) -> Iterator[Path]:
         raise ServiceUnavailableError(
             "storage_unavailable", "MEDIA_DIRECTORY is not writable"
         ) from error
+
+
+def open_file_directory(storage_key: str) -> AbstractContextManager[Path]:
+    return open_directory(get_file_directory(storage_key))
 
 
 def flush_directory(directory: Path) -> None:

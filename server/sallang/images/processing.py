@@ -23,7 +23,8 @@ MAX_DISPLAY_EDGE_PX = 2048
 MIN_DRAFT_EDGE_PX = 1900
 MAX_THUMBNAIL_EDGE_PX = 512
 MAX_THUMBNAIL_BYTES = 30_000
-THUMBHASH_EDGE_PX = 24
+# A ThumbHash holds at most 7 frequencies per axis, and its pure Python cost grows with the area.
+THUMBHASH_EDGE_PX = 12
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 # By EXIF orientation.
 TRANSPOSITIONS = {

@@ -1,13 +1,12 @@
 from flask import Blueprint, Response, request, send_from_directory
 
-from sallang.core.adapters import get_adapters
 from sallang.core.clock import get_current_time
 from sallang.core.errors import ForbiddenError
 from sallang.core.rate_limits import enforce_rate_limit
 from sallang.core.storage import FileVariant, get_file_directory, is_signature_valid
-from sallang.images.processing import MAX_PHOTO_BYTES, MULTIPART_OVERHEAD_BYTES, process_photo
+from sallang.images.processing import MAX_PHOTO_BYTES, MULTIPART_OVERHEAD_BYTES
 from sallang.images.schemas import ImageUpload, StoredImage, build_stored_image
-from sallang.images.service import store_image
+from sallang.images.service import store_photo
 from sallang.users.access import get_current_user, user_endpoint
 
 MIME_TYPES: dict[str, str] = {
@@ -25,8 +24,7 @@ def upload_image(form: ImageUpload) -> StoredImage:
     """Store a profile, post, chat or shop image. Unless attached, it is deleted after a day."""
     user = get_current_user()
     enforce_rate_limit("upload_image", "120/hour", user.id)
-    image = get_adapters().image_executor.submit(process_photo, form.file.stream).result()
-    return build_stored_image(store_image(user.id, image))
+    return build_stored_image(store_photo(user.id, form.file.stream))
 
 
 @blueprint.get("/files/<storage_key>/<variant>")

@@ -1,24 +1,21 @@
 """Stores uploads, and attaches them to the rows that show them."""
 
 from collections.abc import Collection
-from functools import partial
-from uuid import UUID, uuid4
+from pathlib import Path
+from typing import IO
+from uuid import UUID
 
-from sqlalchemy import bindparam, update
+from sqlalchemy import bindparam, insert, update
 
 from sallang.core.adapters import get_adapters
 from sallang.core.database import db
 from sallang.core.errors import InvalidInputError
-from sallang.core.storage import (
-    FileVariant,
-    delete_file_directory,
-    flush_directory,
-    open_file_directory,
-)
-from sallang.core.transactions import run_after_rollback, transaction
+from sallang.core.storage import FileVariant, flush_directory, open_file_directory
 from sallang.images.models import StoredFile
-from sallang.images.processing import ProcessedImage
+from sallang.images.processing import ProcessedImage, process_photo
+from sallang.images.reservations import reserve_storage_key
 
+INSERT_STORED_FILE = insert(StoredFile)
 MARK_IMAGES_ATTACHED = (
     update(StoredFile)
     .where(
@@ -32,39 +29,42 @@ MARK_IMAGES_ATTACHED = (
 )
 
 
-def add_stored_file(
-    uploader_id: UUID, image: ProcessedImage, *, is_gallery_file: bool = False
+def write_image_files(directory: Path, image: ProcessedImage) -> None:
+    (directory / FileVariant.DISPLAY).write_bytes(image.display)
+    (directory / FileVariant.THUMBNAIL).write_bytes(image.thumbnail)
+
+
+def write_photo(stream: IO[bytes], directory: Path) -> ProcessedImage:
+    image = process_photo(stream)
+    write_image_files(directory, image)
+    flush_directory(directory)
+    return image
+
+
+def insert_stored_file(
+    storage_key: str, uploader_id: UUID, image: ProcessedImage, *, is_gallery_file: bool = False
 ) -> StoredFile:
-    stored_file = StoredFile(
-        key=uuid4().hex,
-        uploader_id=uploader_id,
-        is_gallery_file=is_gallery_file,
-        width=image.width,
-        height=image.height,
-        thumbhash=image.thumbhash,
-    )
-    db.session.add(stored_file)
-    db.session.flush()
-    return stored_file
+    """Return an object that is not in the session. A gallery file is tagged before the commit."""
+    columns = {
+        "key": storage_key,
+        "uploader_id": uploader_id,
+        "is_gallery_file": is_gallery_file,
+        "was_attached": is_gallery_file,
+        "width": image.width,
+        "height": image.height,
+        "thumbhash": image.thumbhash,
+    }
+    db.session.connection().execute(INSERT_STORED_FILE, columns)
+    return StoredFile(**columns)
 
 
-def write_image_files(storage_key: str, image: ProcessedImage) -> None:
-    run_after_rollback(partial(delete_file_directory, storage_key))
+def store_photo(
+    uploader_id: UUID, stream: IO[bytes], *, is_gallery_file: bool = False
+) -> StoredFile:
+    storage_key = reserve_storage_key()
     with open_file_directory(storage_key) as directory:
-        (directory / FileVariant.DISPLAY).write_bytes(image.display)
-        (directory / FileVariant.THUMBNAIL).write_bytes(image.thumbnail)
-
-
-def store_image(
-    uploader_id: UUID, image: ProcessedImage, *, is_gallery_file: bool = False
-) -> StoredFile:
-    """Commit the row before writing the files, so that the cleanup finds them after a crash."""
-    with transaction():
-        stored_file = add_stored_file(uploader_id, image, is_gallery_file=is_gallery_file)
-    write_image_files(stored_file.key, image)
-    with open_file_directory(stored_file.key) as directory:
-        get_adapters().image_executor.submit(flush_directory, directory).result()
-    return stored_file
+        image = get_adapters().image_executor.submit(write_photo, stream, directory).result()
+    return insert_stored_file(storage_key, uploader_id, image, is_gallery_file=is_gallery_file)
 
 
 def attach_images(

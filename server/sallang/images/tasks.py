@@ -11,6 +11,7 @@ from sallang.core.database import db
 from sallang.core.storage import delete_file_directory
 from sallang.core.tasks import define_task, enqueue_after_commit
 from sallang.images.models import StoredFile
+from sallang.images.reservations import delete_reservations_before
 
 UNATTACHED_RETENTION = timedelta(hours=24)
 
@@ -47,6 +48,11 @@ def delete_unreferenced_files(keys: list[str] | None = None) -> None:
     statement = delete(StoredFile).where(StoredFile.key.in_(unreferenced_keys))
     for key in db.session.scalars(statement.returning(StoredFile.key)):
         delete_file_directory(key)
+
+
+@define_task(schedule=timedelta(hours=1))
+def delete_unfinished_uploads() -> None:
+    delete_reservations_before(get_current_time() - UNATTACHED_RETENTION)
 
 
 def enqueue_file_cleanup(keys: Iterable[str | None]) -> None:

@@ -3,7 +3,8 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Uuid, any_, bindparam, delete, func, insert, select
+from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
 
 from sallang.bookings.models import Booking, BookingStatus, has_status
 from sallang.core.database import db, fetch_rows
@@ -15,22 +16,25 @@ from sallang.notifications.recipients import DOG_MEMBERS
 from sallang.notifications.service import notify_users
 from sallang.notifications.types import NotificationType
 
-# A dog that is groomed during a stay has two bookings. The stay starts first and sorts last.
-SELECT_CHECKED_IN_BOOKINGS = (
-    select(Booking.dog_id, Booking.id)
+SHARED_COLUMNS = [
+    column
+    for column in Media.__table__.columns
+    if column.name not in ("id", "dog_id", "booking_id")
+]
+# A dog that is groomed during a stay has two bookings, of which the stay starts first.
+SELECT_NEW_TAGS = (
+    select(func.gen_random_uuid(), Booking.dog_id, Booking.id)
+    .add_columns(*(bindparam(f"new_{column.name}", type_=column.type) for column in SHARED_COLUMNS))
     .where(has_status(BookingStatus.CHECKED_IN))
-    .where(Booking.dog_id.in_(bindparam("dog_ids", expanding=True)))
-    .order_by(Booking.start_at.desc())
+    .where(Booking.dog_id == any_(bindparam("dog_ids", type_=ARRAY(Uuid))))
+    .ext(distinct_on(Booking.dog_id))
+    .order_by(Booking.dog_id, Booking.start_at)
 )
-
-
-def get_checked_in_booking_ids(dog_ids: Collection[UUID]) -> dict[UUID, UUID]:
-    """Map each dog's id to its booking's id, or refuse if any dog is not checked in."""
-    rows = fetch_rows(SELECT_CHECKED_IN_BOOKINGS, {"dog_ids": list(dog_ids)})
-    booking_ids = {row.dog_id: row.id for row in rows}
-    if absent_ids := [str(dog_id) for dog_id in dog_ids if dog_id not in booking_ids]:
-        raise ConflictError("dog_not_checked_in", "Dog not checked in", {"dogIds": absent_ids})
-    return booking_ids
+INSERT_TAGS = (
+    insert(Media)
+    .from_select(["id", "dog_id", "booking_id", *SHARED_COLUMNS], SELECT_NEW_TAGS)
+    .returning(Media.dog_id, Media.status, Media.batch_id, Media.storage_key)
+)
 
 
 def notify_members(media_rows: Sequence[Media]) -> None:
@@ -46,23 +50,12 @@ def notify_members(media_rows: Sequence[Media]) -> None:
 
 
 def add_tags(template: Media, dog_ids: Collection[UUID]) -> None:
-    """Insert a copy of `template` for each of `dog_ids`."""
-    media_rows = [
-        Media(
-            dog_id=dog_id,
-            booking_id=booking_id,
-            uploader_id=template.uploader_id,
-            kind=template.kind,
-            status=template.status,
-            storage_key=template.storage_key,
-            batch_id=template.batch_id,
-            duration_sec=template.duration_sec,
-            created_at=template.created_at,
-        )
-        for dog_id, booking_id in get_checked_in_booking_ids(dog_ids).items()
-    ]
-    db.session.add_all(media_rows)
-    db.session.flush()
+    """Insert a copy of `template` for each of `dog_ids`, or refuse if any is not checked in."""
+    values = {f"new_{column.name}": getattr(template, column.name) for column in SHARED_COLUMNS}
+    media_rows = fetch_rows(INSERT_TAGS, {**values, "dog_ids": list(dog_ids)})
+    tagged_ids = {media.dog_id for media in media_rows}
+    if absent_ids := [str(dog_id) for dog_id in dog_ids if dog_id not in tagged_ids]:
+        raise ConflictError("dog_not_checked_in", "Dog not checked in", {"dogIds": absent_ids})
     notify_members(media_rows)
 
 

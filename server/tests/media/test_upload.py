@@ -1,3 +1,4 @@
+from datetime import timedelta
 from functools import partial
 from unittest.mock import Mock
 
@@ -70,6 +71,13 @@ def test_upload_media_stores_one_file_for_several_dogs(
 
     assert len(response.json["items"]) == 2
     assert list_stored_files(media_directory) == ["display.jpg", "thumbnail.webp"]
+
+
+def test_upload_media_during_grooming_belongs_to_the_stay(staff, dog, booking, commit):
+    start_at = booking.start_at + timedelta(hours=1)
+    commit(insert_booking, dog.id, "checked_in", "grooming", start_at)
+
+    assert [item["service"] for item in post_media(staff, [dog]).json["items"]] == ["daycare"]
 
 
 def test_concurrent_uploads_of_one_batch_push_once_per_dog(
