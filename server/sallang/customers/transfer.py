@@ -22,10 +22,16 @@ def transfer_bones(customer_id: UUID, user_id: UUID) -> None:
         grant_bones(user_id, grant.amount, grant.reason, grant.source_id)
 
 
-def transfer_customer(customer_id: UUID, user_id: UUID) -> None:
+def lock_customer_for_transfer(customer_id: UUID) -> None:
+    """Call this before locking the invite: reissuing one also locks the customer first."""
     lock_bookings(Booking.user_id == customer_id)
     # FOR UPDATE also blocks new bookings, dogs and notes that would refer to the customer.
-    customer = db.session.get_one(User, customer_id, with_for_update=True)
+    db.session.execute(select(User.id).filter_by(id=customer_id).with_for_update())
+
+
+def transfer_customer(customer_id: UUID, user_id: UUID) -> None:
+    """The caller has called `lock_customer_for_transfer`."""
+    customer = db.session.get_one(User, customer_id)
     transfer_bookings(customer_id, user_id)
     db.session.execute(update(DogMember).filter_by(user_id=customer_id).values(user_id=user_id))
     db.session.execute(

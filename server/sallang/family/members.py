@@ -26,7 +26,10 @@ SELECT_MEMBERS = (
 )
 SELECT_OPEN_INVITES = (
     select(Invite.id, Invite.code, Invite.expires_at)
-    .add_columns(func.array_agg(aggregate_order_by(Dog.name, Dog.created_at)).label("dog_names"))
+    .add_columns(
+        func.array_agg(aggregate_order_by(Dog.id, Dog.created_at, Dog.id)).label("dog_ids"),
+        func.array_agg(aggregate_order_by(Dog.name, Dog.created_at, Dog.id)).label("dog_names"),
+    )
     .join_from(Invite, InviteDog)
     .join(Dog)
     .where(

@@ -20,6 +20,7 @@ class FamilyInvite(ResponseSchema):
     id: UUID
     code: str
     expires_at: datetime
+    dog_ids: list[UUID]
     dog_names: list[str]
 
 
@@ -29,6 +30,7 @@ class AcceptedInvite(ResponseSchema):
 
 
 class FamilyMember(ResponseSchema):
+    dog_id: UUID
     user_id: UUID
     display_name: str
     role: DogMemberRole

@@ -31,10 +31,12 @@ ATTEMPT_WINDOW = timedelta(hours=1)
 
 INSERT_INVITE = insert(Invite).on_conflict_do_nothing(index_elements=["code"]).returning(Invite)
 LOCK_USER = select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+HAS_CODE = Invite.code == bindparam("code")
 SELECT_ATTEMPTS_AND_INVITE = select(
     func.count(),
     func.min(InviteAttempt.created_at),
-    select(Invite.id).where(Invite.code == bindparam("code")).scalar_subquery(),
+    select(Invite.id).where(HAS_CODE).scalar_subquery(),
+    select(Invite.customer_id).where(HAS_CODE).scalar_subquery(),
 ).where(
     InviteAttempt.user_id == bindparam("user_id"),
     InviteAttempt.created_at > bindparam("window_start"),
@@ -48,6 +50,13 @@ SELECT_DOGS = (
     .where(Dog.id == any_(bindparam("dog_ids", type_=ARRAY(Uuid))))
     .order_by(Dog.created_at)
 )
+
+
+@dataclass(frozen=True)
+class InviteReference:
+    id: UUID
+    # Set for an owner invite. The caller locks this customer before it redeems the invite.
+    customer_id: UUID | None
 
 
 @dataclass(frozen=True)
@@ -75,9 +84,12 @@ def create_family_invite(user: CurrentUser, dog_ids: list[UUID]) -> FamilyInvite
         raise InvalidInputError("virtual_dog", "dogIds includes a virtual dog", field="dogIds")
     invite = insert_invite(user.id)
     db.session.add_all(InviteDog(invite_id=invite.id, dog_id=dog.id) for dog in dogs)
-    dog_names = [dog.name for dog in dogs]
     return FamilyInvite(
-        id=invite.id, code=invite.code, expires_at=invite.expires_at, dog_names=dog_names
+        id=invite.id,
+        code=invite.code,
+        expires_at=invite.expires_at,
+        dog_ids=[dog.id for dog in dogs],
+        dog_names=[dog.name for dog in dogs],
     )
 
 
@@ -96,12 +108,12 @@ def revoke_invite(user_id: UUID, invite_id: UUID) -> None:
     db.session.delete(invite)
 
 
-def find_invite_id(user_id: UUID, code: str) -> UUID | None:
+def find_invite(user_id: UUID, code: str) -> InviteReference | None:
     """Look up `code` and record a miss. The lock serializes one user's concurrent guesses."""
     fetch_rows(LOCK_USER, {"user_id": user_id})
     window_start = get_current_time() - ATTEMPT_WINDOW
     parameters = {"user_id": user_id, "window_start": window_start, "code": code}
-    attempt_count, first_attempt_at, invite_id = db.session.execute(
+    attempt_count, first_attempt_at, invite_id, customer_id = db.session.execute(
         SELECT_ATTEMPTS_AND_INVITE, parameters
     ).one()
     if attempt_count >= MAX_FAILED_ATTEMPTS:
@@ -109,19 +121,26 @@ def find_invite_id(user_id: UUID, code: str) -> UUID | None:
         raise RateLimitError(f"{MAX_FAILED_ATTEMPTS} wrong codes per hour", retry_after_sec)
     if invite_id is None:
         db.session.add(InviteAttempt(user_id=user_id))
-    return invite_id
+        return None
+    return InviteReference(invite_id, customer_id)
 
 
 def create_invalid_code_error() -> InvalidInputError:
     return InvalidInputError("invalid_invite_code", "code matches no invite", field="code")
 
 
-def lock_usable_invite(user_id: UUID, code: str) -> Invite:
+def resolve_invite_code(user_id: UUID, code: str) -> InviteReference:
     enforce_rate_limit("redeem_invite", "200/hour", request.remote_addr)
     # A failed attempt is committed although the request is refused.
     with transaction():
-        invite_id = find_invite_id(user_id, code)
-    invite = db.session.get(Invite, invite_id, with_for_update=True) if invite_id else None
+        reference = find_invite(user_id, code)
+    if reference is None:
+        raise create_invalid_code_error()
+    return reference
+
+
+def lock_usable_invite(invite_id: UUID) -> Invite:
+    invite = db.session.get(Invite, invite_id, with_for_update=True)
     if invite is None:
         raise create_invalid_code_error()
     if invite.used_by_id:
@@ -147,8 +166,8 @@ def add_family_member(user_id: UUID, invite_id: UUID) -> list[UUID]:
     return joined_dog_ids
 
 
-def redeem_invite(user: CurrentUser, code: str) -> RedeemedInvite:
-    invite = lock_usable_invite(user.id, code)
+def redeem_invite(user: CurrentUser, invite_id: UUID) -> RedeemedInvite:
+    invite = lock_usable_invite(invite_id)
     invite.used_by_id = user.id
     db.session.flush()
     if invite.customer_id is None:

@@ -3,10 +3,12 @@ from functools import partial
 from uuid import UUID
 
 import pytest
+from sqlalchemy import select
 
 from dev.booking_factories import insert_booking
 from dev.factories import insert_dog
-from tests.support.concurrency import run_concurrently
+from sallang.users.models import User
+from tests.support.concurrency import run_blocked_in_order, run_concurrently
 from tests.support.media import post_media
 
 CUSTOMER = {"displayName": "Junghee", "contactPhone": "010-2000-7788"}
@@ -121,3 +123,16 @@ def test_new_owner_invite_replaces_the_previous_one(staff, owner, code, customer
     staff.post(f"/staff/customers/{customer_id}/owner-invite")
 
     assert accept_invite(owner, code).json["code"] == "invalid_invite_code"
+
+
+def test_redeeming_during_a_reissue_is_refused_without_a_deadlock(
+    engine, staff, owner, code, customer_id
+):
+    lock_customer = select(User.id).filter_by(id=UUID(customer_id)).with_for_update()
+    reissue = partial(staff.post, f"/staff/customers/{customer_id}/owner-invite")
+
+    responses = run_blocked_in_order(
+        engine, lock_customer, [reissue, partial(accept_invite, owner, code)]
+    )
+
+    assert [response.status_code for response in responses] == [201, 422]
