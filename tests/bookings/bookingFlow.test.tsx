@@ -132,6 +132,18 @@ test('staff move a stay to new dates with its times', async () => {
   });
 });
 
+test('staff are told that a move to dates without vouchers returns the voucher', async () => {
+  const plan = { estimate: DAYCARE_ESTIMATE, fullDates: [], returnsVoucher: true };
+  mockApi('POST /bookings/:bookingId/reschedule-estimate', plan);
+  await renderRoute('/bookings/booking-1/reschedule', { user: buildUser({ role: 'staff' }) });
+  await press('checkbox', 'Wednesday, 17 March');
+  await press('checkbox', 'Thursday, 18 March');
+
+  await press('button', 'Review');
+
+  expect(await screen.findByText(/The voucher goes back to the guardian/)).toBeOnTheScreen();
+});
+
 if (Platform.OS === 'android') {
   test('the back button leaves a screen that a notification opened above the flow', async () => {
     const app = await reviewDaycare();

@@ -30,14 +30,16 @@ from sallang.bookings.transitions import (
     create_overlap_error,
     lock_visible_booking,
     require_source_status,
+    return_voucher,
 )
 from sallang.core.clock import get_current_time, to_venue_date
 from sallang.core.database import fetch_rows, translate_constraint_violation
 from sallang.core.errors import ConflictError, NotFoundError
-from sallang.pricing.rules import calculate_estimate
+from sallang.pricing.rules import calculate_estimate, list_charged_dates
 from sallang.pricing.service import get_dog_price
 from sallang.users.access import CurrentUser
 from sallang.venue.models import ServiceCapacity
+from sallang.venue.rules import ServiceSchedule
 
 LOCK_BOOKING_CAPACITY = (
     select(ServiceCapacity.service)
@@ -60,6 +62,12 @@ def translate_overlap(record: BookingWithDog, start_at: datetime) -> Iterator[No
         translate_constraint_violation(SESSION_OVERLAP_CONSTRAINT, error),
     ):
         yield
+
+
+def can_keep_voucher(schedule: ServiceSchedule, current_period: Period, period: Period) -> bool:
+    dates = set(list_charged_dates(schedule.service, *period))
+    added_dates = dates.difference(list_charged_dates(schedule.service, *current_period))
+    return all(schedule.get_override(day).accepts_vouchers for day in added_dates)
 
 
 def plan_reschedule(
@@ -85,9 +93,13 @@ def plan_reschedule(
     require_open_dates(schedule, added_counts)
 
     price = get_dog_price(booking.service, dog.weight_kg, dog.breed)
-    estimate = calculate_estimate(price, schedule, *period, has_voucher=bool(booking.voucher_id))
-    full_dates = occupancy.list_full_dates(added_counts)
-    return period, RescheduleEstimate(estimate=estimate, full_dates=full_dates)
+    has_voucher = booking.voucher_id is not None
+    keeps_voucher = has_voucher and can_keep_voucher(schedule, current_period, period)
+    return period, RescheduleEstimate(
+        estimate=calculate_estimate(price, schedule, *period, has_voucher=keeps_voucher),
+        full_dates=occupancy.list_full_dates(added_counts),
+        returns_voucher=has_voucher and not keeps_voucher,
+    )
 
 
 def reschedule_booking(record: BookingWithDog, actor_id: UUID, request: RescheduleRequest) -> None:
@@ -95,6 +107,8 @@ def reschedule_booking(record: BookingWithDog, actor_id: UUID, request: Reschedu
     period, plan = plan_reschedule(record, request)
     if not request.override_capacity:
         require_capacity(plan.full_dates)
+    if plan.returns_voucher:
+        return_voucher(booking)
     with translate_overlap(record, period.start_at):
         if period.start_at != booking.start_at:
             booking.reminded_at = None

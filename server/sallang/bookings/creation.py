@@ -4,14 +4,16 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import make_transient_to_detached
 
-from sallang.bookings.models import Booking, BookingStatus
+from sallang.bookings.models import Booking, BookingStatus, has_status
 from sallang.bookings.notifications import notify_staff_of_request
 from sallang.bookings.occupancy import require_capacity
 from sallang.bookings.planning import BookingPlan, plan_bookings
 from sallang.bookings.queries import BookingWithDog
+from sallang.bookings.rules import MAX_REQUESTED_UNIT_COUNT
 from sallang.bookings.schemas import BookingRequest, CustomerBookingRequest
 from sallang.bookings.transitions import (
     check_in_booking,
@@ -20,12 +22,25 @@ from sallang.bookings.transitions import (
 )
 from sallang.core.clock import get_current_time
 from sallang.core.database import Model, db
+from sallang.core.errors import ConflictError
 from sallang.rewards.vouchers import reserve_voucher
 from sallang.users.access import CurrentUser
 
 BOOKINGS_TABLE = Model.metadata.tables[Booking.__tablename__]
+SUM_REQUESTED_UNITS = select(
+    func.coalesce(func.sum(Booking.calculated_estimate["unitCount"].as_integer()), 0)
+).where(
+    has_status(BookingStatus.REQUESTED),
+    Booking.user_id == bindparam("owner_id"),
+    Booking.service == bindparam("requested_service"),
+)
 # A row that violates an overlap constraint is skipped, which identifies its dog and date.
-INSERT_BOOKINGS = insert(BOOKINGS_TABLE).on_conflict_do_nothing().returning(BOOKINGS_TABLE.c.id)
+# The sum saves a statement. It runs under the capacity lock and omits the inserted rows.
+INSERT_BOOKINGS = (
+    insert(BOOKINGS_TABLE)
+    .on_conflict_do_nothing()
+    .returning(BOOKINGS_TABLE.c.id, SUM_REQUESTED_UNITS.scalar_subquery().label("unit_count"))
+)
 
 
 def build_booking_rows(
@@ -57,6 +72,17 @@ def build_booking_rows(
     ]
 
 
+def enforce_request_limit(plan: BookingPlan, previous_unit_count: int) -> None:
+    unit_count = previous_unit_count + sum(item.estimate.unit_count for item in plan.bookings)
+    if unit_count > MAX_REQUESTED_UNIT_COUNT:
+        raise ConflictError(
+            "request_limit_reached",
+            f"user {plan.owner_id} would have {unit_count} requested units, "
+            f"more than {MAX_REQUESTED_UNIT_COUNT}",
+            {"maxUnitCount": MAX_REQUESTED_UNIT_COUNT},
+        )
+
+
 def insert_bookings(
     plan: BookingPlan, request: BookingRequest, booked_by_id: UUID | None = None
 ) -> list[BookingWithDog]:
@@ -64,7 +90,9 @@ def insert_bookings(
     if request.voucher_id:
         reserve_voucher(plan.owner_id, request.voucher_id, request.service)
     rows = build_booking_rows(plan, request, booked_by_id, get_current_time())
-    inserted_ids = set(db.session.scalars(INSERT_BOOKINGS, rows))
+    parameters = {"owner_id": plan.owner_id, "requested_service": request.service}
+    inserted_rows = db.session.execute(INSERT_BOOKINGS, [row | parameters for row in rows]).all()
+    inserted_ids = {row.id for row in inserted_rows}
     records = [
         BookingWithDog(Booking(**row), planned.dog)
         for row, planned in zip(rows, plan.bookings, strict=True)
@@ -72,6 +100,8 @@ def insert_bookings(
     for record in records:
         if record.booking.id not in inserted_ids:
             raise create_overlap_error(record, record.booking.start_at)
+    if booked_by_id is None:
+        enforce_request_limit(plan, inserted_rows[0].unit_count)
     return records
 
 

@@ -13,6 +13,8 @@ from sallang.bookings.models import (
 
 CANCELLATION_NOTICE = timedelta(hours=24)
 CHECK_OUT_UNDO_WINDOW = timedelta(hours=24)
+# Per account and service: the hours, days, nights or sessions that can await staff's answer.
+MAX_REQUESTED_UNIT_COUNT = 180
 
 
 class Transition(NamedTuple):

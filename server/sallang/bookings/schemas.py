@@ -159,6 +159,9 @@ class BookingEstimate(ResponseSchema):
 class RescheduleEstimate(ResponseSchema):
     estimate: Estimate
     full_dates: list[dt.date]
+    returns_voucher: bool = Field(
+        description="An added date accepts no vouchers, so the estimate omits the voucher."
+    )
 
 
 class BookingSummary(ResponseSchema):

@@ -7,6 +7,7 @@ import pytest
 from dev.reward_factories import insert_voucher
 from tests.support.bookings import (
     advance_booking,
+    build_period,
     create_booking,
     get_error,
     get_voucher_status,
@@ -124,3 +125,35 @@ def test_voucher_is_refused_for_a_stay_across_an_excluded_date(owner, dog, vouch
     response = post_booking(owner, dog, "hotel", voucherId=voucher_id)
 
     assert get_error(response) == (409, "voucher_not_accepted")
+
+
+def test_reschedule_estimate_omits_the_voucher_on_an_excluded_date(staff, booking, commit):
+    commit(insert_special_date, date(2027, 3, 20), accepts_vouchers=False)
+    period = build_period("03-19T10:00", "03-22T18:00")
+
+    plan = post_action(staff, booking, "reschedule-estimate", **period).json
+
+    assert (plan["returnsVoucher"], plan["estimate"]["estimateKrw"]) == (True, 150_000)
+
+
+@pytest.mark.parametrize("status", ["requested", "confirmed"])
+def test_reschedule_to_an_excluded_date_returns_the_voucher(owner, staff, booking, commit, status):
+    advance_booking(staff, booking, status)
+    commit(insert_special_date, date(2027, 3, 20), accepts_vouchers=False)
+    period = build_period("03-19T10:00", "03-22T18:00")
+
+    moved_booking = post_action(staff, booking, "reschedule", **period).json
+
+    assert (moved_booking["voucherId"], moved_booking["estimateKrw"]) == (None, 150_000)
+    assert get_voucher_status(owner) == "active"
+
+
+def test_reschedule_keeps_the_voucher_if_a_booked_date_was_excluded_later(
+    staff, booking, voucher_id, commit
+):
+    commit(insert_special_date, date(2027, 3, 11), accepts_vouchers=False)
+    period = build_period("03-10T10:00", "03-12T18:00")
+
+    moved_booking = post_action(staff, booking, "reschedule", **period).json
+
+    assert (moved_booking["voucherId"], moved_booking["estimateKrw"]) == (voucher_id, 50_000)

@@ -63,6 +63,7 @@ export function RescheduleSheet(props: RescheduleSheetProps) {
         {`${formatDateTime(period.startAt)} – ${formatDateTime(period.endAt)}`}
       </Text>
       <EstimateLines estimate={plan.estimate} />
+      {plan.returnsVoucher && <Notice tone="warning" message={t('reschedule.voucherReturned')} />}
       {overrideCapacity && (
         <Notice
           tone="warning"
