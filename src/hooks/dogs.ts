@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { ApiError } from '@/network/apiError';
 import {
   createDog,
   deleteDog,
@@ -7,6 +8,7 @@ import {
   listDogs,
   updateDog,
   type DogCreate,
+  type DogDetail,
   type DogResponse,
   type DogUpdate,
 } from '@/network/generated';
@@ -35,13 +37,19 @@ export function useIsFamilyOnly(): boolean {
   return dogs.length > 0 && dogs.every((dog) => dog.role === 'family');
 }
 
-/** One dog, for its members and for staff. It starts from the cached list, also offline. */
+/** A virtual dog has no profile or gallery, so their screens treat it as not found. */
+function toRealDog({ weightKg, sizeClass, ...dog }: DogDetail): DogResponse {
+  if (weightKg === null || sizeClass === null) throw new ApiError('not_found', 404);
+  return { ...dog, weightKg, sizeClass };
+}
+
+/** One real dog, for its members and for staff. It starts from the cached list, also offline. */
 export function useDog(dogId: string) {
   const queryClient = useQueryClient();
   const listState = queryClient.getQueryState<DogResponse[]>(dogKeys.list);
   return useQuery({
     queryKey: dogKeys.detail(dogId),
-    queryFn: async () => (await getDog({ path: { dog_id: dogId } })).data,
+    queryFn: async () => toRealDog((await getDog({ path: { dog_id: dogId } })).data),
     initialData: listState?.data?.find((dog) => dog.id === dogId),
     initialDataUpdatedAt: listState?.isInvalidated ? 0 : listState?.dataUpdatedAt,
   });
@@ -59,7 +67,8 @@ function useStoreDog() {
 
 export function useCreateDog() {
   return useApiMutation({
-    mutationFn: async (body: DogCreate, { headers }) => (await createDog({ body, headers })).data,
+    mutationFn: async (body: DogCreate, { headers }) =>
+      toRealDog((await createDog({ body, headers })).data),
     onSuccess: useStoreDog(),
     invalidates: ALL_QUERY_KEYS,
   });
@@ -68,7 +77,7 @@ export function useCreateDog() {
 export function useUpdateDog(dogId: string) {
   return useApiMutation({
     mutationFn: async (body: DogUpdate, { headers }) =>
-      (await updateDog({ path: { dog_id: dogId }, body, headers })).data,
+      toRealDog((await updateDog({ path: { dog_id: dogId }, body, headers })).data),
     onSuccess: useStoreDog(),
     invalidates: ALL_QUERY_KEYS,
   });

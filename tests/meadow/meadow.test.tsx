@@ -100,6 +100,20 @@ test('the link from onboarding creates a virtual dog with the chosen appearance'
   );
 });
 
+test('the virtual dog is deleted after a confirmation', async () => {
+  await renderMeadow({ dogs: [buildMeadowDog({ isVirtual: true })] });
+  mockApi('DELETE /dogs/dog-1');
+  await pressButton('Bori, switch dog');
+  await pressButton('Change appearance');
+  await pressButton('Delete this dog');
+  mockApi('GET /meadow', buildMeadow({ dogs: [] }));
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Bori was deleted')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /virtual dog/ })).toBeOnTheScreen();
+});
+
 test('a purchased decoration appears in the scene', async () => {
   await renderMeadow();
   mockUnreachableServer();

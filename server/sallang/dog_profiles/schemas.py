@@ -38,12 +38,10 @@ class DogUpdate(RequestSchema):
     allows_visitor_posts: bool | None = None
 
 
-class DogResponse(ResponseSchema):
+class DogProfile(ResponseSchema):
     id: UUID
     name: str
     breed: str
-    weight_kg: float
-    size_class: SizeClass
     birth_date: date | None
     sex: DogSex | None
     neutered: bool
@@ -56,9 +54,18 @@ class DogResponse(ResponseSchema):
     can_edit: bool
 
 
-class DogDetail(DogResponse):
-    """`hunger` and `joy` are the current levels of the meadow's meters."""
+class DogResponse(DogProfile):
+    """A real dog."""
 
+    weight_kg: float
+    size_class: SizeClass
+
+
+class DogDetail(DogProfile):
+    """`hunger` and `joy` are the meadow's meters. A virtual dog has no weight or size class."""
+
+    weight_kg: float | None
+    size_class: SizeClass | None
     is_virtual: bool
     hunger: int
     joy: int

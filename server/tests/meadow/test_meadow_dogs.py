@@ -69,3 +69,21 @@ def test_get_meadow_runs_four_statements_for_any_dog_count(owner, create_dog, re
         owner.get("/meadow")
 
     assert len(statements) == 4
+
+
+def test_get_dog_returns_own_virtual_dog_without_weight(owner):
+    dog = owner.get(f"/dogs/{create_virtual_dog(owner).json['id']}").json
+
+    assert (dog["isVirtual"], dog["hunger"], dog["weightKg"]) == (True, 50, None)
+
+
+def test_get_dog_returns_404_to_staff_for_a_virtual_dog(owner, staff):
+    assert staff.get(f"/dogs/{create_virtual_dog(owner).json['id']}").status_code == 404
+
+
+def test_deleting_the_virtual_dog_allows_a_new_one(owner):
+    owner.delete(f"/dogs/{create_virtual_dog(owner).json['id']}")
+
+    create_virtual_dog(owner, name="Dubu")
+
+    assert [dog["name"] for dog in owner.get("/meadow").json["dogs"]] == ["Dubu"]

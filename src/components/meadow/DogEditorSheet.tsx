@@ -12,6 +12,7 @@ import type { MeadowDog } from '@/network/generated';
 import { virtualDogNameSchema } from '@/validation/meadow';
 
 import { AppearancePicker } from './AppearancePicker';
+import { DeleteVirtualDogButton } from './DeleteVirtualDogButton';
 
 interface DogEditorSheetProps {
   meadow: MeadowState;
@@ -66,6 +67,7 @@ export function DogEditorSheet({ meadow, dog, onClose, onSaved }: DogEditorSheet
           onSubmitEditing={() => save()}
         />
       )}
+      {dog?.isVirtual && <DeleteVirtualDogButton dog={dog} onDeleted={onClose} />}
     </Sheet>
   );
 }
