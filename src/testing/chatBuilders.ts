@@ -14,6 +14,7 @@ export function buildChatMessage(
     isFromStaff: false,
     topic: 'grooming',
     text: 'Is Friday free?',
+    imageKey: null,
     image: null,
     booking: null,
     sentAt: '2027-03-01T08:30:00+09:00',

@@ -21,6 +21,8 @@ export function buildMediaItem(overrides: Partial<MediaItem> = {}): MediaItem {
   return {
     id: 'media-1',
     dogId: 'bori',
+    bookingId: 'booking-1',
+    uploaderId: 'staff-1',
     service: 'daycare',
     kind: 'photo',
     status: 'ready',

@@ -13,10 +13,14 @@ export function buildPost(overrides: Partial<PostResponse> = {}): PostResponse {
   return {
     id: 'post-1',
     board: 'community',
+    authorId: 'user-2',
     author: buildAuthor(),
+    dogId: null,
     dog: null,
+    hidden: false,
     isVisitorPost: false,
     body: 'Any tips for a first bath?',
+    imageKeys: [],
     images: [],
     likeCount: 2,
     isLiked: false,
@@ -31,6 +35,7 @@ export function buildComment(overrides: Partial<CommentResponse> = {}): CommentR
   return {
     id: 'comment-1',
     postId: 'post-1',
+    authorId: 'user-2',
     author: buildAuthor(),
     body: 'Use warm water.',
     createdAt: '2027-02-28T23:45:00Z',

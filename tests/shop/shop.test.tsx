@@ -9,6 +9,7 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({}
 const BALL: ShopItemResponse = {
   id: 'ball',
   name: 'Ball',
+  imageUrl: null,
   image: null,
   priceKrw: 9000,
   linkUrl: 'https://shop.example.com/ball',

@@ -72,6 +72,7 @@ class ChatMessageResponse(ResponseSchema):
     is_from_staff: bool
     topic: ChatTopic
     text: str | None
+    image_key: str | None
     image: StoredImage | None
     booking: ChatBooking | None
     sent_at: datetime

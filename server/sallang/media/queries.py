@@ -32,6 +32,7 @@ VARIANT_BY_KIND = {MediaKind.PHOTO: FileVariant.DISPLAY, MediaKind.VIDEO: FileVa
 
 SELECT_ITEMS = (
     select(Media.id, Media.dog_id, Media.kind, Media.status, Media.storage_key)
+    .add_columns(Media.booking_id, Media.uploader_id)
     .add_columns(Media.duration_sec, Media.created_at, Booking.service)
     .add_columns(StoredFile.thumbhash, StoredFile.width, StoredFile.height)
     .join_from(Media, StoredFile)
@@ -109,6 +110,8 @@ def build_media_item(row: Any) -> MediaItem:
     return MediaItem(
         id=row.id,
         dog_id=row.dog_id,
+        booking_id=row.booking_id,
+        uploader_id=row.uploader_id,
         service=row.service,
         kind=row.kind,
         status=row.status,

@@ -32,6 +32,8 @@ class MediaUpload(MediaTagUpdate):
 class MediaItem(ResponseSchema):
     id: UUID
     dog_id: UUID
+    booking_id: UUID | None
+    uploader_id: UUID | None
     service: Service | None
     kind: MediaKind
     status: MediaStatus

@@ -41,6 +41,7 @@ def build_comment_response(comment: Any, author: Author) -> CommentResponse:
     return CommentResponse(
         id=comment.id,
         post_id=comment.post_id,
+        author_id=author.id,
         author=author,
         body=comment.body,
         created_at=comment.created_at,

@@ -71,10 +71,14 @@ class PostCreate(PostUpdate):
 class PostResponse(ResponseSchema):
     id: UUID
     board: Board
+    author_id: UUID
     author: Author
+    dog_id: UUID | None
     dog: PostDog | None
     is_visitor_post: bool
+    hidden: bool
     body: str
+    image_keys: list[str]
     images: list[StoredImage]
     like_count: int
     is_liked: bool
@@ -94,6 +98,7 @@ class CommentRequest(RequestSchema):
 class CommentResponse(ResponseSchema):
     id: UUID
     post_id: UUID
+    author_id: UUID
     author: Author
     body: str
     created_at: datetime
@@ -110,6 +115,9 @@ class ReportCreate(RequestSchema):
 
 class ReportResponse(ResponseSchema):
     id: UUID
+    post_id: UUID | None
+    comment_id: UUID | None
+    reporter_id: UUID
     reason: str
 
 

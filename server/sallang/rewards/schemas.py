@@ -10,6 +10,7 @@ from sallang.rewards.rules import calculate_voucher_status
 
 class VoucherResponse(ResponseSchema):
     id: UUID
+    user_id: UUID
     service: VoucherService | None
     status: VoucherStatus
     code: str

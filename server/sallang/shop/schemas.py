@@ -52,6 +52,7 @@ class ShopItemOrder(RequestSchema):
 class ShopItemResponse(ResponseSchema):
     id: UUID
     name: str
+    image_url: str | None
     image: StoredImage | None
     price_krw: int
     link_url: str

@@ -32,7 +32,8 @@ UPDATE_ORDER = (
 
 def build_item_response(row: Any) -> ShopItemResponse:
     image = build_stored_image(row) if row.image_key else None
-    return ShopItemResponse.model_validate(row._asdict() | {"image": image})
+    image_fields = {"image": image, "image_url": image.url if image else None}
+    return ShopItemResponse.model_validate(row._asdict() | image_fields)
 
 
 def list_items(*, includes_hidden: bool) -> list[ShopItemResponse]:
