@@ -4,6 +4,8 @@ export const STORAGE_KEYS = {
   session: 'dev.session',
   isToolbarHidden: 'dev.isToolbarHidden',
   notificationPermission: 'dev.notificationPermission',
+  /** Denies the camera and the photo library. */
+  isMediaDenied: 'dev.isMediaDenied',
   fontScale: 'dev.fontScale',
   deviceEvents: 'dev.deviceEvents',
 };

@@ -1,5 +1,6 @@
 import type { Adapters } from '@/device/adapters';
 
+import { fakeCameraPermission } from './fakeCameraPermission';
 import { fakeCrashReporter } from './fakeCrashReporter';
 import { fakeDateTimePicker } from './fakeDateTimePicker';
 import { fakeFileParts } from './fakeFileParts';
@@ -13,6 +14,7 @@ import { fakeUploadFileStore } from './fakeUploadFileStore';
 
 export function createFakeAdapters(): Adapters {
   return {
+    cameraPermission: fakeCameraPermission,
     crashReporter: fakeCrashReporter,
     dateTimePicker: fakeDateTimePicker,
     fileParts: fakeFileParts,

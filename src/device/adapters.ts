@@ -1,3 +1,4 @@
+import type { CameraPermission } from './cameraPermission';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePicker } from './dateTimePicker';
 import type { FileParts } from './fileParts';
@@ -11,6 +12,7 @@ import type { UploadFileStore } from './uploadFileStore';
 
 /** The phone's facilities. The entry point passes an implementation to `registerApp`. */
 export interface Adapters {
+  cameraPermission: CameraPermission;
   crashReporter: CrashReporter;
   dateTimePicker: DateTimePicker;
   fileParts: FileParts;

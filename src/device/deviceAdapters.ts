@@ -1,4 +1,5 @@
 import type { Adapters } from './adapters';
+import { cameraPermission } from './cameraPermission';
 import { crashReporter } from './crashReporter';
 import { dateTimePicker } from './dateTimePicker';
 import { fileParts } from './fileParts';
@@ -12,6 +13,7 @@ import { uploadFileStore } from './uploadFileStore';
 
 export function createDeviceAdapters(): Adapters {
   return {
+    cameraPermission,
     crashReporter,
     dateTimePicker,
     fileParts,

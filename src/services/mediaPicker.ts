@@ -3,7 +3,6 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
   VideoExportPreset,
   type ImagePickerAsset,
   type ImagePickerOptions,
@@ -46,10 +45,9 @@ function toPickedFile(asset: ImagePickerAsset): PickedFile {
   };
 }
 
-/** Resolves to no files when the user cancels. Only the camera needs a permission. */
-export async function pickFiles(request: PickRequest): Promise<PickedFile[] | 'denied'> {
+/** Resolves to no files when the user cancels. The camera's permission must be granted first. */
+export async function pickFiles(request: PickRequest): Promise<PickedFile[]> {
   const { source, mediaTypes, maxCount } = request;
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
   const options: ImagePickerOptions = {
     mediaTypes,
     videoExportPreset: VideoExportPreset.H264_1280x720,

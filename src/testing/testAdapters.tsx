@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 
 import type { Adapters } from '@/device/adapters';
+import { cameraPermission } from '@/device/cameraPermission';
 import type { DateTimePickerProps } from '@/device/dateTimePicker';
 import { fileParts } from '@/device/fileParts';
 import type { TokenStorage } from '@/device/tokenStorage';
@@ -26,6 +27,7 @@ function Picker({ mode, value, onChange }: DateTimePickerProps) {
 /** Adapters whose methods are Jest mocks. */
 export function createTestAdapters(overrides: Partial<Adapters> = {}): Adapters {
   return {
+    cameraPermission,
     crashReporter: { setEnabled: jest.fn(async () => {}), recordError: jest.fn() },
     dateTimePicker: { presentation: 'inline', Picker },
     fileParts,

@@ -1,5 +1,6 @@
 import { confirmAction } from '@/components/ui';
 import { showToast } from '@/design';
+import type { Adapters } from '@/device/adapters';
 import type { SystemSettings } from '@/device/systemSettings';
 import { i18n } from '@/i18n';
 import { pickFiles, type PickedFile, type PickRequest } from '@/services/mediaPicker';
@@ -17,11 +18,12 @@ export async function offerSettings(reason: string, systemSettings: SystemSettin
 /** `pickFiles`, with a denied permission or a picker failure explained to the user. */
 export async function pickFilesWithPermission(
   request: PickRequest,
-  systemSettings: SystemSettings,
+  { cameraPermission, systemSettings }: Adapters,
 ): Promise<PickedFile[]> {
   try {
-    const files = await pickFiles(request);
-    if (files !== 'denied') return files;
+    const isAllowed =
+      request.source === 'library' || (await cameraPermission.request()) === 'granted';
+    if (isAllowed) return await pickFiles(request);
     await offerSettings(i18n.t('media:picker.cameraReason'), systemSettings);
   } catch {
     showToast(i18n.t('media:picker.failed'), 'error');

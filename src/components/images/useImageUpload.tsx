@@ -28,7 +28,7 @@ interface ImageUpload {
 /** Uploads profile, post, chat and shop images. Failures are shown as a toast. */
 export function useImageUpload(): ImageUpload {
   const { t } = useTranslation('media');
-  const { fileParts, systemSettings } = useAdapters();
+  const adapters = useAdapters();
   const [sourcePrompt, setSourcePrompt] = useState<{ resolve: (source?: Source) => void }>();
   const [pendingFiles, setPendingFiles] = useState<PickedFile[]>([]);
 
@@ -37,7 +37,7 @@ export function useImageUpload(): ImageUpload {
     setPendingFiles(files);
     for (const pickedFile of files) {
       try {
-        const body = { file: await fileParts.create(await prepareUpload(pickedFile)) };
+        const body = { file: await adapters.fileParts.create(await prepareUpload(pickedFile)) };
         images.push(await sendMultipart((options) => uploadImage({ body, ...options })));
       } catch (error) {
         showToast(getErrorMessage(error), 'error');
@@ -55,7 +55,7 @@ export function useImageUpload(): ImageUpload {
     const source = await new Promise<Source | undefined>((resolve) => setSourcePrompt({ resolve }));
     if (!source) return [];
     const request: PickRequest = { source, mediaTypes: ['images'], maxCount };
-    return uploadFiles(await pickFilesWithPermission(request, systemSettings));
+    return uploadFiles(await pickFilesWithPermission(request, adapters));
   }
 
   function closeSheet(): void {

@@ -17,7 +17,7 @@ const MAX_SELECTION_COUNT = 100;
 /** The upload screen's unsent selection. `onQueued` follows a successful `send`. */
 export function useUploadDraft(initialDogId: string | undefined, onQueued: () => void) {
   const { t } = useTranslation('media');
-  const { systemSettings } = useAdapters();
+  const adapters = useAdapters();
   const targets = useUploadTargets();
   const [draft, dispatch] = useReducer(
     reduceDraft<PickedFile>,
@@ -43,7 +43,7 @@ export function useUploadDraft(initialDogId: string | undefined, onQueued: () =>
 
   async function pick(source: PickRequest['source'], mediaTypes: MediaType[]) {
     const request = { source, mediaTypes, maxCount: MAX_SELECTION_COUNT };
-    const pickedFiles = await pickFilesWithPermission(request, systemSettings);
+    const pickedFiles = await pickFilesWithPermission(request, adapters);
     if (pickedFiles.some(({ isTooLong }) => isTooLong)) {
       showToast(t('errors.video_too_long', { maxDurationSec: MAX_VIDEO_DURATION_SEC }), 'error');
     }
