@@ -6,6 +6,7 @@ import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerApp } from '@/registerApp';
 
 import { createFakeAdapters } from './adapters';
+import { exposeAutomationApi } from './automation';
 import { applyBrowserPolyfills } from './browserPolyfills';
 import { emulateFontScale } from './fontScale';
 import { STORAGE_KEYS } from './storageKeys';
@@ -19,6 +20,7 @@ const apiUrl =
 const fontScale = localStorage.getItem(STORAGE_KEYS.fontScale);
 
 applyBrowserPolyfills();
+exposeAutomationApi();
 if (fontScale) emulateFontScale(Number(fontScale));
 
 // Skia reads the CanvasKit global when a route imports it, so it must be loaded first.

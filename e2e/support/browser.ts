@@ -30,14 +30,18 @@ export interface AppState {
   notificationPermission?: 'granted' | 'denied' | 'undetermined';
 }
 
-/** Fills the app's storage before its first start. A reload keeps what the app stored since. */
-export async function seedAppStorage(context: BrowserContext, state: AppState): Promise<void> {
-  const entries = {
+export function buildStorageEntries(state: AppState): Record<string, string> {
+  return {
     [STORAGE_KEYS.apiUrl]: state.apiUrl,
     [STORAGE_KEYS.isToolbarHidden]: 'true',
     [STORAGE_KEYS.notificationPermission]: state.notificationPermission ?? 'granted',
     [STORAGE_KEYS.session]: state.session ? JSON.stringify(state.session) : '',
   };
+}
+
+/** Fills the app's storage before its first start. A reload keeps what the app stored since. */
+export async function seedAppStorage(context: BrowserContext, state: AppState): Promise<void> {
+  const entries = buildStorageEntries(state);
   await context.addInitScript((initialEntries) => {
     if (location.protocol === 'http:' && localStorage.length === 0) {
       Object.assign(localStorage, initialEntries);

@@ -10,18 +10,41 @@ export type RouteLogin = TestLogin | 'new' | 'none';
 export interface AppRoute {
   /** The path with its parameters in brackets, such as `/dogs/[dogId]/edit`. */
   pattern: string;
-  login: RouteLogin;
+  login: Extract<RouteLogin, 'none' | 'new' | 'guardian' | 'admin'>;
 }
 
-/** For each route parameter, the list endpoint whose first item supplies a value. */
-const LIST_PATH_BY_PARAMETER: Record<string, string> = {
-  bookingId: '/bookings',
-  customerId: '/staff/customers',
-  dogId: '/dogs',
-  itemId: '/staff/shop-items',
-  mediaId: '/dogs/[dogId]/media',
-  postId: '/posts?board=community',
-  threadId: '/staff/chat-threads',
+/** The accounts whose lists supply parameter values. `admin` reads the paths under /staff. */
+export type ListClients = Record<'guardian' | 'admin', ApiClient>;
+
+interface ParameterSource {
+  listPath: string;
+  /** Selects the item that supplies the value; the default is the first. */
+  isMatch?: (item: any, userId: string) => boolean;
+}
+
+const PARAMETER_SOURCES: Record<string, ParameterSource> = {
+  bookingId: { listPath: '/bookings' },
+  confirmedBookingId: {
+    listPath: '/bookings',
+    isMatch: ({ status, service }) => status === 'confirmed' && service === 'hotel',
+  },
+  requestedBookingId: { listPath: '/bookings', isMatch: ({ status }) => status === 'requested' },
+  customerId: { listPath: '/staff/customers' },
+  doglessCustomerId: { listPath: '/staff/customers', isMatch: ({ dogs }) => dogs.length === 0 },
+  phoneCustomerId: { listPath: '/staff/customers?limit=100', isMatch: ({ hasLogin }) => !hasLogin },
+  dogId: { listPath: '/dogs' },
+  itemId: { listPath: '/staff/shop-items' },
+  mediaId: { listPath: '/dogs/[dogId]/media' },
+  // Only its author can open a post's edit route.
+  postId: {
+    listPath: '/posts?board=community',
+    isMatch: ({ author }, userId) => author?.id === userId,
+  },
+  uncommentedPostId: {
+    listPath: '/posts?board=community',
+    isMatch: ({ commentCount }) => commentCount === 0,
+  },
+  threadId: { listPath: '/staff/chat-threads' },
 };
 
 const QUERY_BY_PATTERN: Record<string, string> = {
@@ -32,7 +55,7 @@ const QUERY_BY_PATTERN: Record<string, string> = {
 const STAFF_ROUTE_FILE = /\/(staff|reschedule)[./]/;
 const ROUTE_PARAMETER = /\[(\w+)\]/;
 
-function selectLogin(filePath: string): RouteLogin {
+function selectLogin(filePath: string): AppRoute['login'] {
   if (filePath.startsWith('onboarding')) return 'new';
   if (!filePath.startsWith('(app)')) return 'none';
   return STAFF_ROUTE_FILE.test(filePath) ? 'admin' : 'guardian';
@@ -58,7 +81,7 @@ export function hasRouteParameter({ pattern }: AppRoute): boolean {
   return ROUTE_PARAMETER.test(pattern);
 }
 
-function getUrlPattern({ pattern }: AppRoute): string {
+export function getUrlPattern({ pattern }: AppRoute): string {
   return pattern + (QUERY_BY_PATTERN[pattern] ?? '');
 }
 
@@ -66,23 +89,25 @@ export function buildRouteUrl(route: AppRoute, parameterValue: string): string {
   return getUrlPattern(route).replace(new RegExp(ROUTE_PARAMETER, 'g'), parameterValue);
 }
 
-/** Replaces each parameter in `pattern` with an id from the demo data. */
-async function resolvePattern(pattern: string, apiUrl: string): Promise<string> {
+/** Replaces each parameter in `pattern` with an id from its entry in PARAMETER_SOURCES. */
+export async function resolvePattern(pattern: string, clients: ListClients): Promise<string> {
   const parameter = pattern.match(ROUTE_PARAMETER)?.[1];
   if (!parameter) return pattern;
-  const listPath = LIST_PATH_BY_PARAMETER[parameter];
-  if (!listPath) throw new Error(`LIST_PATH_BY_PARAMETER has no entry for ${parameter}`);
-  const login = listPath.startsWith('/staff') ? 'admin' : 'guardian';
-  const api = new ApiClient(apiUrl, getLoginIdentifier(login));
-  const { items } = await api.get(await resolvePattern(listPath, apiUrl));
-  // Only its author can open a post's edit route.
+  const source = PARAMETER_SOURCES[parameter];
+  if (!source) throw new Error(`PARAMETER_SOURCES has no entry for ${parameter}`);
+  const { listPath, isMatch = () => true } = source;
+  const api = listPath.startsWith('/staff') ? clients.admin : clients.guardian;
+  const { items } = await api.get(await resolvePattern(listPath, clients));
   const { id: userId } = await api.get('/me');
-  const item = items.find(({ author }: any) => author?.id === userId) ?? items[0];
+  const item = items.find((candidate: unknown) => isMatch(candidate, userId));
   if (!item) throw new Error(`GET ${listPath} returned no item for ${pattern}`);
-  return resolvePattern(pattern.replace(ROUTE_PARAMETER, item.id), apiUrl);
+  return resolvePattern(pattern.replace(ROUTE_PARAMETER, item.id), clients);
 }
 
 /** Returns the route's URL in the demo data. Throws if its parameter has no value there. */
 export async function resolveRouteUrl(route: AppRoute, apiUrl: string): Promise<string> {
-  return resolvePattern(getUrlPattern(route), apiUrl);
+  return resolvePattern(getUrlPattern(route), {
+    guardian: new ApiClient(apiUrl, getLoginIdentifier('guardian')),
+    admin: new ApiClient(apiUrl, getLoginIdentifier('admin')),
+  });
 }

@@ -16,6 +16,12 @@ export interface Servers {
   stop: () => Promise<void>;
 }
 
+interface ServerOptions {
+  hasDemoData: boolean;
+  /** An ISO 8601 instant, passed to the dev server's `--frozen-time`. */
+  frozenTime?: string;
+}
+
 async function listenOnFreePort(server: ReturnType<typeof createServer>): Promise<number> {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return (server.address() as AddressInfo).port;
@@ -36,13 +42,14 @@ function isResponding(url: string): Promise<boolean> {
 }
 
 /** Serves the exported preview and starts a dev server with a throw-away database. */
-export async function startServers({ hasDemoData }: { hasDemoData: boolean }): Promise<Servers> {
+export async function startServers({ hasDemoData, frozenTime }: ServerOptions): Promise<Servers> {
   const previewServer = createServer(sirv(PREVIEW_DIRECTORY, { single: true }));
   const previewUrl = `http://localhost:${await listenOnFreePort(previewServer)}`;
   const apiPort = await findFreePort();
   const apiUrl = `http://localhost:${apiPort}`;
 
   const flags = hasDemoData ? ['--temporary'] : ['--temporary', '--no-demo-data'];
+  if (frozenTime) flags.push('--frozen-time', frozenTime);
   const apiProcess = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev', ...flags], {
     env: { ...process.env, PORT: String(apiPort), PREVIEW_ORIGIN: previewUrl },
     stdio: ['ignore', 'ignore', 'pipe'],

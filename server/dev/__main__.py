@@ -4,6 +4,7 @@ import argparse
 import logging
 import signal
 from contextlib import ExitStack
+from datetime import datetime, timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from threading import Thread
@@ -31,6 +32,11 @@ def parse_arguments() -> argparse.Namespace:
     )
     parser.add_argument("--temporary", action="store_true", help="use a throw-away database")
     parser.add_argument("--no-demo-data", action="store_true", help="leave the database empty")
+    parser.add_argument(
+        "--frozen-time",
+        type=datetime.fromisoformat,
+        help="date the demo data from this ISO 8601 instant, and stop the clock a minute after it",
+    )
     return parser.parse_args()
 
 
@@ -79,7 +85,12 @@ def run_server() -> None:
         app = create_app_with_fakes(*storage, public_url, preview_origins)
         add_dev_routes(app, preview_origins)
         with app.app_context():
+            # The clock runs while seeding, so that rows have distinct creation times.
+            clock = app.extensions["fake_clock"]
+            clock.set_time(arguments.frozen_time)
             set_up_database(has_demo_data=not arguments.no_demo_data)
+            if arguments.frozen_time:
+                clock.freeze_time(arguments.frozen_time + timedelta(minutes=1))
             if arguments.temporary:
                 app.extensions["restore_database_state"] = capture_database_state(db.engine)
         start_background_jobs(stack)

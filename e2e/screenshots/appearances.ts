@@ -1,0 +1,38 @@
+import type { ScreenState } from './scenarios/definitions';
+
+export interface Appearance {
+  name: string;
+  theme: 'light' | 'dark';
+  width: number;
+  height: number;
+  /** The size on a contact sheet. Dark repeats the layout of light, and so is drawn smaller. */
+  sheetScale: number;
+}
+
+const LIGHT_390: Appearance = {
+  name: 'light-390',
+  theme: 'light',
+  width: 390,
+  height: 844,
+  sheetScale: 0.56,
+};
+const LIGHT_320: Appearance = {
+  name: 'light-320',
+  theme: 'light',
+  width: 320,
+  height: 568,
+  sheetScale: 0.66,
+};
+const DARK_320: Appearance = { ...LIGHT_320, name: 'dark-320', theme: 'dark', sheetScale: 0.54 };
+const DARK_390: Appearance = { ...LIGHT_390, name: 'dark-390', theme: 'dark', sheetScale: 0.44 };
+const LARGE_TEXT: Appearance = { ...LIGHT_320, name: 'text200-320', sheetScale: 0.4 };
+
+/** Adjacent appearances differ in either theme or size, since each change costs a render. */
+export function listAppearances(state: ScreenState): Appearance[] {
+  return state === 'large-text' ? [LARGE_TEXT] : [LIGHT_390, LIGHT_320, DARK_320, DARK_390];
+}
+
+/** Whether the capture grows to show what is below the fold. */
+export function isFullLength(state: ScreenState, appearance: Appearance): boolean {
+  return state === 'large-text' || (state === 'content' && appearance === LIGHT_320);
+}
