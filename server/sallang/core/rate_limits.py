@@ -3,6 +3,7 @@
 import logging
 import math
 import time
+from functools import cache
 
 from limits import RateLimitItem, parse
 from limits.errors import StorageError
@@ -15,6 +16,8 @@ from sallang.core.errors import RateLimitError
 logger = logging.getLogger(__name__)
 
 REDIS_TIMEOUT_SEC = 1
+
+parse_limit = cache(parse)
 
 
 def count_in_window(strategy: FixedWindowRateLimiter, limit: RateLimitItem, key: str) -> int | None:
@@ -38,10 +41,10 @@ class RedisRateLimiter:
 
     def count_request(self, limit: str, key: str) -> int | None:
         try:
-            return count_in_window(self._shared_strategy, parse(limit), key)
+            return count_in_window(self._shared_strategy, parse_limit(limit), key)
         except StorageError as error:
             logger.warning("rate limit storage unavailable: %s", error.storage_error)
-            return count_in_window(self._local_strategy, parse(limit), key)
+            return count_in_window(self._local_strategy, parse_limit(limit), key)
 
 
 def enforce_rate_limit(scope: str, limit: str, key: object) -> None:

@@ -24,7 +24,7 @@ MIN_DRAFT_EDGE_PX = 1900
 MAX_THUMBNAIL_EDGE_PX = 512
 MAX_THUMBNAIL_BYTES = 30_000
 # A ThumbHash holds at most 7 frequencies per axis, and its pure Python cost grows with the area.
-THUMBHASH_EDGE_PX = 12
+THUMBHASH_EDGE_PX = 8
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
 # By EXIF orientation.
 TRANSPOSITIONS = {

@@ -30,16 +30,21 @@ MAX_MEDIA_PAGE_SIZE = 60
 HOME_ITEM_COUNT = 8
 VARIANT_BY_KIND = {MediaKind.PHOTO: FileVariant.DISPLAY, MediaKind.VIDEO: FileVariant.VIDEO}
 
-SELECT_ITEMS = (
-    select(Media.id, Media.dog_id, Media.kind, Media.status, Media.storage_key)
-    .add_columns(Media.booking_id, Media.uploader_id)
-    .add_columns(Media.duration_sec, Media.created_at, Booking.service)
-    .add_columns(StoredFile.thumbhash, StoredFile.width, StoredFile.height)
-    .join_from(Media, StoredFile)
-    .outerjoin(Booking, Booking.id == Media.booking_id)
-)
+
+def select_items(media: type[Media]) -> Any:
+    """Take `Media` or an alias of it. Pass each row to `build_media_item`."""
+    return (
+        select(media.id, media.dog_id, media.kind, media.status, media.storage_key)
+        .add_columns(media.booking_id, media.uploader_id)
+        .add_columns(media.duration_sec, media.created_at, Booking.service)
+        .add_columns(StoredFile.thumbhash, StoredFile.width, StoredFile.height)
+        .join_from(media, StoredFile, StoredFile.key == media.storage_key)
+        .outerjoin(Booking, Booking.id == media.booking_id)
+    )
+
+
+SELECT_ITEMS = select_items(Media)
 SELECT_GALLERY_ITEMS = SELECT_ITEMS.where(Media.status != inline_constant(MediaStatus.FAILED))
-SELECT_UPLOAD_ITEMS = SELECT_ITEMS.where(Media.storage_key == bindparam("storage_key"))
 
 OtherTag = aliased(Media)
 IS_FIRST_TAG = ~exists().where(OtherTag.storage_key == Media.storage_key, OtherTag.id < Media.id)
@@ -129,11 +134,6 @@ def fetch_media_page(paginator: Paginator, query: PageQuery, **parameters: objec
     query.limit = min(query.limit, MAX_MEDIA_PAGE_SIZE)
     rows, next_cursor = paginator.fetch_page(query, **parameters)
     return MediaPage(items=[build_media_item(row) for row in rows], next_cursor=next_cursor)
-
-
-def list_upload_items(storage_key: str) -> MediaPage:
-    rows = fetch_rows(SELECT_UPLOAD_ITEMS, {"storage_key": storage_key})
-    return MediaPage(items=[build_media_item(row) for row in rows])
 
 
 def get_tags(storage_key: str) -> MediaTags:

@@ -23,7 +23,7 @@ blueprint = Blueprint("media", __name__)
 @staff_endpoint(status=201, max_body_bytes=MAX_VIDEO_BYTES + MULTIPART_OVERHEAD_BYTES)
 def upload_media(form: MediaUpload) -> MediaPage:
     """Store a photo or a video, and return one item for each tagged dog."""
-    return queries.list_upload_items(uploads.store_upload(get_current_user().id, form))
+    return MediaPage(items=uploads.store_upload(get_current_user().id, form))
 
 
 @blueprint.get("/dogs/<uuid:dog_id>/media")

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import Uuid, any_, bindparam, delete, func, insert, select
 from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
+from sqlalchemy.orm import aliased
 
 from sallang.bookings.models import Booking, BookingStatus, has_status
 from sallang.core.database import db, fetch_rows
@@ -12,6 +13,8 @@ from sallang.core.errors import ConflictError, NotFoundError
 from sallang.images.models import StoredFile
 from sallang.images.tasks import enqueue_file_cleanup
 from sallang.media.models import Media, MediaStatus
+from sallang.media.queries import build_media_item, select_items
+from sallang.media.schemas import MediaItem
 from sallang.notifications.recipients import DOG_MEMBERS
 from sallang.notifications.service import notify_users
 from sallang.notifications.types import NotificationType
@@ -30,11 +33,14 @@ SELECT_NEW_TAGS = (
     .ext(distinct_on(Booking.dog_id))
     .order_by(Booking.dog_id, Booking.start_at)
 )
-INSERT_TAGS = (
+NewTag = aliased(
+    Media,
     insert(Media)
     .from_select(["id", "dog_id", "booking_id", *SHARED_COLUMNS], SELECT_NEW_TAGS)
-    .returning(Media.dog_id, Media.status, Media.batch_id, Media.storage_key)
+    .returning(Media)
+    .cte("new_tags"),
 )
+INSERT_TAGS = select_items(NewTag).add_columns(NewTag.batch_id)
 
 
 def notify_members(media_rows: Sequence[Media]) -> None:
@@ -49,7 +55,7 @@ def notify_members(media_rows: Sequence[Media]) -> None:
             )
 
 
-def add_tags(template: Media, dog_ids: Collection[UUID]) -> None:
+def add_tags(template: Media, dog_ids: Collection[UUID]) -> list[MediaItem]:
     """Insert a copy of `template` for each of `dog_ids`, or refuse if any is not checked in."""
     values = {f"new_{column.name}": getattr(template, column.name) for column in SHARED_COLUMNS}
     media_rows = fetch_rows(INSERT_TAGS, {**values, "dog_ids": list(dog_ids)})
@@ -57,6 +63,7 @@ def add_tags(template: Media, dog_ids: Collection[UUID]) -> None:
     if absent_ids := [str(dog_id) for dog_id in dog_ids if dog_id not in tagged_ids]:
         raise ConflictError("dog_not_checked_in", "Dog not checked in", {"dogIds": absent_ids})
     notify_members(media_rows)
+    return [build_media_item(row) for row in media_rows]
 
 
 def lock_upload(storage_key: str) -> Sequence[Media]:

@@ -15,7 +15,7 @@ from sallang.images.processing import MEBIBYTE, ProcessedImage
 from sallang.images.reservations import reserve_storage_key
 from sallang.images.service import insert_stored_file, store_photo, write_image_files
 from sallang.media.models import Media, MediaKind, MediaStatus, VideoJob
-from sallang.media.schemas import MediaUpload
+from sallang.media.schemas import MediaItem, MediaUpload
 from sallang.media.tags import add_tags
 from sallang.media.tasks import ORIGINAL_FILE_NAME, process_video
 from sallang.media.video_inspection import inspect_video
@@ -51,13 +51,12 @@ def store_video(uploader_id: UUID, stream: IO[bytes]) -> Media:
     )
 
 
-def store_upload(uploader_id: UUID, upload: MediaUpload) -> str:
-    """Store the file, tag it with `upload.dog_ids`, and return its storage key."""
+def store_upload(uploader_id: UUID, upload: MediaUpload) -> list[MediaItem]:
+    """Store the file, tag it with `upload.dog_ids`, and return one item per dog."""
     stream = upload.file.stream
     store_file = store_video if is_video_container(stream) else store_gallery_photo
     template = store_file(uploader_id, stream)
     template.uploader_id = uploader_id
     template.batch_id = upload.batch_id
     template.created_at = get_current_time()
-    add_tags(template, upload.dog_ids)
-    return template.storage_key
+    return add_tags(template, upload.dog_ids)
