@@ -6,19 +6,20 @@ import secrets
 from datetime import timedelta
 
 from flask import request
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from sallang.auth.messages import CODE_SUBJECT, CODE_TEXT
 from sallang.auth.models import SignInCode
 from sallang.core.adapters import DeliveryError, get_adapters, get_settings
 from sallang.core.clock import get_current_time
-from sallang.core.database import db
+from sallang.core.database import db, inline_constant
 from sallang.core.errors import InvalidInputError, ServiceUnavailableError
 from sallang.core.locales import Locale
 from sallang.core.rate_limits import enforce_rate_limit
 from sallang.core.transactions import transaction
+from sallang.users.models import User
 from sallang.users.schemas import is_email_address
-from sallang.users.service import find_user_by_identifier
 
 logger = logging.getLogger(__name__)
 
@@ -29,10 +30,14 @@ REQUEST_LIMIT_PER_IDENTIFIER = "5/hour"
 REQUEST_LIMIT_PER_ADDRESS = "120/hour"
 ATTEMPT_LIMIT_PER_ADDRESS = "600/hour"
 
-INSERT_CODE = insert(SignInCode)
+ACCOUNT_LOCALE = select(User.locale).where(User.auth_id == bindparam("auth_id")).scalar_subquery()
+REQUESTED_LOCALE = bindparam("requested_locale", type_=SignInCode.locale.type)
+INSERT_CODE = insert(SignInCode).values(
+    locale=func.coalesce(REQUESTED_LOCALE, ACCOUNT_LOCALE, inline_constant(Locale.KO))
+)
 UPSERT_CODE = INSERT_CODE.on_conflict_do_update(
     index_elements=[SignInCode.identifier], set_=dict(INSERT_CODE.excluded.items())
-)
+).returning(SignInCode.locale)
 
 
 def calculate_code_digest(identifier: str, code: str) -> bytes:
@@ -40,14 +45,17 @@ def calculate_code_digest(identifier: str, code: str) -> bytes:
     return hmac.digest(secret_key.encode(), f"sign-in:{identifier}:{code}".encode(), "sha256")
 
 
-def store_code(identifier: str, code: str, locale: Locale) -> None:
-    values = {
+def store_code(identifier: str, code: str, requested_locale: Locale | None) -> Locale:
+    """Return the code's language: `requested_locale`, or else the account's, or else Korean."""
+    parameters = {
+        "identifier": identifier,
+        "auth_id": identifier,
+        "requested_locale": requested_locale,
         "code_digest": calculate_code_digest(identifier, code),
-        "locale": locale,
         "failed_attempt_count": 0,
         "expires_at": get_current_time() + timedelta(minutes=CODE_LIFETIME_MINUTES),
     }
-    db.session.connection().execute(UPSERT_CODE, {"identifier": identifier, **values})
+    return db.session.connection().execute(UPSERT_CODE, parameters).scalar_one()
 
 
 def deliver_code(identifier: str, code: str, locale: Locale) -> None:
@@ -69,9 +77,7 @@ def send_code(identifier: str, requested_locale: Locale | None) -> None:
     enforce_rate_limit("code-request-identifier", REQUEST_LIMIT_PER_IDENTIFIER, identifier)
     code = f"{secrets.randbelow(1_000_000):06d}"
     with transaction():
-        user = find_user_by_identifier(identifier)
-        locale = requested_locale or (user.locale if user else Locale.KO)
-        store_code(identifier, code, locale)
+        locale = store_code(identifier, code, requested_locale)
     try:
         deliver_code(identifier, code, locale)
     except DeliveryError as error:
