@@ -43,12 +43,19 @@ INSERT_RECORD = (
     .returning(*DoseRecord.__table__.columns)
 )
 
+# A row is both a `rules.Schedule` and a `rules.Stay`.
 SELECT_MEDICINES = (
-    select(StayMedicine, Booking, *DOG_SUMMARY_COLUMNS)
+    select(StayMedicine.booking_id, StayMedicine.schedule_id)
+    .add_columns(StayMedicine.label, StayMedicine.instructions)
+    .add_columns(StayMedicine.times, StayMedicine.days, StayMedicine.end_date)
+    .add_columns(Booking.service, Booking.status, Booking.start_at, Booking.end_at)
+    .add_columns(Booking.checked_in_at, *DOG_SUMMARY_COLUMNS)
     .join_from(StayMedicine, Booking)
     .join(Dog, Dog.id == StayMedicine.dog_id)
 )
-SELECT_BOOKING_MEDICINES = SELECT_MEDICINES.where(Booking.id == bindparam("booking_id"))
+SELECT_BOOKING_MEDICINES = SELECT_MEDICINES.where(Booking.id == bindparam("booking_id")).order_by(
+    StayMedicine.times, StayMedicine.label
+)
 SELECT_DAY_MEDICINES = SELECT_MEDICINES.where(
     or_(
         has_status(BookingStatus.CHECKED_IN),
@@ -78,21 +85,19 @@ def list_booking_records(user: CurrentUser, booking_id: UUID) -> list[DoseRecord
     return [build_record_response(user, row) for row in rows]
 
 
-def list_due_doses(user: CurrentUser, booking_id: UUID | None = None) -> list[StayDose]:
-    """List today's doses for one booking or for the whole venue, earliest first."""
+def list_venue_doses(user: CurrentUser) -> list[StayDose]:
+    day_start_at = to_venue_instant(get_venue_date())
+    parameters = {"day_start_at": day_start_at, "day_end_at": day_start_at + ONE_DAY}
+    return list_due_doses(user, fetch_rows(SELECT_DAY_MEDICINES, parameters))
+
+
+def list_due_doses(user: CurrentUser, medicine_rows: list[Any]) -> list[StayDose]:
+    """Take rows of `SELECT_MEDICINES`, and list today's doses, earliest first."""
     now, today = get_current_time(), get_venue_date()
-    medicine_rows = db.session.execute(
-        SELECT_BOOKING_MEDICINES if booking_id else SELECT_DAY_MEDICINES,
-        {
-            "booking_id": booking_id,
-            "day_start_at": to_venue_instant(today),
-            "day_end_at": to_venue_instant(today + ONE_DAY),
-        },
-    ).all()
     due_rows = [
         (row, due_time)
         for row in medicine_rows
-        for due_time in list_due_times(row.Booking, row.StayMedicine, today, now)
+        for due_time in list_due_times(row, row, today, now)
     ]
     if not due_rows:
         return []
@@ -103,18 +108,17 @@ def list_due_doses(user: CurrentUser, booking_id: UUID | None = None) -> list[St
     }
     doses = []
     for row, due_time in due_rows:
-        medicine, booking = row.StayMedicine, row.Booking
-        record = records.get((row.dog_id, medicine.schedule_id, due_time))
-        if record or booking.status in (BookingStatus.CONFIRMED, BookingStatus.CHECKED_IN):
+        record = records.get((row.dog_id, row.schedule_id, due_time))
+        if record or row.status in (BookingStatus.CONFIRMED, BookingStatus.CHECKED_IN):
             dose = StayDose(
-                booking_id=booking.id,
+                booking_id=row.booking_id,
                 dog=build_dog_summary(row),
-                schedule_id=medicine.schedule_id,
-                label=medicine.label,
-                instructions=medicine.instructions,
+                schedule_id=row.schedule_id,
+                label=row.label,
+                instructions=row.instructions,
                 date=today,
                 time=due_time,
-                is_checked_in=booking.status == BookingStatus.CHECKED_IN,
+                is_checked_in=row.status == BookingStatus.CHECKED_IN,
                 record=record,
             )
             doses.append(dose)

@@ -52,7 +52,7 @@ def replace_stay_medicines(booking_id: UUID, json: StayMedicineList) -> BookingC
 @staff_endpoint()
 def list_venue_doses() -> StayDosePage:
     """List the doses that are due at the venue today."""
-    return StayDosePage(items=doses.list_due_doses(get_current_user()))
+    return StayDosePage(items=doses.list_venue_doses(get_current_user()))
 
 
 @blueprint.post("/bookings/<uuid:booking_id>/doses")

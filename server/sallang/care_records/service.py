@@ -3,11 +3,15 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, insert, select
 
 from sallang.bookings.models import ACTIVE_STATUSES, Booking
 from sallang.care_records.alerts import VACCINATION_DUE_DATES, build_vaccination_flags
-from sallang.care_records.doses import list_booking_records, list_due_doses
+from sallang.care_records.doses import (
+    SELECT_BOOKING_MEDICINES,
+    list_booking_records,
+    list_due_doses,
+)
 from sallang.care_records.models import CareSheet, StayMedicine
 from sallang.care_records.rules import list_times_within_stay
 from sallang.care_records.schemas import (
@@ -39,13 +43,9 @@ DELETE_STAY_MEDICINES = (
     .where(StayMedicine.booking_id == bindparam("booking_id"))
     .returning(StayMedicine.times, StayMedicine.days, StayMedicine.end_date)
 )
-SELECT_STAY_MEDICINES = (
-    select(StayMedicine)
-    .where(StayMedicine.booking_id == bindparam("booking_id"))
-    .order_by(StayMedicine.times, StayMedicine.label)
-)
+INSERT_STAY_MEDICINES = insert(StayMedicine)
 SELECT_MEDICINE_REMINDERS = (
-    select(Reminder)
+    select(Reminder.id, Reminder.label, Reminder.times, Reminder.days, Reminder.end_date)
     .where(
         Reminder.dog_id == bindparam("dog_id"),
         Reminder.kind == ReminderKind.MEDICINE,
@@ -80,7 +80,7 @@ def save_care_sheet(dog: Dog, fields: CareSheetFields) -> None:
 
 def list_suggested_medicines(booking: Booking) -> list[StayMedicineResponse]:
     """Turn each medicine reminder into a stay medicine, with the times that the venue covers."""
-    reminders = db.session.scalars(SELECT_MEDICINE_REMINDERS, {"dog_id": booking.dog_id})
+    reminders = fetch_rows(SELECT_MEDICINE_REMINDERS, {"dog_id": booking.dog_id})
     return [
         StayMedicineResponse(
             schedule_id=reminder.id,
@@ -113,10 +113,10 @@ def build_booking_care(user: CurrentUser, row: Any, *, can_edit: bool) -> Bookin
     booking, care_sheet, due_dates = row
     booking_id = booking.id
     is_active = booking.status in ACTIVE_STATUSES
-    medicines = db.session.scalars(SELECT_STAY_MEDICINES, {"booking_id": booking_id}).all()
+    medicines = fetch_rows(SELECT_BOOKING_MEDICINES, {"booking_id": booking_id})
     schedule_ids = {medicine.schedule_id for medicine in medicines}
     suggestions = list_suggested_medicines(booking) if can_edit else []
-    due_doses = list_due_doses(user, booking_id) if medicines else []
+    due_doses = list_due_doses(user, medicines)
     due_record_ids = {dose.record.id for dose in due_doses if dose.record}
     records = list_booking_records(user, booking_id)
     flags = build_vaccination_flags(due_dates, to_venue_date(booking.end_at))
@@ -162,7 +162,6 @@ def replace_stay_medicines(
         raise ConflictError("stay_has_ended", f"booking {booking_id} is {booking.status}")
     saved_schedules = fetch_rows(DELETE_STAY_MEDICINES, {"booking_id": booking_id})
     validate_medicines(booking, medicines, saved_schedules)
-    db.session.add_all(
-        StayMedicine(booking_id=booking_id, dog_id=dog.id, **dict(fields)) for fields in medicines
-    )
+    if rows := [dict(fields, booking_id=booking_id, dog_id=dog.id) for fields in medicines]:
+        db.session.connection().execute(INSERT_STAY_MEDICINES, rows)
     return build_booking_care(user, row, can_edit=True)
