@@ -1,10 +1,10 @@
 from datetime import date
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, insert, select
 
 from sallang.core.clock import get_venue_date
-from sallang.core.database import db
+from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, ForbiddenError, NotFoundError
 from sallang.diary.entries import ensure_real_dog, record_weight, update_current_weight
 from sallang.diary.rules import round_weight, validate_not_in_future
@@ -19,6 +19,11 @@ from sallang.users.models import User
 
 MAX_DOGS_PER_OWNER = 20
 
+LOCK_OWNER = (
+    select(User.auth_id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+)
+INSERT_DOG = insert(Dog)
+INSERT_MEMBER = insert(DogMember)
 COUNT_OWNED_DOGS = (
     select(func.count())
     .join_from(DogMember, Dog)
@@ -30,16 +35,15 @@ COUNT_OWNED_DOGS = (
 )
 
 
-def lock_new_dog_owner(user: CurrentUser, owner_id: UUID) -> User:
+def lock_new_dog_owner(user: CurrentUser, owner_id: UUID) -> None:
     """Lock the owner, so that concurrent requests cannot exceed `MAX_DOGS_PER_OWNER`."""
     if owner_id != user.id and not user.is_staff:
         raise ForbiddenError("forbidden", "only staff may pass another user's id as ownerId")
-    owner = db.session.get(User, owner_id, with_for_update={"key_share": True})
-    if owner is None:
+    rows = fetch_rows(LOCK_OWNER, {"user_id": owner_id})
+    if not rows:
         raise NotFoundError("user", owner_id)
-    if owner_id != user.id and owner.auth_id is not None:
+    if owner_id != user.id and rows[0].auth_id is not None:
         raise ForbiddenError("owner_only", f"user {owner_id} has a login and adds their own dogs")
-    return owner
 
 
 def validate_birth_date(birth_date: date | None) -> None:
@@ -48,24 +52,30 @@ def validate_birth_date(birth_date: date | None) -> None:
 
 
 def create_dog(user: CurrentUser, fields: DogCreate) -> Dog:
+    """Return the new dog as an object that is not in the session."""
     validate_birth_date(fields.birth_date)
-    owner = lock_new_dog_owner(user, fields.owner_id or user.id)
-    dog_count = db.session.execute(COUNT_OWNED_DOGS, {"user_id": owner.id}).scalar_one()
+    owner_id = fields.owner_id or user.id
+    lock_new_dog_owner(user, owner_id)
+    connection = db.session.connection()
+    dog_count = connection.execute(COUNT_OWNED_DOGS, {"user_id": owner_id}).scalar_one()
     if dog_count >= MAX_DOGS_PER_OWNER:
         raise ConflictError(
             "too_many_dogs",
-            f"user {owner.id} already owns {MAX_DOGS_PER_OWNER} dogs",
+            f"user {owner_id} already owns {MAX_DOGS_PER_OWNER} dogs",
             {"maxCount": MAX_DOGS_PER_OWNER},
         )
     attach_images(user.id, [fields.photo_key], field="photoKey")
-    dog = Dog(
-        **fields.model_dump(exclude={"owner_id", "weight_kg"}),
+    dog_id = uuid4()
+    columns = {
+        **fields.model_dump(exclude={"owner_id"}),
         **get_breed_appearance(fields.breed).model_dump(),
-        weight_kg=round_weight(fields.weight_kg),
-    )
-    db.session.add(dog)
-    db.session.flush()
-    db.session.add(DogMember(dog_id=dog.id, user_id=owner.id, role=DogMemberRole.OWNER))
+        "id": dog_id,
+        "weight_kg": round_weight(fields.weight_kg),
+    }
+    connection.execute(INSERT_DOG, columns)
+    membership = {"dog_id": dog_id, "user_id": owner_id, "role": DogMemberRole.OWNER}
+    connection.execute(INSERT_MEMBER, membership)
+    dog = Dog(**columns)
     record_weight(dog, fields.weight_kg)
     return dog
 
