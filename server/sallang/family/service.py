@@ -2,10 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from flask import request
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, func, select
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sallang.core.clock import get_current_time
@@ -23,14 +24,14 @@ from sallang.notifications.recipients import DOG_OWNER
 from sallang.notifications.service import notify_users
 from sallang.notifications.types import NotificationType
 from sallang.users.access import CurrentUser
-from sallang.users.models import User
 
 INVITE_LIFETIME = timedelta(hours=48)
 MAX_FAILED_ATTEMPTS = 10
 ATTEMPT_WINDOW = timedelta(hours=1)
 
 INSERT_INVITE = insert(Invite).on_conflict_do_nothing(index_elements=["code"]).returning(Invite)
-LOCK_USER = select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+# Unlike a lock on the user's row, this one may be held before any other lock.
+LOCK_ATTEMPTS = select(func.pg_advisory_xact_lock(func.hashtext(bindparam("user_id", type_=Text))))
 HAS_CODE = Invite.code == bindparam("code")
 SELECT_ATTEMPTS_AND_INVITE = select(
     func.count(),
@@ -41,6 +42,13 @@ SELECT_ATTEMPTS_AND_INVITE = select(
     InviteAttempt.user_id == bindparam("user_id"),
     InviteAttempt.created_at > bindparam("window_start"),
 )
+HAS_INVITE_ID = Invite.id == bindparam("invite_id")
+LOCK_INVITE = (
+    select(Invite.id, Invite.customer_id, Invite.used_by_id, Invite.expires_at)
+    .where(HAS_INVITE_ID)
+    .with_for_update()
+)
+MARK_INVITE_USED = update(Invite).where(HAS_INVITE_ID).values(used_by_id=bindparam("user_id"))
 SELECT_INVITED_DOG_IDS = select(InviteDog.dog_id).where(
     InviteDog.invite_id == bindparam("invite_id")
 )
@@ -108,41 +116,35 @@ def revoke_invite(user_id: UUID, invite_id: UUID) -> None:
     db.session.delete(invite)
 
 
-def find_invite(user_id: UUID, code: str) -> InviteReference | None:
-    """Look up `code` and record a miss. The lock serializes one user's concurrent guesses."""
-    fetch_rows(LOCK_USER, {"user_id": user_id})
-    window_start = get_current_time() - ATTEMPT_WINDOW
-    parameters = {"user_id": user_id, "window_start": window_start, "code": code}
-    attempt_count, first_attempt_at, invite_id, customer_id = db.session.execute(
-        SELECT_ATTEMPTS_AND_INVITE, parameters
-    ).one()
-    if attempt_count >= MAX_FAILED_ATTEMPTS:
-        retry_after_sec = int((first_attempt_at - window_start).total_seconds()) + 1
-        raise RateLimitError(f"{MAX_FAILED_ATTEMPTS} wrong codes per hour", retry_after_sec)
-    if invite_id is None:
-        db.session.add(InviteAttempt(user_id=user_id))
-        return None
-    return InviteReference(invite_id, customer_id)
-
-
 def create_invalid_code_error() -> InvalidInputError:
     return InvalidInputError("invalid_invite_code", "code matches no invite", field="code")
 
 
 def resolve_invite_code(user_id: UUID, code: str) -> InviteReference:
+    """Look up `code` and record a miss. The lock serializes one user's concurrent guesses."""
     enforce_rate_limit("redeem_invite", "200/hour", request.remote_addr)
-    # A failed attempt is committed although the request is refused.
-    with transaction():
-        reference = find_invite(user_id, code)
-    if reference is None:
+    fetch_rows(LOCK_ATTEMPTS, {"user_id": str(user_id)})
+    window_start = get_current_time() - ATTEMPT_WINDOW
+    parameters = {"user_id": user_id, "window_start": window_start, "code": code}
+    (row,) = fetch_rows(SELECT_ATTEMPTS_AND_INVITE, parameters)
+    attempt_count, first_attempt_at, invite_id, customer_id = row
+    if attempt_count >= MAX_FAILED_ATTEMPTS:
+        retry_after_sec = int((first_attempt_at - window_start).total_seconds()) + 1
+        raise RateLimitError(f"{MAX_FAILED_ATTEMPTS} wrong codes per hour", retry_after_sec)
+    if invite_id is None:
+        # A failed attempt is committed although the request is refused.
+        with transaction():
+            db.session.add(InviteAttempt(user_id=user_id))
         raise create_invalid_code_error()
-    return reference
+    return InviteReference(invite_id, customer_id)
 
 
-def lock_usable_invite(invite_id: UUID) -> Invite:
-    invite = db.session.get(Invite, invite_id, with_for_update=True)
-    if invite is None:
+def lock_usable_invite(invite_id: UUID) -> Any:
+    """Return a row of `LOCK_INVITE`."""
+    rows = fetch_rows(LOCK_INVITE, {"invite_id": invite_id})
+    if not rows:
         raise create_invalid_code_error()
+    (invite,) = rows
     if invite.used_by_id:
         raise ConflictError("invite_used", f"invite {invite.id} has been used")
     if invite.expires_at <= get_current_time():
@@ -151,7 +153,7 @@ def lock_usable_invite(invite_id: UUID) -> Invite:
 
 
 def add_family_member(user_id: UUID, invite_id: UUID) -> list[UUID]:
-    dog_ids = db.session.scalars(SELECT_INVITED_DOG_IDS, {"invite_id": invite_id}).all()
+    dog_ids = [row.dog_id for row in fetch_rows(SELECT_INVITED_DOG_IDS, {"invite_id": invite_id})]
     if not dog_ids:  # Every invited dog has since been deleted.
         raise create_invalid_code_error()
     rows = [
@@ -168,8 +170,7 @@ def add_family_member(user_id: UUID, invite_id: UUID) -> list[UUID]:
 
 def redeem_invite(user: CurrentUser, invite_id: UUID) -> RedeemedInvite:
     invite = lock_usable_invite(invite_id)
-    invite.used_by_id = user.id
-    db.session.flush()
+    db.session.connection().execute(MARK_INVITE_USED, {"invite_id": invite_id, "user_id": user.id})
     if invite.customer_id is None:
         return RedeemedInvite(add_family_member(user.id, invite.id), None)
     dog_ids = db.session.scalars(select(DogMember.dog_id).filter_by(user_id=invite.customer_id))
