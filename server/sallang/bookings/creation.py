@@ -17,8 +17,8 @@ from sallang.bookings.rules import MAX_REQUESTED_UNIT_COUNT
 from sallang.bookings.schemas import BookingRequest, CustomerBookingRequest
 from sallang.bookings.transitions import (
     check_in_booking,
-    confirm_bookings,
     create_overlap_error,
+    record_confirmation,
 )
 from sallang.core.clock import get_current_time
 from sallang.core.database import Model, db
@@ -57,7 +57,7 @@ def build_booking_rows(
             "service": request.service,
             "start_at": planned.period.start_at,
             "end_at": planned.period.end_at,
-            "status": BookingStatus.REQUESTED,
+            "status": BookingStatus.CONFIRMED if booked_by_id else BookingStatus.REQUESTED,
             "note": request.note or "",
             "voucher_id": planned.voucher_id,
             "calculated_estimate": planned.estimate.model_dump(mode="json"),
@@ -91,7 +91,8 @@ def insert_bookings(
         reserve_voucher(plan.owner_id, request.voucher_id, request.service)
     rows = build_booking_rows(plan, request, booked_by_id, get_current_time())
     parameters = {"owner_id": plan.owner_id, "requested_service": request.service}
-    inserted_rows = db.session.execute(INSERT_BOOKINGS, [row | parameters for row in rows]).all()
+    connection = db.session.connection()
+    inserted_rows = connection.execute(INSERT_BOOKINGS, [row | parameters for row in rows]).all()
     inserted_ids = {row.id for row in inserted_rows}
     records = [
         BookingWithDog(Booking(**row), planned.dog)
@@ -119,12 +120,11 @@ def book_for_customer(staff: CurrentUser, request: CustomerBookingRequest) -> li
     if not request.override_capacity:
         require_capacity(plan.full_dates)
     records = insert_bookings(plan, request, staff.id)
-    for booking, _ in records:
-        # The row was inserted by this transaction, so it needs neither a reload nor a lock.
-        make_transient_to_detached(booking)
-        db.session.add(booking)
-    confirm_bookings(records, staff.id)
+    record_confirmation(records, staff.id)
     if request.check_in:
         for record in records[: len(request.dog_ids)]:
+            # The row was inserted by this transaction, so it needs neither a reload nor a lock.
+            make_transient_to_detached(record.booking)
+            db.session.add(record.booking)
             check_in_booking(record, staff.id)
     return records

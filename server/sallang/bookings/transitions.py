@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import ColumnElement, bindparam, insert
 
 from sallang.bookings.models import Booking, BookingEvent, BookingEventType
 from sallang.bookings.notifications import notify_members, notify_staff_of_cancellation
@@ -39,6 +39,7 @@ def add_booking_lock(statement: Any) -> Any:
 LOCK_BOOKINGS = add_booking_lock(SELECT_BOOKINGS_WITH_DOG)
 LOCK_BOOKING = add_booking_lock(SELECT_WITH_MEMBERSHIP.where(Booking.id == bindparam("id")))
 LOCK_GROUP = add_booking_lock(SELECT_WITH_MEMBERSHIP.where(Booking.group_id == bindparam("id")))
+INSERT_EVENTS = insert(BookingEvent)
 
 
 def lock_bookings(*conditions: ColumnElement[bool]) -> list[BookingWithDog]:
@@ -89,12 +90,16 @@ def require_source_status(booking: Booking, event_type: BookingEventType) -> Non
         raise create_status_error(booking, event_type)
 
 
-def apply_transition(
-    booking: Booking, event_type: BookingEventType, actor_id: UUID | None, reason: str = ""
-) -> None:
+def change_status(booking: Booking, event_type: BookingEventType) -> None:
     require_source_status(booking, event_type)
     booking.status = TRANSITIONS[event_type].target_status or booking.status
     booking.updated_at = get_current_time()
+
+
+def apply_transition(
+    booking: Booking, event_type: BookingEventType, actor_id: UUID | None, reason: str = ""
+) -> None:
+    change_status(booking, event_type)
     db.session.add(
         BookingEvent(booking_id=booking.id, type=event_type, actor_id=actor_id, reason=reason)
     )
@@ -117,12 +122,21 @@ def return_voucher(booking: Booking) -> None:
         booking.voucher_id = None
 
 
-def confirm_bookings(records: list[BookingWithDog], actor_id: UUID) -> None:
+def record_confirmation(records: list[BookingWithDog], actor_id: UUID) -> None:
+    """Take bookings whose status is already `CONFIRMED`."""
+    event = {"type": BookingEventType.CONFIRMED, "actor_id": actor_id}
+    events = [{**event, "booking_id": booking.id} for booking, _ in records]
+    db.session.connection().execute(INSERT_EVENTS, events)
     for booking, _ in records:
-        apply_transition(booking, BookingEventType.CONFIRMED, actor_id)
         if booking.voucher_id:
             use_voucher(booking.voucher_id)
     notify_members(records, BookingEventType.CONFIRMED)
+
+
+def confirm_bookings(records: list[BookingWithDog], actor_id: UUID) -> None:
+    for booking, _ in records:
+        change_status(booking, BookingEventType.CONFIRMED)
+    record_confirmation(records, actor_id)
 
 
 def confirm_with_adjustment(
