@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Text, Uuid, and_, any_, bindparam, func, or_, select, union
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from sallang.core.database import fetch_rows
+from sallang.core.database import fetch_rows, inline_constant
 from sallang.core.pagination import Paginator
 from sallang.core.schemas import normalize_code, normalize_typed_text
 from sallang.customers.models import build_search_key, list_ngrams, split_into_pairs
@@ -24,6 +24,7 @@ NATIONAL_NUMBER_PATTERN = re.compile(r"0[0-9]{8,}")
 
 SEARCH_TEXT = bindparam("search_text", type_=Text)
 REVERSED_DIGITS = bindparam("reversed_digits", type_=Text)
+IS_OWNER = DogMember.role == inline_constant(DogMemberRole.OWNER)
 
 
 def contains_search_text(name: Any) -> ColumnElement[bool]:
@@ -44,17 +45,15 @@ def ends_with_digits(phone_number: Any) -> ColumnElement[bool]:
 SELECT_CUSTOMERS = select(User.id, User.display_name, User.auth_id, User.contact_phone).where(
     User.display_name != ""
 )
+# With the name in the OR, PostgreSQL would recompute the n-grams of every row that the index finds.
 MATCHES = union(
+    SELECT_CUSTOMERS.where(contains_search_text(User.display_name)),
     SELECT_CUSTOMERS.where(
-        or_(
-            contains_search_text(User.display_name),
-            ends_with_digits(User.contact_phone),
-            ends_with_digits(User.auth_id),
-        )
+        or_(ends_with_digits(User.contact_phone), ends_with_digits(User.auth_id))
     ),
     SELECT_CUSTOMERS.join(DogMember)
     .join(Dog)
-    .where(contains_search_text(Dog.name), DogMember.role == DogMemberRole.OWNER, ~Dog.is_virtual),
+    .where(contains_search_text(Dog.name), IS_OWNER, ~Dog.is_virtual),
 ).subquery()
 ALL_PAGINATOR = Paginator(SELECT_CUSTOMERS, User.display_name, User.id, is_descending=False)
 MATCH_PAGINATOR = Paginator(
@@ -66,6 +65,7 @@ SELECT_MEMBER_DOGS = (
     .where(DogMember.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))), ~Dog.is_virtual)
     .order_by(Dog.created_at, Dog.id)
 )
+SELECT_OWNED_DOGS = SELECT_MEMBER_DOGS.where(IS_OWNER)
 
 
 def parse_phone_digits(search_text: str) -> str | None:
@@ -75,10 +75,10 @@ def parse_phone_digits(search_text: str) -> str | None:
     return digits[1:] if NATIONAL_NUMBER_PATTERN.fullmatch(digits) else digits
 
 
-def load_dogs(user_ids: list[UUID]) -> defaultdict[tuple[UUID, DogMemberRole], list[DogSummary]]:
+def load_owned_dogs(user_ids: list[UUID]) -> defaultdict[UUID, list[DogSummary]]:
     dogs = defaultdict(list)
-    for row in fetch_rows(SELECT_MEMBER_DOGS, {"user_ids": user_ids}):
-        dogs[row.user_id, row.role].append(build_dog_summary(row))
+    for row in fetch_rows(SELECT_OWNED_DOGS, {"user_ids": user_ids}):
+        dogs[row.user_id].append(build_dog_summary(row))
     return dogs
 
 
@@ -106,6 +106,6 @@ def list_customers(query: CustomerQuery) -> CustomerPage:
         )
     else:
         rows, next_cursor = ALL_PAGINATOR.fetch_page(query)
-    dogs = load_dogs([row.id for row in rows])
-    items = [build_customer_summary(row, dogs[row.id, DogMemberRole.OWNER]) for row in rows]
+    dogs = load_owned_dogs([row.id for row in rows])
+    items = [build_customer_summary(row, dogs[row.id]) for row in rows]
     return CustomerPage(items=items, next_cursor=next_cursor)

@@ -9,8 +9,9 @@ from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.customers.models import CustomerNote
 from sallang.customers.schemas import CustomerDetail, CustomerNoteResponse, CustomerRequest
-from sallang.customers.search import build_customer_summary, load_dogs
+from sallang.customers.search import SELECT_MEMBER_DOGS, build_customer_summary
 from sallang.dogs.models import DogMemberRole
+from sallang.dogs.schemas import build_dog_summary
 from sallang.users.access import CurrentUser
 from sallang.users.models import User
 from sallang.users.schemas import is_email_address
@@ -29,12 +30,14 @@ SELECT_NOTES = (
 
 
 def build_customer_detail(customer: User) -> CustomerDetail:
-    dogs = load_dogs([customer.id])
+    rows = fetch_rows(SELECT_MEMBER_DOGS, {"user_ids": [customer.id]})
+    owned_dogs = [build_dog_summary(row) for row in rows if row.role == DogMemberRole.OWNER]
+    shared_dogs = [build_dog_summary(row) for row in rows if row.role == DogMemberRole.FAMILY]
     return CustomerDetail(
-        **dict(build_customer_summary(customer, dogs[customer.id, DogMemberRole.OWNER])),
+        **dict(build_customer_summary(customer, owned_dogs)),
         email=customer.auth_id if is_email_address(customer.auth_id or "") else None,
         created_at=customer.created_at,
-        shared_dogs=dogs[customer.id, DogMemberRole.FAMILY],
+        shared_dogs=shared_dogs,
         upcoming_bookings=list_upcoming_bookings(customer.id),
         notes=fetch_rows(SELECT_NOTES, {"customer_id": customer.id}),
     )

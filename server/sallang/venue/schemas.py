@@ -84,11 +84,18 @@ class PhoneContact(ResponseSchema):
     display_number: str
 
 
+def parse_e164_number(number: str) -> phonenumbers.PhoneNumber:
+    """Skip the general parser for a Korean mobile number: it costs as much as the formatting."""
+    if number.startswith("+8210"):
+        return phonenumbers.PhoneNumber(82, int(number.removeprefix("+82")))
+    return phonenumbers.parse(number)
+
+
 @lru_cache(maxsize=4096)
 def build_phone_contact(number: str | None) -> PhoneContact | None:
     if number is None:
         return None
-    parsed_number = phonenumbers.parse(number)
+    parsed_number = parse_e164_number(number)
     is_korean = parsed_number.country_code == phonenumbers.country_code_for_region("KR")
     number_format = PhoneNumberFormat.NATIONAL if is_korean else PhoneNumberFormat.INTERNATIONAL
     display_number = phonenumbers.format_number(parsed_number, number_format)
