@@ -1,16 +1,15 @@
 """Deletes an account. Most rows follow through each foreign key's `ondelete` policy."""
 
-from collections.abc import Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, bindparam, delete, select, union
+from sqlalchemy import CompoundSelect, bindparam, delete, func, select, union
 
 from sallang.auth.models import SignInCode
 from sallang.bookings.ownership import release_user_bookings
 from sallang.chat.models import ChatMessage, ChatThread
 from sallang.chat.threads import delete_staff_replies
-from sallang.core.database import db, is_one_of
+from sallang.core.database import db, fetch_rows, is_one_of
 from sallang.core.errors import ConflictError
 from sallang.core.idempotency import erase_stored_responses
 from sallang.core.sockets import disconnect_user_sockets
@@ -21,6 +20,7 @@ from sallang.images.models import StoredFile
 from sallang.images.tasks import enqueue_file_cleanup
 from sallang.users.models import STAFF_ROLES, User, UserRole
 from sallang.users.roles import require_another_admin
+from sallang.users.service import lock_user_for_deletion
 
 # A teacher's gallery uploads stay with the dogs.
 SELECT_USER_FILE_KEYS: CompoundSelect[str | None] = union(
@@ -39,36 +39,38 @@ SELECT_VIEWER_IDS: CompoundSelect[UUID] = union(
     select(User.id).where(is_one_of(User.role, STAFF_ROLES)),
     select(DogMember.user_id).where(DogMember.dog_id.in_(SELECT_OWNED_DOG_IDS.correlate(None))),
 )
-LOCK_USER = select(User.id).where(User.id == bindparam("user_id")).with_for_update()
-DELETE_USER = delete(User).where(User.id == bindparam("user_id"))
+SELECT_DOG_AND_VIEWER_IDS = select(
+    func.array(SELECT_OWNED_DOG_IDS.scalar_subquery()),
+    func.array(SELECT_VIEWER_IDS.scalar_subquery()),
+)
+# RETURNING is evaluated before the foreign keys cascade.
+DELETE_USER = (
+    delete(User)
+    .where(User.id == bindparam("user_id"))
+    .returning(SELECT_OWNED_DOG_IDS.exists(), func.array(SELECT_USER_FILE_KEYS.scalar_subquery()))
+)
 DELETE_SIGN_IN_CODE = delete(SignInCode).where(SignInCode.identifier == bindparam("auth_id"))
 
 
-def list_owned_dog_ids(user_id: UUID) -> Sequence[UUID]:
-    return db.session.scalars(SELECT_OWNED_DOG_IDS, {"user_id": user_id}).all()
-
-
-def require_no_owned_dog(user_id: UUID) -> None:
+def delete_user_rows(user_id: UUID) -> None:
     """Refuse if a concurrent request added a dog. The lock blocks any further one."""
-    db.session.execute(LOCK_USER, {"user_id": user_id})
-    if list_owned_dog_ids(user_id):
-        raise ConflictError("conflict", f"user {user_id} received a dog during the deletion")
+    lock_user_for_deletion(user_id)
+    for owns_dog, file_keys in fetch_rows(DELETE_USER, {"user_id": user_id}):
+        if owns_dog:
+            raise ConflictError("conflict", f"user {user_id} received a dog during the deletion")
+        enqueue_file_cleanup(file_keys)
 
 
 def delete_user(user: User) -> None:
-    parameters = {"user_id": user.id}
     release_user_bookings(user.id)
-    dog_ids = list_owned_dog_ids(user.id)
-    viewer_ids = db.session.scalars(SELECT_VIEWER_IDS, parameters).all()
+    [(dog_ids, viewer_ids)] = fetch_rows(SELECT_DOG_AND_VIEWER_IDS, {"user_id": user.id})
     erase_stored_responses(viewer_ids, [user.id, *dog_ids])
     for dog_id in dog_ids:
         delete_dog_rows(dog_id)
     if user.role == UserRole.ADMIN:
         require_another_admin(user.id)
     delete_staff_replies(user.id)
-    require_no_owned_dog(user.id)
-    enqueue_file_cleanup(db.session.scalars(SELECT_USER_FILE_KEYS, parameters))
-    db.session.connection().execute(DELETE_USER, parameters)
+    delete_user_rows(user.id)
     if user.auth_id:
         db.session.connection().execute(DELETE_SIGN_IN_CODE, {"auth_id": user.auth_id})
     run_after_commit(partial(disconnect_user_sockets, user.id))

@@ -59,7 +59,7 @@ def notify_staff_of_cancellation(records: list[BookingWithDog]) -> None:
     notify_of_bookings(ALL_STAFF, NotificationType.STAFF_BOOKING_CANCELLED, records)
 
 
-def notify_staff_of_withdrawal(records: list[BookingWithDog]) -> None:
+def notify_staff_of_withdrawal(bookings: list[Any]) -> None:
     """Omit the dog, which is about to be deleted together with the notifications that name it."""
-    anonymous_records = [record._replace(dog=None) for record in records]
+    anonymous_records = [BookingWithDog(booking, dog=None) for booking in bookings]
     notify_of_bookings(ALL_STAFF, NotificationType.STAFF_BOOKING_WITHDRAWN, anonymous_records)

@@ -4,7 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, delete, func, select
+from sqlalchemy import Select, and_, bindparam, delete, func, select
 
 from sallang.chat.models import ChatMessage, ChatThread
 from sallang.chat.schemas import (
@@ -51,6 +51,12 @@ COUNT_MESSAGES_AFTER = select(func.count()).where(
     ChatMessage.sequence > bindparam("sequence"),
     ChatMessage.is_from_staff == bindparam("is_from_staff"),
 )
+IS_SENDERS_REPLY = and_(ChatMessage.sender_id == bindparam("sender_id"), ChatMessage.is_from_staff)
+LOCK_UNREAD_REPLY_THREADS = LOCK_THREAD.where(
+    ChatThread.id.in_(select(ChatMessage.thread_id).where(IS_SENDERS_REPLY)),
+    ChatThread.unread_user > 0,
+).order_by(ChatThread.id)
+DELETE_REPLIES = delete(ChatMessage).where(IS_SENDERS_REPLY)
 
 INBOX_ORDER = (ChatThread.awaits_staff, ChatThread.last_message_at, ChatThread.id)
 INBOX_PAGINATOR = Paginator(SELECT_THREADS, *INBOX_ORDER)
@@ -129,18 +135,14 @@ def mark_thread_read(user: CurrentUser, request: ChatReadRequest) -> ChatThreadS
 
 
 def delete_staff_replies(sender_id: UUID) -> None:
-    """Delete the user's replies to customers, and recount the unread replies of those threads."""
-    is_reply = (ChatMessage.sender_id == sender_id, ChatMessage.is_from_staff)
-    threads = db.session.scalars(
-        select(ChatThread)
-        .where(
-            ChatThread.id.in_(select(ChatMessage.thread_id).where(*is_reply)),
-            ChatThread.unread_user > 0,
-        )
-        .order_by(ChatThread.id)
-        .with_for_update(key_share=True)
-    ).all()
-    db.session.execute(delete(ChatMessage).where(*is_reply))
+    """Call before deleting the user, to recount the threads in which replies are unread.
+
+    Without such a thread, the cascade from the user deletes the replies.
+    """
+    threads = db.session.scalars(LOCK_UNREAD_REPLY_THREADS, {"sender_id": sender_id}).all()
+    if not threads:
+        return
+    db.session.connection().execute(DELETE_REPLIES, {"sender_id": sender_id})
     for thread in threads:
         thread.unread_user = count_messages_after(
             thread.id, thread.user_read_sequence, is_from_staff=True

@@ -12,7 +12,19 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask import Response, request
-from sqlalchemy import ForeignKey, Index, Text, delete, insert, or_, text, update
+from sqlalchemy import (
+    ForeignKey,
+    Index,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    delete,
+    insert,
+    or_,
+    text,
+    update,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Mapped, mapped_column
@@ -61,6 +73,17 @@ class IdempotencyRecord(Model):
 
 
 INSERT_RECORD = insert(Model.metadata.tables[IdempotencyRecord.__tablename__])
+ERASE_RESPONSES = (
+    update(IdempotencyRecord)
+    .where(
+        HAS_BODY,
+        or_(
+            IdempotencyRecord.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
+            IdempotencyRecord.resource_ids.overlap(bindparam("named_ids")),
+        ),
+    )
+    .values(response_status=409, response_body=ERASED_RESPONSE_BODY, resource_ids=[])
+)
 
 
 def calculate_request_digest() -> bytes:
@@ -121,13 +144,9 @@ def erase_stored_responses(user_ids: Sequence[UUID], resource_ids: Sequence[UUID
 
     The keys stay, so that a retry is refused instead of being applied twice.
     """
-    names_resource = IdempotencyRecord.resource_ids.overlap([str(item) for item in resource_ids])
-    db.session.execute(
-        update(IdempotencyRecord)
-        .where(HAS_BODY)
-        .where(or_(IdempotencyRecord.user_id.in_(user_ids), names_resource))
-        .values(response_status=409, response_body=ERASED_RESPONSE_BODY, resource_ids=[])
-        .execution_options(synchronize_session=False)
+    db.session.connection().execute(
+        ERASE_RESPONSES,
+        {"user_ids": user_ids, "named_ids": [str(item) for item in resource_ids]},
     )
 
 

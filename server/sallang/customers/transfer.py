@@ -13,6 +13,7 @@ from sallang.dogs.models import DogMember
 from sallang.rewards.bones import grant_bones
 from sallang.rewards.models import BoneTransaction
 from sallang.users.models import User
+from sallang.users.service import lock_user_for_deletion
 
 
 def transfer_bones(customer_id: UUID, user_id: UUID) -> None:
@@ -25,8 +26,7 @@ def transfer_bones(customer_id: UUID, user_id: UUID) -> None:
 def lock_customer_for_transfer(customer_id: UUID) -> None:
     """Call this before locking the invite: reissuing one also locks the customer first."""
     lock_bookings(Booking.user_id == customer_id)
-    # FOR UPDATE also blocks new bookings, dogs and notes that would refer to the customer.
-    db.session.execute(select(User.id).filter_by(id=customer_id).with_for_update())
+    lock_user_for_deletion(customer_id)
 
 
 def transfer_customer(customer_id: UUID, user_id: UUID) -> None:

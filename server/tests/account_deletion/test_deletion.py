@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import func, select, text
 
 from dev.booking_factories import insert_booking
 from dev.factories import insert_dog
@@ -10,6 +10,7 @@ from sallang.bookings.models import Booking
 from sallang.core.database import db
 from sallang.dogs.models import Dog, DogMember
 from sallang.meadow import service as meadow_service
+from sallang.users.service import get_user
 from tests.support.images import list_stored_files, upload_image
 from tests.support.media import list_gallery, upload_media
 
@@ -31,7 +32,7 @@ def dump_database():
 
 
 def list_tables_containing(commit, values):
-    return [name for name, text in commit(dump_database).items() if any(v in text for v in values)]
+    return [name for name, dump in commit(dump_database).items() if any(v in dump for v in values)]
 
 
 @pytest.fixture
@@ -200,3 +201,27 @@ def test_deleting_the_owner_deletes_a_dog_that_has_family_members(owner, dog, fa
     owner.delete("/me")
 
     assert family_member.get(f"/dogs/{dog.id}").status_code == 404
+
+
+def test_delete_account_does_not_scan_a_table_that_one_teacher_wrote(
+    active_scenario, stranger, commit
+):
+    scan_count = select(func.pg_stat_get_xact_numscans(func.to_regclass("daily_care_logs")))
+
+    def count_sequential_scans_of_deletion():
+        db.session.execute(text("ANALYZE daily_care_logs"))
+        initial_count = db.session.scalar(scan_count)
+        service.delete_user(get_user(stranger.id))
+        return db.session.scalar(scan_count) - initial_count
+
+    assert commit(count_sequential_scans_of_deletion) == 0
+
+
+def test_deleting_a_teacher_removes_their_replies_that_were_read(owner, staff):
+    thread_id = owner.post("/chat/messages", json={"text": "Hello"}).json["threadId"]
+    reply = staff.post("/chat/messages", json={"threadId": thread_id, "text": "Welcome"}).json
+    assert owner.post("/chat/read", json={"sequence": reply["sequence"]}).json["unreadUser"] == 0
+
+    staff.delete("/me")
+
+    assert [item["text"] for item in owner.get("/chat/messages").json["items"]] == ["Hello"]

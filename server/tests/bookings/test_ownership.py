@@ -75,3 +75,22 @@ def test_transfer_makes_the_target_user_the_bookings_owner(owner, dog, stranger,
     commit(transfer_bookings, owner.id, stranger.id)
 
     assert get_booking(stranger, booking)["isOwner"] is True
+
+
+def test_dog_deletion_adds_the_cancellation_to_the_timeline(owner, dog, commit):
+    booking = create_booking(owner, dog)
+
+    commit(delete_dog, dog.id, owner.id)
+
+    timeline = get_booking(owner, booking)["timeline"]
+    assert [entry["type"] for entry in timeline] == ["requested", "cancelled"]
+
+
+def test_dog_deletion_keeps_a_completed_booking_and_its_used_voucher(owner, dog, staff, commit):
+    booking = create_booking(owner, dog, voucherId=commit(insert_voucher, owner.id, "daycare").id)
+    advance_booking(staff, booking, "completed")
+
+    commit(delete_dog, dog.id, owner.id)
+
+    assert get_booking(owner, booking)["status"] == "completed"
+    assert get_voucher_status(owner) == "used"
