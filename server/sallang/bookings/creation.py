@@ -30,7 +30,8 @@ BOOKINGS_TABLE = Model.metadata.tables[Booking.__tablename__]
 SUM_REQUESTED_UNITS = select(
     func.coalesce(func.sum(Booking.calculated_estimate["unitCount"].as_integer()), 0)
 ).where(
-    has_status(BookingStatus.REQUESTED),
+    # IS TRUE keeps PostgreSQL from also scanning the status index, which has every request.
+    has_status(BookingStatus.REQUESTED).is_(True),
     Booking.user_id == bindparam("owner_id"),
     Booking.service == bindparam("requested_service"),
 )
