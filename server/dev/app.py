@@ -41,6 +41,7 @@ def create_app_with_fakes(
         push_sender=FakePushSender(outbox),
         rate_limiter=FakeRateLimiter(),
         image_executor=ThreadPoolExecutor(1),
+        flush_executor=ThreadPoolExecutor(1),
         task_broker_url="memory://",
         socket_message_queue_url=None,
         socket_async_mode="threading",

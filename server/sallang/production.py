@@ -1,5 +1,6 @@
 """Creates the application with the real adapters."""
 
+from collections.abc import Callable
 from concurrent.futures import Executor, ThreadPoolExecutor
 from logging.config import dictConfig
 from typing import Literal
@@ -16,6 +17,8 @@ from sallang.core.logs import LOGGING_CONFIG, init_request_logs
 from sallang.core.rate_limits import RedisRateLimiter
 from sallang.core.settings import ProductionSettings
 from sallang.notifications.gorush import create_push_sender
+
+FLUSH_THREAD_COUNT = 4
 
 
 def load_settings() -> ProductionSettings:
@@ -34,7 +37,7 @@ def create_sms_sender(settings: ProductionSettings) -> GatewaySmsSender | None:
 
 
 def create_production_app(
-    image_executor: Executor, socket_async_mode: Literal["gevent", "threading"]
+    create_executor: Callable[[int], Executor], socket_async_mode: Literal["gevent", "threading"]
 ) -> Flask:
     dictConfig(LOGGING_CONFIG)
     settings = load_settings()
@@ -44,7 +47,9 @@ def create_production_app(
         sms_sender=create_sms_sender(settings),
         push_sender=create_push_sender(settings),
         rate_limiter=RedisRateLimiter(settings.redis_url),
-        image_executor=image_executor,
+        # One thread bounds the memory of decoding.
+        image_executor=create_executor(1),
+        flush_executor=create_executor(FLUSH_THREAD_COUNT),
         task_broker_url=settings.redis_url,
         socket_message_queue_url=settings.redis_url,
         socket_async_mode=socket_async_mode,
@@ -58,4 +63,4 @@ def create_production_app(
 
 def create_threaded_app() -> Flask:
     """For the processes that do not run under gevent: Celery and the command line."""
-    return create_production_app(ThreadPoolExecutor(1), "threading")
+    return create_production_app(ThreadPoolExecutor, "threading")

@@ -45,6 +45,7 @@ class Adapters:
     push_sender: PushSender
     rate_limiter: RateLimiter
     image_executor: Executor
+    flush_executor: Executor
     task_broker_url: str
     socket_message_queue_url: str | None
     socket_async_mode: Literal["gevent", "threading"]

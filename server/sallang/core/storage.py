@@ -14,9 +14,10 @@ from pathlib import Path
 from itsdangerous import Signer
 from itsdangerous.signer import SigningAlgorithm
 
-from sallang.core.adapters import get_settings
+from sallang.core.adapters import get_adapters, get_settings
 from sallang.core.clock import get_current_time
 from sallang.core.errors import ServiceUnavailableError
+from sallang.core.transactions import run_before_commit
 
 logger = logging.getLogger(__name__)
 
@@ -38,11 +39,10 @@ def get_file_directory(storage_key: str) -> Path:
 
 
 @contextmanager
-def open_directory(directory: Path) -> Iterator[Path]:
-    """Create `directory` and yield it for writing. A full or read-only disk is reported as 503."""
+def translate_disk_error(directory: Path) -> Iterator[None]:
+    """Report a full or read-only disk as 503."""
     try:
-        directory.mkdir(parents=True, exist_ok=True)
-        yield directory
+        yield
     except OSError as error:
         logger.error("cannot write to %s", directory, exc_info=error)
         raise ServiceUnavailableError(
@@ -50,15 +50,40 @@ def open_directory(directory: Path) -> Iterator[Path]:
         ) from error
 
 
+@contextmanager
+def open_directory(directory: Path) -> Iterator[Path]:
+    """Create `directory` and yield it for writing."""
+    with translate_disk_error(directory):
+        directory.mkdir(parents=True, exist_ok=True)
+        yield directory
+
+
 def open_file_directory(storage_key: str) -> AbstractContextManager[Path]:
     return open_directory(get_file_directory(storage_key))
 
 
+def flush_file(path: Path) -> None:
+    """Make the file durable. Once an upload is acknowledged, the phone deletes its copy."""
+    with path.open("rb") as file:
+        os.fsync(file.fileno())
+
+
 def flush_directory(directory: Path) -> None:
-    """Make the files durable. Once an upload is acknowledged, the phone deletes its copy."""
     for path in directory.iterdir():
-        with path.open("rb") as file:
-            os.fsync(file.fileno())
+        flush_file(path)
+
+
+def flush_before_commit(directory: Path) -> None:
+    """Flush small files concurrently with the transaction's statements. The commit waits."""
+    executor = get_adapters().flush_executor
+    flushes = [executor.submit(flush_file, path) for path in directory.iterdir()]
+
+    def wait_for_flushes() -> None:
+        with translate_disk_error(directory):
+            for flush in flushes:
+                flush.result()
+
+    run_before_commit(wait_for_flushes)
 
 
 def delete_file_directory(storage_key: str) -> None:

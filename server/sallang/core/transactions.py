@@ -13,6 +13,11 @@ logger = logging.getLogger(__name__)
 Callback = Callable[[], object]
 
 
+def run_before_commit(callback: Callback) -> None:
+    """Defer the last step of work that must precede the commit. Its failure prevents the commit."""
+    db.session.info.setdefault("precommit_callbacks", []).append(callback)
+
+
 def run_after_commit(callback: Callback) -> None:
     """Defer an effect outside the database. Its failure is logged and fails nothing else."""
     db.session.info.setdefault("commit_callbacks", []).append(callback)
@@ -45,6 +50,8 @@ def commit_transaction() -> list[Callback]:
     """Commit, and return the `run_after_commit` callbacks for the caller to run."""
     session = db.session()
     session.flush()
+    for callback in session.info.pop("precommit_callbacks", []):
+        callback()
     # If the connection drops during COMMIT, the outcome is unknown, so nothing may be undone.
     session.info.pop("rollback_callbacks", None)
     session.commit()
@@ -55,6 +62,7 @@ def commit_transaction() -> list[Callback]:
 def roll_back_transaction() -> None:
     session = db.session()
     session.rollback()
+    session.info.pop("precommit_callbacks", None)
     session.info.pop("commit_callbacks", None)
     run_callbacks(session.info.pop("rollback_callbacks", []))
 

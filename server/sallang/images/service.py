@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, insert, update
 from sallang.core.adapters import get_adapters
 from sallang.core.database import db
 from sallang.core.errors import InvalidInputError
-from sallang.core.storage import FileVariant, flush_directory, open_file_directory
+from sallang.core.storage import FileVariant, flush_before_commit, open_file_directory
 from sallang.images.models import StoredFile
 from sallang.images.processing import ProcessedImage, process_photo
 from sallang.images.reservations import reserve_storage_key
@@ -37,7 +37,6 @@ def write_image_files(directory: Path, image: ProcessedImage) -> None:
 def write_photo(stream: IO[bytes], directory: Path) -> ProcessedImage:
     image = process_photo(stream)
     write_image_files(directory, image)
-    flush_directory(directory)
     return image
 
 
@@ -64,6 +63,7 @@ def store_photo(
     storage_key = reserve_storage_key()
     with open_file_directory(storage_key) as directory:
         image = get_adapters().image_executor.submit(write_photo, stream, directory).result()
+        flush_before_commit(directory)
     return insert_stored_file(storage_key, uploader_id, image, is_gallery_file=is_gallery_file)
 
 

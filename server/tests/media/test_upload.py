@@ -64,6 +64,16 @@ def test_upload_media_leaves_no_file_if_dog_is_checked_out_during_decoding(
     assert list_stored_files(media_directory) == []
 
 
+def test_upload_media_commits_nothing_if_a_file_cannot_be_flushed(
+    staff, owner, dog, booking, media_directory, monkeypatch
+):
+    monkeypatch.setattr("os.fsync", Mock(side_effect=OSError))
+
+    assert post_media(staff, [dog]).json["code"] == "storage_unavailable"
+    assert list_gallery(owner, dog) == []
+    assert list_stored_files(media_directory) == []
+
+
 def test_upload_media_stores_one_file_for_several_dogs(
     staff, dog, booking, stranger, create_checked_in_dog, media_directory
 ):
