@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
 import { createStore } from 'zustand';
 
 import { isClientError } from '@/network/apiError';
@@ -11,6 +11,7 @@ import {
 } from '@/network/generated';
 
 import { emitEvent } from './socket';
+import { StoredItem, type StorageFormat } from './storedItem';
 
 export interface ChatDraft {
   text: string;
@@ -39,6 +40,14 @@ export interface OutboxListeners {
   onSent: (message: ChatMessageResponse) => void;
   onError: (error: unknown) => void;
 }
+
+const STORAGE_FORMAT: StorageFormat = {
+  version: 1,
+  schema: z.object({
+    draftByThread: z.record(z.string(), z.object({ text: z.string() })),
+    pendingMessages: z.array(z.object({ id: z.string() })),
+  }),
+};
 
 const EMPTY_DRAFT: ChatDraft = { text: '', images: [], bookingId: undefined };
 const EMPTY_STATE: OutboxState = { draftByThread: {}, pendingMessages: [] };
@@ -145,22 +154,23 @@ export function resendFailedMessages(threadId: string | undefined, listeners: Ou
   enqueueDeliveries(chatOutboxStore.getState().pendingMessages.filter(isInThread), listeners);
 }
 
-function getStorageKey(userId: string): string {
-  return `chatOutbox:${userId}`;
+function createStoredOutbox(userId: string): StoredItem<OutboxState> {
+  return new StoredItem(`chatOutbox:${userId}`, STORAGE_FORMAT);
 }
 
 /** Restores the user's outbox and stores each change, until the returned function is called. */
 export function startChatOutbox(userId: string): () => void {
-  const storageKey = getStorageKey(userId);
+  const storedOutbox = createStoredOutbox(userId);
   let isActive = true;
-  const unsubscribe = chatOutboxStore.subscribe((state) => {
-    AsyncStorage.setItem(storageKey, JSON.stringify(state)).catch(() => undefined);
-  });
+  let unsubscribe: (() => void) | undefined;
 
   async function restoreState(): Promise<void> {
-    const json = await AsyncStorage.getItem(storageKey);
-    if (!json || !isActive) return;
-    const storedState: OutboxState = JSON.parse(json);
+    const storedState = (await storedOutbox.read()) ?? EMPTY_STATE;
+    if (!isActive) return;
+    // Subscribing before the read would let an early keystroke overwrite the stored messages.
+    unsubscribe = chatOutboxStore.subscribe((state) => {
+      storedOutbox.write(state).catch(() => undefined);
+    });
     chatOutboxStore.setState(({ draftByThread, pendingMessages }) => ({
       draftByThread: { ...storedState.draftByThread, ...draftByThread },
       pendingMessages: [
@@ -173,7 +183,7 @@ export function startChatOutbox(userId: string): () => void {
 
   return () => {
     isActive = false;
-    unsubscribe();
+    unsubscribe?.();
     chatOutboxStore.setState(EMPTY_STATE);
     sendQueue = Promise.resolve();
   };
@@ -181,5 +191,5 @@ export function startChatOutbox(userId: string): () => void {
 
 export async function discardChatOutbox(userId: string): Promise<void> {
   chatOutboxStore.setState(EMPTY_STATE);
-  await AsyncStorage.removeItem(getStorageKey(userId));
+  await createStoredOutbox(userId).remove();
 }

@@ -1,8 +1,8 @@
 // Gallery uploads. Each file is copied and recorded before it is sent, and sent under its own
 // idempotency key, so a restart neither loses nor repeats it.
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
 import { createStore } from 'zustand';
 
 import type { Adapters } from '@/device/adapters';
@@ -13,6 +13,7 @@ import { sendMultipart } from '@/network/multipart';
 import { getSession } from '@/stores/sessionStore';
 
 import { getFileName, prepareUpload, type PickedFile } from './mediaPicker';
+import { StoredItem, type StorageFormat } from './storedItem';
 
 const REFUSAL_STATUSES = [403, 404, 409, 413, 422];
 const MIN_RETRY_DELAY_MS = 1_000;
@@ -32,6 +33,11 @@ export interface QueuedUpload extends Omit<TaggedFile, 'uri'> {
   /** The last attempt's error. A refused upload waits for the user; any other is retried. */
   failure?: Pick<ApiError, 'code' | 'status' | 'details'> & { isRefusal: boolean };
 }
+
+const STORAGE_FORMAT: StorageFormat = {
+  version: 1,
+  schema: z.array(z.object({ id: z.string(), mimeType: z.string(), dogs: z.array(z.object()) })),
+};
 
 interface UploadQueueState {
   uploads: QueuedUpload[];
@@ -70,7 +76,7 @@ function toFailure(error: unknown): NonNullable<QueuedUpload['failure']> {
 
 /** The queue of one user, from sign-in until the session ends. */
 export class UploadQueue {
-  private readonly storageKey: string;
+  private readonly storedUploads: StoredItem<QueuedUpload[]>;
   private loading?: Promise<void>;
   private isStopped = false;
   private isSending = false;
@@ -83,7 +89,7 @@ export class UploadQueue {
     private readonly adapters: QueueAdapters,
     private readonly listeners: QueueListeners,
   ) {
-    this.storageKey = `uploadQueue:${userId}`;
+    this.storedUploads = new StoredItem(`uploadQueue:${userId}`, STORAGE_FORMAT);
   }
 
   /** Resolves once every file is stored on the phone. Otherwise it rejects and queues none. */
@@ -160,7 +166,7 @@ export class UploadQueue {
   async discard(): Promise<void> {
     await this.load();
     await this.remove(uploadQueueStore.getState().uploads);
-    await AsyncStorage.removeItem(this.storageKey);
+    await this.storedUploads.remove();
   }
 
   private setState(state: Partial<UploadQueueState>): void {
@@ -168,9 +174,7 @@ export class UploadQueue {
   }
 
   private async load(): Promise<void> {
-    this.loading ??= AsyncStorage.getItem(this.storageKey).then((storedText) =>
-      this.setState({ uploads: JSON.parse(storedText ?? '[]') }),
-    );
+    this.loading ??= this.storedUploads.read().then((uploads = []) => this.setState({ uploads }));
     await this.loading.catch((error: unknown) => {
       this.loading = undefined;
       throw error;
@@ -181,7 +185,7 @@ export class UploadQueue {
     if (this.isStopped) return;
     const uploads = update(uploadQueueStore.getState().uploads);
     this.setState({ uploads });
-    await AsyncStorage.setItem(this.storageKey, JSON.stringify(uploads));
+    await this.storedUploads.write(uploads);
   }
 
   private getNextUpload(): QueuedUpload | undefined {

@@ -1,13 +1,15 @@
 // Writes that work offline. Each is stored before it is sent, sent in order under its own
 // idempotency key, and removed once the server has acknowledged or refused it.
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
 import { createStore } from 'zustand';
 
 import { ApiError, hasErrorStatus } from '@/network/apiError';
 import { createIdempotencyHeaders, type IdempotencyHeaders } from '@/network/idempotency';
 import { getSession } from '@/stores/sessionStore';
+
+import { StoredItem, type StorageFormat } from './storedItem';
 
 const REFUSAL_STATUSES = [403, 404, 409, 422];
 const MIN_RETRY_DELAY_MS = 1_000;
@@ -44,6 +46,13 @@ interface StoredQueue {
   refusedWrites: RefusedWrite[];
 }
 
+const writeListSchema = z.array(z.object({ id: z.string(), type: z.string() }));
+
+const STORAGE_FORMAT: StorageFormat = {
+  version: 1,
+  schema: z.object({ pendingWrites: writeListSchema, refusedWrites: writeListSchema }),
+};
+
 export const writeQueueStore = createStore<StoredQueue & { isLoaded: boolean }>()(() => ({
   pendingWrites: [],
   refusedWrites: [],
@@ -58,7 +67,7 @@ function removePendingWrite(writeId: string): void {
 
 /** The queue of one user, from sign-in until the session ends. */
 class WriteQueue {
-  private readonly storageKey: string;
+  private readonly storedQueue: StoredItem<StoredQueue>;
   private isStopped = false;
   private isFlushing = false;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -68,7 +77,7 @@ class WriteQueue {
     private readonly userId: string,
     private readonly definitions: readonly WriteDefinition[],
   ) {
-    this.storageKey = `writeQueue:${userId}`;
+    this.storedQueue = new StoredItem(`writeQueue:${userId}`, STORAGE_FORMAT);
   }
 
   async enqueue(write: QueuedWrite): Promise<void> {
@@ -110,7 +119,7 @@ class WriteQueue {
   async save(): Promise<void> {
     if (this.isStopped) return;
     const { pendingWrites, refusedWrites } = writeQueueStore.getState();
-    await AsyncStorage.setItem(this.storageKey, JSON.stringify({ pendingWrites, refusedWrites }));
+    await this.storedQueue.write({ pendingWrites, refusedWrites });
   }
 
   stop(): void {
@@ -122,15 +131,14 @@ class WriteQueue {
 
   async discard(): Promise<void> {
     this.stop();
-    await AsyncStorage.removeItem(this.storageKey);
+    await this.storedQueue.remove();
   }
 
   private async load(): Promise<void> {
     if (writeQueueStore.getState().isLoaded) return;
-    const storedText = await AsyncStorage.getItem(this.storageKey);
+    const queue = await this.storedQueue.read();
     if (this.isStopped || writeQueueStore.getState().isLoaded) return;
-    const storedQueue: Partial<StoredQueue> = JSON.parse(storedText ?? '{}');
-    writeQueueStore.setState({ ...storedQueue, isLoaded: true });
+    writeQueueStore.setState({ ...queue, isLoaded: true });
   }
 
   private getNextWrite(): QueuedWrite | undefined {

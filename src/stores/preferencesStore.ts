@@ -17,6 +17,7 @@ export interface Preferences {
 export const usePreferencesStore = create<Preferences>()(
   persist((): Preferences => ({ language: null, theme: 'system' }), {
     name: 'preferences',
+    version: 1,
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
   }),

@@ -114,8 +114,8 @@ test('editing a failed message keeps its booking attached', async () => {
 test('a message in flight when the app was killed is shown as not sent', async () => {
   mockChat();
   const pendingMessages = [{ id: 'pending-1', text: 'Hello', image: null, status: 'sending' }];
-  const state = { draftByThread: {}, pendingMessages };
-  await AsyncStorage.setItem('chatOutbox:user-1', JSON.stringify(state));
+  const data = { draftByThread: {}, pendingMessages };
+  await AsyncStorage.setItem('chatOutbox:user-1', JSON.stringify({ version: 1, data }));
 
   await openChat();
 
