@@ -15,6 +15,7 @@ export type DraftAction<File> =
   | { type: 'setFocus'; fileIds: string[] }
   | { type: 'toggleDog'; dogId: string }
   | { type: 'removeFocused' }
+  | { type: 'restore'; draft: UploadDraft<File> }
   | { type: 'clear' };
 
 type Identified = { id: string };
@@ -80,6 +81,8 @@ export function reduceDraft<File extends Identified>(
       const files = draft.files.filter(({ id }) => !draft.focusedIds.includes(id));
       return { ...createDraft(draft.sharedDogIds), files };
     }
+    case 'restore':
+      return action.draft;
     case 'clear':
       return createDraft();
   }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   VideoExportPreset,
@@ -62,6 +63,12 @@ export async function pickFiles(request: PickRequest): Promise<PickedFile[]> {
         orderedSelection: true,
       }));
   return (assets ?? []).slice(0, maxCount).map(toPickedFile);
+}
+
+/** Returns, once, what the picker delivered after Android had killed the app. */
+export async function takePendingFiles(): Promise<PickedFile[]> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? (result.assets ?? []).map(toPickedFile) : [];
 }
 
 async function downscalePhoto(uri: string, format: SaveFormat): Promise<string> {

@@ -1,13 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import type { MediaType } from 'expo-image-picker';
-import { useReducer } from 'react';
+import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { pickFilesWithPermission } from '@/components/images/pickFilesWithPermission';
 import { playHaptic, showToast } from '@/design';
 import { useAdapters } from '@/device/AdapterContext';
 import { createDraft, reduceDraft } from '@/domain/uploadDraft';
+import { useCurrentUser } from '@/hooks/currentUser';
 import { useUploadTargets } from '@/hooks/media';
+import { runRecoverableCapture, takeInterruptedDraft } from '@/services/captureRecovery';
 import { MAX_VIDEO_DURATION_SEC, type PickedFile, type PickRequest } from '@/services/mediaPicker';
 import { getUploadQueue, type TaggedFile } from '@/services/uploadQueue';
 
@@ -18,11 +20,18 @@ const MAX_SELECTION_COUNT = 100;
 export function useUploadDraft(initialDogId: string | undefined, onQueued: () => void) {
   const { t } = useTranslation('media');
   const adapters = useAdapters();
+  const { id: userId } = useCurrentUser();
   const targets = useUploadTargets();
   const [draft, dispatch] = useReducer(
     reduceDraft<PickedFile>,
     createDraft<PickedFile>(initialDogId ? [initialDogId] : []),
   );
+
+  useEffect(() => {
+    takeInterruptedDraft(userId)
+      .then((storedDraft) => storedDraft && dispatch({ type: 'restore', draft: storedDraft }))
+      .catch(adapters.crashReporter.recordError);
+  }, [userId, adapters]);
 
   const checkedInDogs = (targets.data ?? []).flatMap((item) => (item.isCheckedIn ? item.dog : []));
   // A dog that is checked out while the teacher is tagging loses its tags.
@@ -43,7 +52,10 @@ export function useUploadDraft(initialDogId: string | undefined, onQueued: () =>
 
   async function pick(source: PickRequest['source'], mediaTypes: MediaType[]) {
     const request = { source, mediaTypes, maxCount: MAX_SELECTION_COUNT };
-    const pickedFiles = await pickFilesWithPermission(request, adapters);
+    const openPicker = () => pickFilesWithPermission(request, adapters);
+    const pickedFiles = await (source === 'camera'
+      ? runRecoverableCapture(userId, draft, openPicker)
+      : openPicker());
     if (pickedFiles.some(({ isTooLong }) => isTooLong)) {
       showToast(t('errors.video_too_long', { maxDurationSec: MAX_VIDEO_DURATION_SEC }), 'error');
     }

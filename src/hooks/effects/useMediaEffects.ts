@@ -5,10 +5,12 @@ import { showToast } from '@/design';
 import { useAdapters } from '@/device/AdapterContext';
 import { i18n } from '@/i18n';
 import { queryClient } from '@/query/queryClient';
+import { hasInterruptedCapture } from '@/services/captureRecovery';
 import { registerSignOutHandler } from '@/services/signOutHandlers';
 import { startUploadQueue, UploadQueue, uploadQueueStore } from '@/services/uploadQueue';
+import { setPendingHref } from '@/stores/sessionStore';
 
-import { useCurrentUser } from '../currentUser';
+import { useCurrentUser, useIsStaff } from '../currentUser';
 import { MEDIA_DEPENDENT_KEYS } from '../media';
 
 function refetchMedia(): void {
@@ -19,10 +21,23 @@ async function clearImageCache(): Promise<void> {
   await Image.clearDiskCache();
 }
 
+/** Returns a teacher to the upload screen if the app was killed while the camera was open. */
+function useCaptureRecovery(userId: string): void {
+  const { crashReporter } = useAdapters();
+  const isStaff = useIsStaff();
+  useEffect(() => {
+    if (!isStaff) return;
+    hasInterruptedCapture(userId)
+      .then((isInterrupted) => isInterrupted && setPendingHref('/staff/upload'))
+      .catch(crashReporter.recordError);
+  }, [userId, isStaff, crashReporter]);
+}
+
 /** Runs the upload queue while a user is signed in, and removes their photos at sign-out. */
 export function useMediaEffects(): void {
   const { id: userId } = useCurrentUser();
   const adapters = useAdapters();
+  useCaptureRecovery(userId);
   useEffect(() => registerSignOutHandler({ cleanUp: clearImageCache }), []);
   useEffect(() => {
     const queue = new UploadQueue(userId, adapters, {
