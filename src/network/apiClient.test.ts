@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { getSession, setSession } from '@/stores/sessionStore';
 import { createErrorResponse, createNetworkError, mockApi } from '@/testing/mockApi';
@@ -88,4 +89,14 @@ test("an error response rejects with the server's code and details", async () =>
     code: 'capacity_full',
     details: { date: '2027-03-06' },
   });
+});
+
+test('a request times out after 15 seconds with the code timeout', async () => {
+  const adapter = jest.fn((config: InternalAxiosRequestConfig) =>
+    Promise.reject(new AxiosError('timeout exceeded', AxiosError.ETIMEDOUT, config)),
+  );
+
+  await expect(apiClient.get('/dogs', { adapter })).rejects.toMatchObject({ code: 'timeout' });
+
+  expect(adapter).toHaveBeenCalledWith(expect.objectContaining({ timeout: 15_000 }));
 });

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
@@ -48,6 +49,29 @@ test('a request opens the new booking', async () => {
   await press('button', 'Request booking');
 
   await waitFor(() => expect(app.getPathname()).toBe('/bookings/booking-1'));
+});
+
+test.each([
+  [true, /^Cancel in the app until .*9 Mar.*10:00/],
+  [false, /^The 24-hour deadline has passed/],
+])('with canCancel %s, the review states the deadline as %s', async (canCancel, expectedText) => {
+  mockApi('POST /bookings/estimate', buildBookingEstimate({ canCancel }));
+
+  await reviewDaycare();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('requesting offline shows the Offline toast and sends nothing', async () => {
+  const requests = mockApi('POST /bookings', buildBooking());
+  await reviewDaycare();
+  await screen.findByLabelText('Estimated total ₩60,000');
+  act(() => onlineManager.setOnline(false));
+
+  await press('button', 'Request booking');
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  expect(requests).toEqual([]);
 });
 
 test('a refused request names the full date and keeps the note', async () => {

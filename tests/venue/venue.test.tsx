@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import type { VenueResponse } from '@/network/generated';
-import { mockApi, renderRoute } from '@/testing';
+import { createPage, mockApi, pressButton, renderRoute } from '@/testing';
 import { buildHotelPriceList, buildVenue } from '@/testing/staffBuilders';
 
 async function renderVenue(overrides: Partial<VenueResponse> = {}) {
@@ -37,4 +37,36 @@ test('pressing the grooming contact dials its international number', async () =>
   fireEvent.press(screen.getByRole('button', { name: /Grooming bookings/ }));
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+82220001001');
+});
+
+test('the opening hours of the venue and of the playroom are shown', async () => {
+  await renderVenue();
+
+  for (const hours of [/08:00.+22:00/, /10:00.+22:00/, /09:00.+21:30/, /10:00.+21:30/]) {
+    expect(screen.getByText(hours)).toBeOnTheScreen();
+  }
+});
+
+test('pressing the social handle opens its profile', async () => {
+  await renderVenue({ socialHandle: 'sallang' });
+
+  await pressButton(/Instagram/);
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://www.instagram.com/sallang/');
+});
+
+test('the announcements screen shows each announcement', async () => {
+  const announcement = {
+    id: 'announcement-1',
+    title: 'Spring picnic',
+    body: 'Join us on the roof.',
+    isPinned: false,
+    pushedAt: null,
+    createdAt: '2027-02-28T23:00:00Z',
+  };
+  mockApi('GET /announcements', createPage([announcement]));
+
+  await renderRoute('/announcements');
+
+  expect(await screen.findByText('Join us on the roof.')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import hashlib
 import re
 from functools import partial
 
@@ -164,3 +165,12 @@ def test_cleanup_task_deletes_only_expired_codes(request_code, clock, commit):
     delete_expired_credentials()
 
     assert commit(db.session.scalar, select(func.count()).select_from(SignInCode)) == 1
+
+
+def test_stored_digest_is_neither_the_code_nor_its_unkeyed_hash(request_code, commit):
+    code = request_code().encode()
+
+    digest = commit(lambda: db.session.scalar(select(SignInCode.code_digest)))
+
+    assert code not in digest
+    assert digest != hashlib.sha256(code).digest()

@@ -8,6 +8,7 @@ from sallang.notifications.recipients import ALL_STAFF, DOG_MEMBERS
 from sallang.notifications.service import notify_users
 from sallang.notifications.tasks import deliver_pushes, retry_pending_pushes
 from sallang.notifications.types import NotificationType
+from tests.support.bookings import post_booking
 from tests.support.concurrency import run_concurrently
 from tests.support.notifications import list_inbox, list_pushes
 
@@ -202,3 +203,12 @@ def test_push_refused_for_one_recipient_does_not_delay_the_others(
     notify_media()
 
     assert len(set(attempted_user_ids)) == 2
+
+
+def test_failed_push_is_logged_and_does_not_block_the_action(
+    failed_sends, owner, dog, staff, caplog
+):
+    response = post_booking(owner, dog)
+
+    assert (response.status_code, failed_sends) == (201, [staff.id])
+    assert "push delivery failed" in caplog.text

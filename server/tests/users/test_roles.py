@@ -50,3 +50,7 @@ def test_create_admin_command_refuses_an_invalid_identifier(app):
     result = app.test_cli_runner().invoke(args=["create-admin", "jiwoo@"])
 
     assert "not a valid e-mail address" in result.output
+
+
+def test_last_admin_cannot_delete_their_account(admin):
+    assert admin.delete("/me").json["code"] == "last_admin"
