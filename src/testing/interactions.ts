@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Waits for the button and presses it. While a sheet is open, only the top sheet is searched. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  // An async handler updates state after its first `await`, which must also be inside `act`.
+  await act(async () => void fireEvent.press(button));
 }

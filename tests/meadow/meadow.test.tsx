@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Meadow } from '@/network/generated';
-import { createErrorResponse, mockApi, mockUnreachableServer, renderRoute } from '@/testing';
+import {
+  createErrorResponse,
+  mockApi,
+  mockUnreachableServer,
+  pressButton,
+  renderRoute,
+} from '@/testing';
 import { buildDecoration, buildMeadow, buildMeadowDog } from '@/testing/meadowBuilders';
 
 const OWNED_BALL = buildDecoration({ isOwned: true, position: { x: 0.5, y: 0.5 } });
@@ -11,11 +17,6 @@ async function renderMeadow(overrides: Partial<Meadow> = {}, url = '/meadow', no
   await renderRoute(url, { now });
   const scene = await screen.findByTestId('meadow-scene', { includeHiddenElements: true });
   fireEvent(scene, 'layout', { nativeEvent: { layout: { width: 390, height: 560 } } });
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
 }
 
 function findBalance(boneCount: number) {

@@ -115,7 +115,7 @@ test('deleting the account returns to sign-in', async () => {
   await renderRoute('/settings/delete-account');
 
   await pressButton('Delete my account');
-  await pressButton('Delete for good');
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete for good' }));
 
   expect(await screen.findByText('Never miss a wag')).toBeOnTheScreen();
   expect(requests).toHaveLength(1);

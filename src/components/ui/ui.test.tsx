@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '@/network/apiError';
-import { renderWithProviders } from '@/testing';
+import { pressButton, renderWithProviders } from '@/testing';
 
 import { Button, confirmAction, getImageCacheKey, QueryView, Sheet, Text } from '.';
 
@@ -9,10 +9,6 @@ function renderQueryView(state: { data?: string; error?: ApiError }) {
   const query = { data: undefined, error: null, isFetching: false, refetch: jest.fn(), ...state };
   renderWithProviders(<QueryView query={query}>{(data) => <Text>{data}</Text>}</QueryView>);
   return query;
-}
-
-async function pressButton(name: string) {
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 test('QueryView keeps cached data when a refetch fails offline', () => {

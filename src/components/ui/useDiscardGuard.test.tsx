@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
-import { createWrapper } from '@/testing';
+import { createWrapper, pressButton } from '@/testing';
 
 import { Button, useDiscardGuard } from '.';
 
@@ -25,10 +25,6 @@ function renderNestedForm() {
   const app = renderRouter(routes, { wrapper: createWrapper() });
   act(() => router.push('/nested/form'));
   return app;
-}
-
-async function pressButton(name: string) {
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 test.each([
