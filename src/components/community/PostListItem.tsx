@@ -39,12 +39,7 @@ export const PostListItem = memo(function PostListItem({ post }: { post: PostRes
       <PostHeader post={post} />
       {hasCarousel && <ImageCarousel key={post.images[0]?.key} images={post.images} />}
       {post.body !== '' && (
-        <Touchable
-          accessibilityHint={t('openPost')}
-          hitSlop={spacing.md}
-          onPress={openPost}
-          style={styles.preview}
-        >
+        <Touchable accessibilityHint={t('openPost')} onPress={openPost} style={styles.preview}>
           <Text flex numberOfLines={PREVIEW_LINE_COUNT}>
             {post.body}
           </Text>
@@ -59,7 +54,14 @@ export const PostListItem = memo(function PostListItem({ post }: { post: PostRes
 const THUMBNAIL_SIZE = sizes.avatarLarge - spacing.md;
 
 const styles = StyleSheet.create({
-  preview: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  preview: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    // Extends one line of text to a full touch target.
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
+  },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.chip },
   imageCount: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 });

@@ -16,6 +16,9 @@ import type { DecorationPosition } from '@/network/generated';
 
 import type { DrawnDecoration } from './drawnDecorations';
 
+/** Still a full touch target at the back of the scene, where decorations are drawn smaller. */
+const MIN_TARGET_SIZE = sizes.control;
+
 interface SceneDecorationProps {
   layout: SceneLayout;
   decoration: DrawnDecoration;
@@ -35,6 +38,9 @@ export const SceneDecoration = memo(function SceneDecoration(props: SceneDecorat
   const width = artwork.width * layout.unit;
   const baseY = artwork.height * layout.unit;
   const height = baseY + DECORATION_BASE_HEIGHT * layout.unit;
+  // `hitSlop` would not do: it neither extends past the parent view nor applies to the drag.
+  const padding = Math.max(0, Math.ceil((MIN_TARGET_SIZE - Math.min(width, height)) / 2));
+  const origin = { x: padding + width / 2, y: padding + baseY };
 
   const position = useSharedValue({ x, y });
   useEffect(() => position.set({ x, y }), [position, x, y]);
@@ -55,15 +61,14 @@ export const SceneDecoration = memo(function SceneDecoration(props: SceneDecorat
       <Animated.View
         style={[
           styles.decoration,
-          { left: -width / 2, top: -baseY, transformOrigin: [width / 2, baseY, 0] },
+          { left: -origin.x, top: -origin.y, transformOrigin: [origin.x, origin.y, 0] },
           depthStyle,
         ]}
       >
         <Touchable
           aria-label={t(`decorations.${name}`)}
-          hitSlop={spacing.sm}
           onPress={() => onSelect(id)}
-          style={isSelected && styles.selected}
+          style={[{ padding }, isSelected && styles.selected]}
         >
           <DecorationPicture name={name} width={width} height={height} />
         </Touchable>
