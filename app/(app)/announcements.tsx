@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
-import { EmptyState, PagedList, Screen } from '@/components/ui';
+import { EmptyState, PagedList, Screen, SkeletonList } from '@/components/ui';
 import { AnnouncementCard } from '@/components/venue/AnnouncementCard';
 import { useAnnouncementList } from '@/hooks/announcements';
 
@@ -12,6 +12,7 @@ export default function AnnouncementsRoute() {
     <Screen header={<NavigationHeader title={t('announcements.title')} />}>
       <PagedList
         query={announcements}
+        skeleton={<SkeletonList hasBody />}
         data={announcements.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <AnnouncementCard announcement={item} />}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
-import { Button, QueryView, ScrollScreen } from '@/components/ui';
+import { Button, QueryView, ScrollScreen, SkeletonDetail } from '@/components/ui';
 import { VenueDetails } from '@/components/venue/VenueDetails';
 import { useVenue } from '@/hooks/venue';
 
@@ -22,7 +22,9 @@ export default function VenueRoute() {
       onRefresh={venue.refetch}
       gap="xl"
     >
-      <QueryView query={venue}>{(data) => <VenueDetails venue={data} />}</QueryView>
+      <QueryView query={venue} skeleton={<SkeletonDetail />}>
+        {(data) => <VenueDetails venue={data} />}
+      </QueryView>
     </ScrollScreen>
   );
 }

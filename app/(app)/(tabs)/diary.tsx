@@ -5,7 +5,7 @@ import { DiaryScreen } from '@/components/diary/DiaryScreen';
 import { RefusedWriteNotices } from '@/components/diary/RefusedWriteNotices';
 import { NoDogsState } from '@/components/dogs/NoDogsState';
 import { TabHeader } from '@/components/navigation';
-import { QueryView, ScrollScreen } from '@/components/ui';
+import { QueryView, ScrollScreen, SkeletonDetail } from '@/components/ui';
 import { useDogList } from '@/hooks/dogs';
 
 export default function DiaryRoute() {
@@ -21,7 +21,9 @@ export default function DiaryRoute() {
   return (
     <ScrollScreen header={<TabHeader title={t('tabs.diary')} />} onRefresh={query.refetch}>
       <RefusedWriteNotices />
-      <QueryView query={query}>{() => <NoDogsState picture="diary" />}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonDetail />}>
+        {() => <NoDogsState picture="diary" />}
+      </QueryView>
     </ScrollScreen>
   );
 }

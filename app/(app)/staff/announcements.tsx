@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
-import { Button, EmptyState, PagedList, Screen } from '@/components/ui';
+import { Button, EmptyState, PagedList, Screen, SkeletonList } from '@/components/ui';
 import { AnnouncementActions } from '@/components/venue/AnnouncementActions';
 import { AnnouncementCard } from '@/components/venue/AnnouncementCard';
 import { AnnouncementSheet } from '@/components/venue/AnnouncementSheet';
@@ -20,6 +20,7 @@ export default function StaffAnnouncementsRoute() {
     >
       <PagedList
         query={announcements}
+        skeleton={<SkeletonList hasBody />}
         data={announcements.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
 import { PriceEditor } from '@/components/pricing/PriceEditor';
-import { QueryView, ScrollScreen } from '@/components/ui';
+import { QueryView, ScrollScreen, SkeletonList } from '@/components/ui';
 import { usePriceList } from '@/hooks/pricing';
 
 export default function PriceEditorRoute() {
@@ -13,7 +13,9 @@ export default function PriceEditorRoute() {
       header={<NavigationHeader title={t('prices.title')} fallbackHref="/staff/menu" />}
       onRefresh={priceList.refetch}
     >
-      <QueryView query={priceList}>{(data) => <PriceEditor priceList={data} />}</QueryView>
+      <QueryView query={priceList} skeleton={<SkeletonList hasBody />}>
+        {(data) => <PriceEditor priceList={data} />}
+      </QueryView>
     </ScrollScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
-import { EmptyState, QueryView, ScrollScreen } from '@/components/ui';
+import { EmptyState, QueryView, ScrollScreen, SkeletonForm } from '@/components/ui';
 import { useCareSheet } from '@/hooks/care';
 import type { DogResponse } from '@/network/generated';
 
@@ -18,7 +18,7 @@ export function CareSheetScreen({ dog }: { dog: DogResponse }) {
       header={<NavigationHeader title={t('sheet.title')} subtitle={dog.name} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonForm />}>
         {(careSheet) =>
           isCareSheetEmpty(careSheet) ? (
             <EmptyState picture="diary" message={t('sheet.empty')} />

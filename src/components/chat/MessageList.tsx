@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 
 import { ImageViewer } from '@/components/images/ImageViewer';
-import { Notice, QueryView, Skeleton, Spinner, Stack } from '@/components/ui';
+import { Notice, QueryView, Skeleton, SkeletonGroup, Spinner, Stack } from '@/components/ui';
 import { createThemedStyles, sizes, spacing } from '@/design';
 import { useChatMessages, useChatThread, usePendingMessages, useThreadSync } from '@/hooks/chat';
 import { useToday } from '@/hooks/useNow';
@@ -19,13 +19,13 @@ const FOLLOW_DISTANCE = sizes.control * 2;
 
 function MessageListSkeleton() {
   return (
-    <Stack justify="flex-end" flex>
+    <SkeletonGroup justify="flex-end" flex>
       {(['flex-end', 'flex-start', 'flex-start', 'flex-end'] as const).map((align, index) => (
         <Stack key={index} align={align}>
           <Skeleton width={index % 2 ? '70%' : '50%'} height={sizes.touchTarget} />
         </Stack>
       ))}
-    </Stack>
+    </SkeletonGroup>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { NavigationHeader } from '@/components/navigation';
-import { QueryView, ScrollScreen, type QueryState } from '@/components/ui';
+import { QueryView, ScrollScreen, SkeletonForm, type QueryState } from '@/components/ui';
 
 import type { DogOption } from './PostDogField';
 import { PostForm } from './PostForm';
@@ -21,7 +21,9 @@ export function FriendsPostForm({ title, dogsQuery, empty }: FriendsPostFormProp
       header={<NavigationHeader title={title} fallbackHref="/community" />}
       onRefresh={dogsQuery.refetch}
     >
-      <QueryView query={dogsQuery}>{() => empty}</QueryView>
+      <QueryView query={dogsQuery} skeleton={<SkeletonForm fieldCount={3} />}>
+        {() => empty}
+      </QueryView>
     </ScrollScreen>
   );
 }

@@ -1,14 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
-import { Card, Row, Skeleton, Stack } from '@/components/ui';
+import { Card, Row, Skeleton, SkeletonGroup, Stack } from '@/components/ui';
 import { sizes, spacing } from '@/design';
 
 const CARD_INDEXES = [0, 1, 2];
 
 export function PostListSkeleton({ hasImages }: { hasImages?: boolean }) {
-  const { t } = useTranslation('ui');
   return (
-    <Stack role="progressbar" aria-label={t('loading')}>
+    <SkeletonGroup>
       {CARD_INDEXES.map((index) => (
         <Card key={index}>
           <Row gap="md">
@@ -22,6 +19,6 @@ export function PostListSkeleton({ hasImages }: { hasImages?: boolean }) {
           <Skeleton width="70%" />
         </Card>
       ))}
-    </Stack>
+    </SkeletonGroup>
   );
 }

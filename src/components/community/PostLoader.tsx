@@ -10,18 +10,19 @@ import { PostListSkeleton } from './PostListSkeleton';
 
 interface PostLoaderProps {
   postId: string;
+  skeleton?: ReactNode;
   /** Renders the whole screen once the post is loaded. */
   children: (post: PostResponse, refetch: () => unknown) => ReactNode;
 }
 
-export function PostLoader({ postId, children }: PostLoaderProps) {
+export function PostLoader({ postId, skeleton, children }: PostLoaderProps) {
   const { t } = useTranslation('community');
   const query = usePostById(postId);
   return (
     <QueryLoader
       query={query}
       header={<NavigationHeader title={t('kind.post')} fallbackHref="/community" />}
-      skeleton={<PostListSkeleton />}
+      skeleton={skeleton ?? <PostListSkeleton />}
     >
       {(post) => children(post, query.refetch)}
     </QueryLoader>

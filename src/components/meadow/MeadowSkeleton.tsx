@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { Row, Skeleton, Stack } from '@/components/ui';
+import { Row, Skeleton, SkeletonGroup } from '@/components/ui';
 import { sizes } from '@/design';
 
 export function MeadowSkeleton() {
-  const { t } = useTranslation('ui');
   const { height } = useWindowDimensions();
   return (
-    <Stack gap="lg" role="progressbar" aria-label={t('loading')}>
+    <SkeletonGroup gap="lg">
       <Skeleton height={height / 2} shape="sheet" />
       <Row gap="lg">
         <Skeleton />
@@ -19,6 +17,6 @@ export function MeadowSkeleton() {
           <Skeleton key={index} height={sizes.tile} shape="card" />
         ))}
       </Row>
-    </Stack>
+    </SkeletonGroup>
   );
 }

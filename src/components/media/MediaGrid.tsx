@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CareLogCard } from '@/components/careLogs/CareLogCard';
-import { PagedList, Row, SectionHeader, Skeleton, Stack } from '@/components/ui';
+import { PagedList, Row, SectionHeader, Skeleton, SkeletonGroup } from '@/components/ui';
 import { spacing } from '@/design';
 import { buildGalleryRows, GALLERY_COLUMN_COUNT, type GalleryRow } from '@/domain/galleryRows';
 import { useMediaList } from '@/hooks/media';
@@ -18,11 +18,10 @@ import { TileRow } from './TileRow';
 type MediaRow = GalleryRow<MediaItem, CareLog>;
 
 function GridSkeleton() {
-  const { t } = useTranslation('ui');
   const tileSize = useWindowDimensions().width / GALLERY_COLUMN_COUNT - spacing.md;
   const indexes = [...Array(GALLERY_COLUMN_COUNT).keys()];
   return (
-    <Stack role="progressbar" aria-label={t('loading')} gap="xs">
+    <SkeletonGroup gap="xs">
       <View style={styles.dayHeader}>
         <Skeleton width="40%" />
       </View>
@@ -33,7 +32,7 @@ function GridSkeleton() {
           ))}
         </Row>
       ))}
-    </Stack>
+    </SkeletonGroup>
   );
 }
 

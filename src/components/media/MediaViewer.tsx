@@ -2,10 +2,27 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
-import { isUnavailableError, QueryView, Screen, Spinner, UnavailableState } from '@/components/ui';
+import {
+  isUnavailableError,
+  QueryView,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  UnavailableState,
+} from '@/components/ui';
 import { useMediaList } from '@/hooks/media';
 
 import { MediaViewerContent } from './MediaViewerContent';
+
+const PHOTO_HEIGHT = 280;
+
+function PhotoSkeleton() {
+  return (
+    <SkeletonGroup justify="center" padding="lg" flex>
+      <Skeleton height={PHOTO_HEIGHT} />
+    </SkeletonGroup>
+  );
+}
 
 /** Opens `mediaId` within the gallery of `dogId` or, for staff, within every upload. */
 export function MediaViewer({ mediaId, dogId }: { mediaId: string; dogId?: string }) {
@@ -25,8 +42,11 @@ export function MediaViewer({ mediaId, dogId }: { mediaId: string; dogId?: strin
   }
   return (
     <Screen header={<NavigationHeader title={t('gallery.title')} />}>
-      <QueryView query={list.error ? { ...list, data: undefined } : list} skeleton={<Spinner />}>
-        {() => (list.isFetching ? <Spinner /> : <UnavailableState />)}
+      <QueryView
+        query={list.error ? { ...list, data: undefined } : list}
+        skeleton={<PhotoSkeleton />}
+      >
+        {() => (list.isFetching ? <PhotoSkeleton /> : <UnavailableState />)}
       </QueryView>
     </Screen>
   );

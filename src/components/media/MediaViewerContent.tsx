@@ -6,7 +6,16 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { useGoBack } from '@/components/navigation';
-import { Badge, Icon, IconButton, Row, Stack, Text, Touchable } from '@/components/ui';
+import {
+  Badge,
+  ConnectionBanner,
+  Icon,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { createThemedStyles, radius, sizes, spacing } from '@/design';
 import { useIsStaff } from '@/hooks/currentUser';
 import { useToday } from '@/hooks/useNow';
@@ -87,6 +96,7 @@ export function MediaViewerContent({ items, initialId, onEndReached }: MediaView
         </Stack>
         <ExportButtons item={item} />
       </Row>
+      <ConnectionBanner />
       <View style={styles.stage}>
         <MediaPager
           ref={pagerRef}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, PagedList, SegmentedControl } from '@/components/ui';
+import { EmptyState, PagedList, SegmentedControl, SkeletonList } from '@/components/ui';
 import { showToast, sizes, spacing } from '@/design';
 import {
   useReportedContentList,
@@ -22,6 +22,7 @@ function ReportQueue() {
   return (
     <PagedList
       query={query}
+      skeleton={<SkeletonList hasBody />}
       data={query.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ReportedContentCard key={item.id} content={item} />}

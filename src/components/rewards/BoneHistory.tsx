@@ -10,6 +10,7 @@ import {
   Row,
   RowContent,
   SectionHeader,
+  Skeleton,
   Stack,
   Text,
   type IconName,
@@ -18,6 +19,8 @@ import { sizes, type Tone } from '@/design';
 import { useBoneSummary, useBoneTransactionList } from '@/hooks/rewards';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { BoneReason, BoneSummaryResponse, BoneTransactionResponse } from '@/network/generated';
+
+const BALANCE_CARD_HEIGHT = 148;
 
 const REASON_STYLES: Record<BoneReason, { icon: IconName; tone: Tone }> = {
   stamp: { icon: 'paw', tone: 'primary' },
@@ -99,6 +102,7 @@ export function BoneHistory() {
       ListHeaderComponent={
         <Stack gap="xl">
           {summary.data && <BoneBalanceCard summary={summary.data} />}
+          {summary.isPending && <Skeleton height={BALANCE_CARD_HEIGHT} shape="card" />}
           <SectionHeader title={t('bones.history')} />
         </Stack>
       }

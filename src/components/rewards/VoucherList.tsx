@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PagedList, SectionHeader, Stack } from '@/components/ui';
+import { EmptyState, PagedList, SectionHeader, SkeletonList, Stack } from '@/components/ui';
 import { spacing } from '@/design';
 import { useVoucherList } from '@/hooks/rewards';
 import type { VoucherResponse, VoucherStatus } from '@/network/generated';
@@ -25,6 +25,7 @@ export function VoucherList() {
     <>
       <PagedList
         query={query}
+        skeleton={<SkeletonList hasBody />}
         data={vouchers}
         keyExtractor={({ id }) => id}
         renderItem={({ item: voucher, index }) => (

@@ -10,6 +10,7 @@ import {
   Row,
   showToast,
   Skeleton,
+  SkeletonGroup,
   Stack,
   Text,
   Touchable,
@@ -51,7 +52,7 @@ function ShopItemCard({ item }: { item: ShopItemResponse }) {
 
 function ShopGridSkeleton() {
   return (
-    <Stack>
+    <SkeletonGroup>
       {[0, 1].map((rowIndex) => (
         <Row key={rowIndex} gap="md">
           {[0, 1].map((columnIndex) => (
@@ -62,7 +63,7 @@ function ShopGridSkeleton() {
           ))}
         </Row>
       ))}
-    </Stack>
+    </SkeletonGroup>
   );
 }
 

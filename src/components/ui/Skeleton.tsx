@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue } from 'react-native';
 import Animated, {
@@ -39,22 +39,62 @@ export function Skeleton({ width = '100%', height = spacing.lg, shape = 'chip' }
   );
 }
 
-/** Placeholder for a list of rows, each with a tile and two lines. */
-export function SkeletonList({ rowCount = 4 }: { rowCount?: number }) {
+/** Announces the skeletons inside it as one loading indicator. */
+export function SkeletonGroup(props: ComponentProps<typeof Stack>) {
   const { t } = useTranslation('ui');
+  return <Stack role="progressbar" aria-label={t('loading')} {...props} />;
+}
+
+interface SkeletonListProps {
+  rowCount?: number;
+  /** For cards with details or buttons under their first row. */
+  hasBody?: boolean;
+}
+
+function SkeletonRows({ rowCount = 4, hasBody }: SkeletonListProps) {
+  return Array.from({ length: rowCount }, (_, index) => (
+    <Card key={index}>
+      <Row gap="md">
+        <Skeleton width={sizes.avatar} height={sizes.avatar} />
+        <Stack gap="sm" flex>
+          <Skeleton width="55%" />
+          <Skeleton width="80%" height={spacing.md} />
+        </Stack>
+      </Row>
+      {hasBody && <Skeleton height={sizes.control} />}
+    </Card>
+  ));
+}
+
+/** Placeholder for a list of rows, each with a tile and two lines. */
+export function SkeletonList(props: SkeletonListProps) {
   return (
-    <Stack role="progressbar" aria-label={t('loading')}>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <Card key={index}>
-          <Row gap="md">
-            <Skeleton width={sizes.avatar} height={sizes.avatar} />
-            <Stack gap="sm" flex>
-              <Skeleton width="55%" />
-              <Skeleton width="80%" height={spacing.md} />
-            </Stack>
-          </Row>
-        </Card>
+    <SkeletonGroup>
+      <SkeletonRows {...props} />
+    </SkeletonGroup>
+  );
+}
+
+/** Placeholder for a large card, such as a profile or a calendar, with rows under it. */
+export function SkeletonDetail({ heroHeight = sizes.illustration }: { heroHeight?: number }) {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={heroHeight} shape="card" />
+      <SkeletonRows rowCount={3} />
+    </SkeletonGroup>
+  );
+}
+
+/** Placeholder for labelled fields. */
+export function SkeletonForm({ fieldCount = 4 }: { fieldCount?: number }) {
+  return (
+    <SkeletonGroup gap="xl">
+      {Array.from({ length: fieldCount }, (_, index) => (
+        <Stack key={index} gap="sm">
+          <Skeleton width="30%" height={spacing.md} />
+          <Skeleton height={sizes.control} shape="control" />
+        </Stack>
       ))}
-    </Stack>
+    </SkeletonGroup>
   );
 }

@@ -5,7 +5,7 @@ import { BookingDetails } from '@/components/bookings/detail/BookingDetails';
 import { GuardianBookingActions } from '@/components/bookings/detail/GuardianBookingActions';
 import { NavigationHeader } from '@/components/navigation';
 import { StaffBookingActions } from '@/components/staff/StaffBookingActions';
-import { isUnavailableError, QueryView, ScrollScreen } from '@/components/ui';
+import { isUnavailableError, QueryView, ScrollScreen, SkeletonDetail } from '@/components/ui';
 import { useBooking } from '@/hooks/bookings';
 import { useIsStaff } from '@/hooks/currentUser';
 
@@ -23,7 +23,9 @@ export default function BookingDetailRoute() {
       footer={booking && hasActions && <Actions booking={booking} />}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>{(data) => <BookingDetails booking={data} />}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonDetail />}>
+        {(data) => <BookingDetails booking={data} />}
+      </QueryView>
     </ScrollScreen>
   );
 }

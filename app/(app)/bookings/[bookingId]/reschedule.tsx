@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { RescheduleForm } from '@/components/bookings/RescheduleForm';
 import { useBookingFormatters } from '@/components/bookings/useBookingFormatters';
 import { NavigationHeader } from '@/components/navigation';
-import { QueryView, ScrollScreen, UnavailableState } from '@/components/ui';
+import { QueryView, ScrollScreen, SkeletonDetail, UnavailableState } from '@/components/ui';
 import { useBooking } from '@/hooks/bookings';
 import { useIsStaff } from '@/hooks/currentUser';
+
+const CALENDAR_HEIGHT = 340;
 
 export default function RescheduleBookingRoute() {
   const { t } = useTranslation('booking');
@@ -25,7 +27,9 @@ export default function RescheduleBookingRoute() {
   if (booking && isStaff) return <RescheduleForm header={header} booking={booking} />;
   return (
     <ScrollScreen header={header}>
-      <QueryView query={query}>{() => <UnavailableState />}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonDetail heroHeight={CALENDAR_HEIGHT} />}>
+        {() => <UnavailableState />}
+      </QueryView>
     </ScrollScreen>
   );
 }

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CareSheetScreen } from '@/components/care/CareSheetScreen';
 import { DogLoader } from '@/components/dogs/DogLoader';
+import { SkeletonForm } from '@/components/ui';
 
 export default function CareSheetRoute() {
   const { t } = useTranslation('care');
   const { dogId } = useLocalSearchParams<{ dogId: string }>();
   return (
-    <DogLoader dogId={dogId} title={t('sheet.title')}>
+    <DogLoader dogId={dogId} skeleton={<SkeletonForm />} title={t('sheet.title')}>
       {(dog) => <CareSheetScreen dog={dog} />}
     </DogLoader>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DogForm } from '@/components/dogs/DogForm';
 import { DogLoader } from '@/components/dogs/DogLoader';
 import { NavigationHeader, useGoBack } from '@/components/navigation';
-import { ScrollScreen, UnavailableState } from '@/components/ui';
+import { ScrollScreen, SkeletonForm, UnavailableState } from '@/components/ui';
 import { useUpdateDog } from '@/hooks/dogs';
 
 export default function EditDogRoute() {
@@ -14,7 +14,7 @@ export default function EditDogRoute() {
   const update = useUpdateDog(dogId);
   const title = t('profile.edit');
   return (
-    <DogLoader dogId={dogId} title={title}>
+    <DogLoader dogId={dogId} skeleton={<SkeletonForm />} title={title}>
       {(dog) =>
         dog.canEdit ? (
           <DogForm

@@ -5,7 +5,7 @@ import { DogLoader } from '@/components/dogs/DogLoader';
 import { DogProfileCard } from '@/components/dogs/DogProfileCard';
 import { DogProfileLinks } from '@/components/dogs/DogProfileLinks';
 import { NavigationHeader } from '@/components/navigation';
-import { Button, IconButton, ScrollScreen } from '@/components/ui';
+import { Button, IconButton, ScrollScreen, SkeletonDetail } from '@/components/ui';
 
 export default function DogProfileRoute() {
   const { t } = useTranslation('dogs');
@@ -26,7 +26,7 @@ export default function DogProfileRoute() {
     />
   );
   return (
-    <DogLoader dogId={dogId} title={t('profile.title')}>
+    <DogLoader dogId={dogId} skeleton={<SkeletonDetail />} title={t('profile.title')}>
       {(dog, refetch) => (
         <ScrollScreen
           header={

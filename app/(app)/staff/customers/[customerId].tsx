@@ -5,7 +5,7 @@ import { CustomerDeleteButton } from '@/components/customers/CustomerDeleteButto
 import { CustomerPage } from '@/components/customers/CustomerPage';
 import { CustomerPrimaryAction } from '@/components/customers/CustomerPrimaryAction';
 import { NavigationHeader } from '@/components/navigation';
-import { QueryView, Screen } from '@/components/ui';
+import { QueryView, Screen, SkeletonDetail, Stack } from '@/components/ui';
 import { useCustomer } from '@/hooks/customers';
 
 export default function CustomerRoute() {
@@ -25,7 +25,14 @@ export default function CustomerRoute() {
       }
       footer={customer.data && <CustomerPrimaryAction customer={customer.data} />}
     >
-      <QueryView query={customer}>
+      <QueryView
+        skeleton={
+          <Stack padding="lg">
+            <SkeletonDetail />
+          </Stack>
+        }
+        query={customer}
+      >
         {(data) => <CustomerPage customer={data} onRefresh={customer.refetch} />}
       </QueryView>
     </Screen>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
 import { ShopItemForm } from '@/components/shop/ShopItemForm';
-import { QueryView, ScrollScreen, UnavailableState } from '@/components/ui';
+import { QueryView, ScrollScreen, SkeletonForm, UnavailableState } from '@/components/ui';
 import { useStaffShopItems } from '@/hooks/shop';
 
 export default function EditShopItemRoute() {
@@ -14,7 +14,9 @@ export default function EditShopItemRoute() {
   if (item) return <ShopItemForm item={item} />;
   return (
     <ScrollScreen header={<NavigationHeader title={t('editor.edit')} fallbackHref="/staff/shop" />}>
-      <QueryView query={items}>{() => <UnavailableState />}</QueryView>
+      <QueryView query={items} skeleton={<SkeletonForm />}>
+        {() => <UnavailableState />}
+      </QueryView>
     </ScrollScreen>
   );
 }
