@@ -5,6 +5,7 @@ import { PHONE_OPTIONS } from '../support/browser';
 import type { Servers } from '../support/servers';
 import { waitUntilRendered, waitUntilStable } from '../support/waits';
 
+import type { Appearance } from './appearances';
 import { CAPTURE_TIME } from './logins';
 import { RequestInterceptor, type NetworkMode } from './RequestInterceptor';
 
@@ -28,6 +29,12 @@ function startClockAt(startTimeMs: number): void {
 /** Runs in the page. A stalled request must outlast the captures of its scenario. */
 function disableRequestTimeout(): void {
   Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+}
+
+/** Runs in the page, before the app. */
+function replaceStorage(entries: Record<string, string>): void {
+  localStorage.clear();
+  Object.assign(localStorage, entries);
 }
 
 /** Runs in the page. Returns the largest height that a visible scroll view hides. */
@@ -68,16 +75,12 @@ export class Phone {
 
   /** Starts the app with nothing in its storage but `storageEntries`. */
   async launchApp({ servers, url, storageEntries, networkMode }: LaunchOptions): Promise<void> {
+    const isHomeShown = url === '/';
+    const storageScript = await this.page.addInitScript(replaceStorage, storageEntries);
+    await this.interceptor.start(servers.apiUrl, networkMode, isHomeShown);
     await this.page.context().setOffline(false);
-    // This file has the app's origin, and so its storage, but runs none of its code.
-    await this.page.goto(`${servers.previewUrl}/fingerprint.txt`);
-    await this.page.evaluate((entries) => {
-      localStorage.clear();
-      Object.assign(localStorage, entries);
-    }, storageEntries);
     await this.page.clearPageErrors();
-    await this.interceptor.start(servers.apiUrl, networkMode);
-    await this.page.goto(servers.previewUrl + url);
+    await this.page.goto(servers.previewUrl + url).finally(() => storageScript.dispose());
     await this.page.addStyleTag({ content: STATIC_STYLE });
     await waitUntilRendered(this.page);
     await this.waitUntilIdle();
@@ -90,6 +93,11 @@ export class Phone {
   async disconnect(): Promise<void> {
     this.interceptor.mode = 'offline';
     await this.page.context().setOffline(true);
+  }
+
+  async setAppearance({ theme, width, height }: Appearance): Promise<void> {
+    await this.page.emulateMedia({ colorScheme: theme });
+    await this.page.setViewportSize({ width, height });
   }
 
   async setLanguage(language: Language): Promise<void> {

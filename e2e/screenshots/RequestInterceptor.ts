@@ -7,6 +7,9 @@ export type NetworkMode = 'online' | 'stalled' | 'failing' | 'offline' | 'writab
 const SESSION_PATH = '/me';
 const SOCKET_PATH = '/socket.io/';
 
+/** Home is mounted beneath every route, where its content would double the cost of a render. */
+const HOME_PATH = '/home';
+
 /** POST requests that change nothing. */
 const READ_ONLY_PATH = /estimate$/;
 
@@ -28,6 +31,7 @@ const SERVER_ERROR = {
  */
 export class RequestInterceptor {
   mode: NetworkMode = 'online';
+  private isHomeShown = false;
   private readonly pendingRequestIds = new Set<string>();
 
   constructor(private readonly session: CDPSession) {
@@ -35,6 +39,7 @@ export class RequestInterceptor {
       // The command fails when the page has already cancelled the request.
       this.handleRequest(requestId, networkId, request).catch(() => undefined);
     });
+    session.on('Page.frameNavigated', () => this.pendingRequestIds.clear());
     session.on('Network.loadingFinished', ({ requestId }) =>
       this.pendingRequestIds.delete(requestId),
     );
@@ -47,9 +52,10 @@ export class RequestInterceptor {
     return this.pendingRequestIds.size > 0;
   }
 
-  async start(apiUrl: string, mode: NetworkMode): Promise<void> {
+  async start(apiUrl: string, mode: NetworkMode, isHomeShown: boolean): Promise<void> {
     this.mode = mode;
-    this.pendingRequestIds.clear();
+    this.isHomeShown = isHomeShown;
+    await this.session.send('Page.enable');
     await this.session.send('Network.enable');
     await this.session.send('Fetch.enable', { patterns: [{ urlPattern: `${apiUrl}/*` }] });
   }
@@ -72,7 +78,7 @@ export class RequestInterceptor {
     const isWrite = method !== 'GET' && !READ_ONLY_PATH.test(pathname);
     if (isWrite && this.mode !== 'writable') return;
     const mode = pathname === SESSION_PATH ? 'online' : this.mode;
-    if (mode === 'stalled') return;
+    if (mode === 'stalled' || (pathname === HOME_PATH && !this.isHomeShown)) return;
     if (networkId) this.pendingRequestIds.add(networkId);
     return mode === 'failing'
       ? this.session.send('Fetch.fulfillRequest', { requestId, ...SERVER_ERROR })

@@ -25,14 +25,19 @@ const LIGHT_320: Appearance = {
 };
 const DARK_320: Appearance = { ...LIGHT_320, name: 'dark-320', theme: 'dark', sheetScale: 0.54 };
 const DARK_390: Appearance = { ...LIGHT_390, name: 'dark-390', theme: 'dark', sheetScale: 0.44 };
-const LARGE_TEXT: Appearance = { ...LIGHT_320, name: 'text200-320', sheetScale: 0.4 };
+const LARGE_TEXT: Appearance = { ...LIGHT_320, name: 'text200-320', sheetScale: 0.48 };
 
-/** Adjacent appearances differ in either theme or size, since each change costs a render. */
-export function listAppearances(state: ScreenState): Appearance[] {
-  return state === 'large-text' ? [LARGE_TEXT] : [LIGHT_390, LIGHT_320, DARK_320, DARK_390];
+/** Returns one group per theme. */
+export function listAppearanceGroups(state: ScreenState): Appearance[][] {
+  if (state === 'large-text') return [[LARGE_TEXT]];
+  return [
+    [LIGHT_390, LIGHT_320],
+    [DARK_320, DARK_390],
+  ];
 }
 
 /** Whether the capture grows to show what is below the fold. */
 export function isFullLength(state: ScreenState, appearance: Appearance): boolean {
-  return state === 'large-text' || (state === 'content' && appearance === LIGHT_320);
+  if (state === 'large-text') return true;
+  return appearance === LIGHT_320 && (state === 'content' || state === 'invalid');
 }

@@ -13,7 +13,7 @@ import { buildRouteUrl, getUrlPattern, resolvePattern } from '../support/routeCa
 import { startServers } from '../support/servers';
 
 import { OUTPUT_DIRECTORY } from './capture';
-import { captureScenario, type Job } from './captureScenario';
+import { captureScenario, getFileName, type Job } from './captureScenario';
 import { layOutSheets, writeSheet, type Capture, type Sheet } from './contactSheets';
 import { CAPTURE_TIME, createLogins, type Logins } from './logins';
 import { Phone } from './Phone';
@@ -63,11 +63,10 @@ async function createJobBatches(scenarios: RouteScenario[], logins: Logins): Pro
   return [...jobsByPattern.values()].sort((first, second) => second.length - first.length);
 }
 
-async function reportFailure(phone: Phone, { state, label }: Job, error: unknown): Promise<void> {
+async function reportFailure(phone: Phone, job: Job, error: unknown): Promise<void> {
   process.exitCode = 1;
-  const fileName = `${state}-${label}.png`.replace(/[^\w.]+/g, '-');
-  const failurePath = `${OUTPUT_DIRECTORY}/failures/${fileName}`;
-  console.error(`FAILED ${state} ${label} (${failurePath}): ${error}`);
+  const failurePath = `${OUTPUT_DIRECTORY}/failures/${getFileName(job)}`;
+  console.error(`FAILED ${job.state} ${job.label} (${failurePath}): ${error}`);
   await phone.page.screenshot({ path: failurePath });
 }
 

@@ -5,7 +5,7 @@ import { STORAGE_KEYS } from '../../dev/storageKeys';
 import type { Language } from '../../src/i18n/languages';
 import { buildStorageEntries } from '../support/browser';
 
-import { isFullLength, listAppearances, type Appearance } from './appearances';
+import { isFullLength, listAppearanceGroups, type Appearance } from './appearances';
 import { CAPTURE_DIRECTORY, getMaxCaptureHeight, type Capture } from './contactSheets';
 import { performStep } from './controls';
 import type { Login } from './logins';
@@ -24,7 +24,7 @@ const NETWORK_MODES: Partial<Record<ScreenState, NetworkMode>> = {
 const RELAUNCHED_STATES: ScreenState[] = ['invalid', 'denied', 'confirmation'];
 
 /** In these states the marker can be below the fold. */
-const SCROLLED_STATES: ScreenState[] = ['invalid', 'slow', 'error'];
+const SCROLLED_STATES: ScreenState[] = ['invalid', 'slow'];
 
 export interface Job extends RouteScenario {
   url: string;
@@ -66,6 +66,11 @@ async function enterState(phone: Phone, job: Job, language: Language): Promise<v
   }
 }
 
+/** Returns the name of the job's picture, such as `invalid-dogs-new.png`. */
+export function getFileName({ state, label }: Job): string {
+  return `${`${state} ${label}`.match(/\w+/g)?.join('-')}.png`;
+}
+
 async function captureAppearance(
   phone: Phone,
   job: Job,
@@ -74,20 +79,48 @@ async function captureAppearance(
 ): Promise<Capture> {
   const { page } = phone;
   const { state, label } = job;
-  await page.emulateMedia({ colorScheme: appearance.theme });
-  await page.setViewportSize({ width: appearance.width, height: appearance.height });
+  await phone.setAppearance(appearance);
   await phone.waitUntilIdle();
   if (isFullLength(state, appearance)) await phone.expandViewport(getMaxCaptureHeight(appearance));
   if (SCROLLED_STATES.includes(state)) {
     await getStateMarker(page, language, state)?.evaluate((marker) =>
-      marker.scrollIntoView({ block: 'nearest' }),
+      marker.scrollIntoView({ block: 'center' }),
     );
   }
-  const fileName = `${state}-${label}.png`.replace(/[^\w.]+/g, '-');
-  const filePath = path.resolve(CAPTURE_DIRECTORY, language, appearance.name, fileName);
+  const filePath = path.resolve(CAPTURE_DIRECTORY, language, appearance.name, getFileName(job));
   await mkdir(path.dirname(filePath), { recursive: true });
   await writeFile(filePath, await phone.takeScreenshot());
   return { language, appearance, state, label, filePath, height: page.viewportSize()!.height };
+}
+
+async function assertRouteIntact({ page }: Phone, { url }: Job): Promise<void> {
+  const { pathname } = new URL(page.url());
+  if (pathname !== url.split('?')[0]) throw new Error(`${url} redirected to ${pathname}`);
+  const [pageError] = await page.pageErrors();
+  if (pageError) throw pageError;
+}
+
+/** Launches the app once, then changes its language and appearance in place. */
+async function captureLaunch(phone: Phone, job: Job, languages: Language[]): Promise<Capture[]> {
+  const captures: Capture[] = [];
+  const appearanceGroups = listAppearanceGroups(job.state);
+  const languageOrder = [...languages];
+  await phone.setAppearance(appearanceGroups[0]![0]!);
+  await enterState(phone, job, languageOrder[0]!);
+  // Each change costs a render, a theme's the most. Reversing makes a pass start where the last ended.
+  for (const appearances of appearanceGroups) {
+    for (const [index, language] of languageOrder.entries()) {
+      if (index > 0) await phone.setLanguage(language);
+      await assertState(phone.page, language, job);
+      for (const appearance of appearances) {
+        captures.push(await captureAppearance(phone, job, language, appearance));
+      }
+      appearances.reverse();
+    }
+    languageOrder.reverse();
+  }
+  await assertRouteIntact(phone, job);
+  return captures;
 }
 
 /** Captures `job` in each language and appearance. Throws if it does not reach its state. */
@@ -96,26 +129,9 @@ export async function captureScenario(
   job: Job,
   languages: Language[],
 ): Promise<Capture[]> {
-  const { page } = phone;
+  const hasFixedMessage = RELAUNCHED_STATES.includes(job.state) && job.steps !== undefined;
+  if (!hasFixedMessage && !job.isServerTranslated) return captureLaunch(phone, job, languages);
   const captures: Capture[] = [];
-  const appearances = listAppearances(job.state);
-  const isRelaunched = job.isServerTranslated || RELAUNCHED_STATES.includes(job.state);
-  await page.emulateMedia({ colorScheme: appearances[0]!.theme });
-  await page.setViewportSize(appearances[0]!);
-  for (const [index, language] of languages.entries()) {
-    if (index === 0 || isRelaunched) await enterState(phone, job, language);
-    else await phone.setLanguage(language);
-    await assertState(page, language, job);
-    for (const appearance of appearances) {
-      captures.push(await captureAppearance(phone, job, language, appearance));
-    }
-    // The next language starts in the appearance that this one ended in.
-    appearances.reverse();
-
-    const { pathname } = new URL(page.url());
-    if (pathname !== job.url.split('?')[0]) throw new Error(`${job.url} redirected to ${pathname}`);
-    const [pageError] = await page.pageErrors();
-    if (pageError) throw pageError;
-  }
+  for (const language of languages) captures.push(...(await captureLaunch(phone, job, [language])));
   return captures;
 }

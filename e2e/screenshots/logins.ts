@@ -19,8 +19,8 @@ export interface Login {
 export type Logins = Record<Account, Login>;
 
 async function createUserClient({ apiUrl }: Servers, user: object) {
-  const { authId } = (await new ApiClient(apiUrl).post('/dev/users', user)).user;
-  return { identifier: authId as string, api: new ApiClient(apiUrl, authId) };
+  const { id, authId } = (await new ApiClient(apiUrl).post('/dev/users', user)).user;
+  return { id: id as string, identifier: authId as string, api: new ApiClient(apiUrl, authId) };
 }
 
 async function signIn(
@@ -55,6 +55,7 @@ async function createEmptyLogins(servers: Servers) {
   const admin = await createUserClient(servers, { displayName: '수진', role: 'admin' });
   const dog = { name: '보리', weightKg: 8.2, breed: 'mixed', sex: 'female', neutered: true };
   await owner.api.post('/dogs', dog);
+  await owner.api.put(`/me/blocked-users/${guardian.id}`);
   const listClients = { guardian: owner.api, admin: admin.api };
   return {
     emptyGuardian: await signIn(servers, guardian.identifier, listClients),

@@ -42,7 +42,15 @@ export const ACCOUNT_ROUTES: RouteTable = {
     ],
   },
   '/settings/blocked-users': {
-    scenarios: [{ state: 'empty', expectedText: 'community:block.emptyTitle' }],
+    scenarios: [
+      {
+        state: 'content',
+        name: 'blocked',
+        account: 'emptyOwner',
+        expectedText: 'community:block.undo',
+      },
+      { state: 'empty', expectedText: 'community:block.emptyTitle' },
+    ],
   },
   '/settings/delete-account': {
     isStatic: true,

@@ -24,7 +24,7 @@ export type TranslationKey = Extract<ParseKeys<(keyof typeof en)[]>, `${string}:
 
 /**
  * `unnamed` has given its consents but no display name. The `empty…` accounts belong to a venue
- * without demo data, where only `emptyOwner` has a dog.
+ * without demo data, where only `emptyOwner` has a dog and has blocked a user.
  */
 export type Account = AppRoute['login'] | 'unnamed' | 'emptyGuardian' | 'emptyOwner' | 'emptyAdmin';
 
