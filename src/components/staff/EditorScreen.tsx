@@ -8,6 +8,7 @@ import {
   FormScreen,
   QueryView,
   ScrollScreen,
+  SkeletonForm,
   showToast,
   useDiscardGuard,
   type QueryState,
@@ -26,7 +27,9 @@ export function EditorLoader<Data>({ title, query, children }: EditorLoaderProps
   if (query.data !== undefined && !isRefreshing) return children(query.data);
   return (
     <ScrollScreen header={<NavigationHeader title={title} fallbackHref="/staff/menu" />}>
-      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+      <QueryView query={{ ...query, data: undefined }} skeleton={<SkeletonForm />}>
+        {() => null}
+      </QueryView>
     </ScrollScreen>
   );
 }
