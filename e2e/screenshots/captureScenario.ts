@@ -39,7 +39,7 @@ function buildJobStorage({ state, login }: Job, language: Language): Record<stri
       session: login.session,
       notificationPermission: isDenied ? 'denied' : 'granted',
     }),
-    preferences: JSON.stringify({ state: { language }, version: 0 }),
+    preferences: JSON.stringify({ state: { language }, version: 1 }),
     ...(isDenied && { [STORAGE_KEYS.isMediaDenied]: 'true' }),
     ...(state === 'large-text' && { [STORAGE_KEYS.fontScale]: '2' }),
   };
