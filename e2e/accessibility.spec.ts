@@ -1,47 +1,51 @@
-import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-
-import { expect, test } from './support/fixtures';
+import { expectAccessible, expectAccessibleSheet, NARROW_PHONE } from './support/accessibility';
+import { test } from './support/fixtures';
 import { getRouteIdentifier, listAppRoutes, resolveRouteUrl } from './support/routeCatalog';
-import { waitUntilRendered, waitUntilSettled } from './support/waits';
 
-const SERIOUS_IMPACTS = ['serious', 'critical'];
+/** A tab to select, or the name of a button that opens a sheet. */
+type RouteView = { tab: string } | { sheet: string | RegExp };
 
-// A phone scrolls by touch and by screen reader gesture, so this keyboard rule does not apply.
-const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
-
-async function listSeriousViolations(axe: AxeBuilder): Promise<string[]> {
-  const { violations } = await axe.include('#root').setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact ?? ''))
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
-}
-
-async function switchToDarkTheme(page: Page): Promise<void> {
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await waitUntilRendered(page);
-}
+/** What is checked after a route's first screen, in order, without loading the app again. */
+const VIEWS_BY_ROUTE: Record<string, RouteView[]> = {
+  '/booking': [{ tab: 'Past' }],
+  '/community': [{ sheet: /^Options for/ }, { tab: 'Board' }],
+  '/diary': [
+    { sheet: 'Add D-day' },
+    { tab: 'Reminders' },
+    { sheet: 'Add reminder' },
+    { tab: 'Weight' },
+    { sheet: 'Add weight' },
+    { tab: 'Health' },
+    { sheet: 'Add record' },
+  ],
+  '/dogs/new': [{ sheet: 'Breed' }, { sheet: 'Add a photo' }],
+  '/settings': [{ sheet: /^Language/ }, { sheet: 'Sign out' }],
+  '/sign-in': [{ tab: 'E-mail' }],
+  '/staff/announcements': [{ sheet: 'New announcement' }],
+  '/staff/customers': [{ sheet: 'New customer' }],
+  '/staff/customers/[customerId]': [{ sheet: 'Add a note' }, { tab: 'History' }],
+  '/staff/prices': [{ sheet: 'Edit Hotel prices' }],
+  '/staff/reports': [{ tab: 'Suspended' }],
+  '/staff/team': [{ sheet: 'Add a teacher' }],
+  '/staff/upload': [{ tab: 'Sending' }, { tab: 'Sent' }],
+};
 
 test.use({ hasDemoData: true });
 
 for (const route of listAppRoutes()) {
   test(`${route.pattern} has no serious accessibility violation`, async ({ api, openApp }) => {
     const authId = getRouteIdentifier(route.login);
-    const page = await openApp(
-      authId ? { authId } : null,
-      await resolveRouteUrl(route, api.apiUrl),
-    );
-    await waitUntilSettled(page);
+    const url = await resolveRouteUrl(route, api.apiUrl);
+    const page = await openApp(authId ? { authId } : null, url, NARROW_PHONE);
 
-    const lightViolations = await listSeriousViolations(
-      new AxeBuilder({ page }).disableRules(BROWSER_ONLY_RULES),
-    );
-    await switchToDarkTheme(page);
-    const darkViolations = await listSeriousViolations(
-      new AxeBuilder({ page }).withRules('color-contrast'),
-    );
-
-    await expect(page.getByText('Something went wrong')).toBeHidden();
-    expect([...lightViolations, ...darkViolations]).toEqual([]);
+    await expectAccessible(page, 'the first screen');
+    for (const view of VIEWS_BY_ROUTE[route.pattern] ?? []) {
+      if ('sheet' in view) {
+        await expectAccessibleSheet(page, view.sheet);
+      } else {
+        await page.getByRole('tab', { name: view.tab, exact: true }).click();
+        await expectAccessible(page, `the tab ${view.tab}`);
+      }
+    }
   });
 }

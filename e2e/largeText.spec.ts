@@ -1,0 +1,25 @@
+import { NARROW_PHONE } from './support/accessibility';
+import { setFontScale } from './support/browser';
+import { expect, test } from './support/fixtures';
+
+test("at 200% text, a request's buttons do not split their labels", async ({
+  createUser,
+  openApp,
+}) => {
+  const guardian = await createUser();
+  const dog = { name: 'Bori', weightKg: 8.2, breed: 'mixed', sex: 'female' };
+  const booking = await guardian.api.post('/bookings', {
+    dogId: (await guardian.api.post('/dogs', dog)).id,
+    service: 'daycare',
+    startAt: '2027-03-02T10:00:00+09:00',
+    endAt: '2027-03-02T18:00:00+09:00',
+  });
+  const staff = await createUser({ role: 'staff' });
+  const page = await openApp(staff, `/bookings/${booking.id}`, NARROW_PHONE);
+
+  await setFontScale(page.context(), 2);
+  await page.reload();
+
+  // One line of the `button` text variant, doubled.
+  await expect(page.getByText('Confirm', { exact: true })).toHaveCSS('height', '44px');
+});
