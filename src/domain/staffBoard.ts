@@ -18,6 +18,9 @@ export type BoardEntry = { key: string } & (
 /** A stay's row offers Check out from this long before its end. */
 const CHECK_OUT_LEAD_MIN = 60;
 
+/** A dog counts as late from this long after its booking's start. */
+const LATE_ARRIVAL_MIN = 15;
+
 const STATUS_ORDER: BookingStatus[] = ['requested', 'confirmed', 'checked_in', 'completed'];
 
 export function isStay({ service }: Pick<BoardBooking, 'service'>): boolean {
@@ -28,9 +31,32 @@ export function isCheckOutDue(booking: BoardBooking, now: Date): boolean {
   return !isStay(booking) || differenceInMinutes(booking.endAt, now) <= CHECK_OUT_LEAD_MIN;
 }
 
+export function isArrivalLate({ status, startAt }: BoardBooking, now: Date): boolean {
+  return status === 'confirmed' && differenceInMinutes(now, startAt) >= LATE_ARRIVAL_MIN;
+}
+
 /** The 1-based day or night of the stay on `date`. */
 export function getStayPosition(booking: BoardBooking, date: string): number {
   return Math.max(1, countCalendarDays(booking.startAt, date) + 1);
+}
+
+/** The earliest `HH:mm` at which a dog in care has an unrecorded dose. */
+export function getNextDoseTime(bookings: BoardBooking[]): string | undefined {
+  return bookings
+    .flatMap(({ status, nextDoseTime }) => (status === 'checked_in' && nextDoseTime) || [])
+    .sort()[0];
+}
+
+/** Counts the dogs that have arrived, and those of them that have a care log. */
+export function countCareLogs(bookings: BoardBooking[]) {
+  const arrivals = bookings.filter(
+    ({ dog, status }) => dog && (status === 'checked_in' || status === 'completed'),
+  );
+  const countDogs = (items: BoardBooking[]) => new Set(items.map(({ dog }) => dog?.id)).size;
+  return {
+    writtenCount: countDogs(arrivals.filter(({ hasCareLog }) => hasCareLog)),
+    totalCount: countDogs(arrivals),
+  };
 }
 
 /** On today's board, a dog that was due on an earlier day is still expected. */

@@ -9,7 +9,7 @@ import {
   pressButton,
   renderRoute,
 } from '@/testing';
-import { buildBoard, buildBoardBooking } from '@/testing/staffBuilders';
+import { buildBoard, buildBoardBooking, buildCustomer } from '@/testing/staffBuilders';
 
 const user = buildUser({ role: 'staff' });
 
@@ -54,6 +54,69 @@ test('a hotel row shows its night, its next dose and the missing photo', async (
   expect(
     screen.getByText('Hotel · night 2 of 3 · medicine 13:00 · no photo yet'),
   ).toBeOnTheScreen();
+});
+
+test('the doses shortcut names the earliest dose of a dog in care', async () => {
+  const items = [
+    buildBoardBooking({ id: 'booking-1', status: 'checked_in', nextDoseTime: '18:00' }),
+    buildBoardBooking({ id: 'booking-2', status: 'checked_in', nextDoseTime: '13:00' }),
+    buildBoardBooking({ id: 'booking-3', status: 'confirmed', nextDoseTime: '10:00' }),
+  ];
+
+  await renderBoard({ items });
+
+  expect(screen.getByRole('button', { name: 'Doses, Next 13:00' })).toBeOnTheScreen();
+});
+
+test('the doses shortcut flags a dose whose time has passed', async () => {
+  await renderBoard({
+    items: [buildBoardBooking({ status: 'checked_in', nextDoseTime: '08:30' })],
+  });
+
+  expect(screen.getByRole('button', { name: 'Doses, Due 08:30' })).toBeOnTheScreen();
+});
+
+test('the report card shortcut counts a dog with two bookings once', async () => {
+  const items = [
+    buildBoardBooking({ id: 'booking-1', status: 'completed', hasCareLog: true }),
+    buildBoardBooking({ id: 'booking-2', status: 'checked_in', hasCareLog: true }),
+  ];
+
+  await renderBoard({ items });
+
+  expect(screen.getByRole('button', { name: 'Report cards, 1 of 1 sent' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['2027-03-01T11:00:00+09:00', 'Daycare · 11:00'],
+  ['2027-03-01T08:50:00+09:00', 'Daycare · 08:50'],
+  ['2027-03-01T08:30:00+09:00', 'Daycare · expected 08:30'],
+  ['2027-02-28T10:00:00+09:00', 'Daycare · expected 28 Feb, 10:00'],
+])('at 09:00, the row of an arrival at %s reads %s', async (startAt, expectedText) => {
+  await renderBoard({ items: [buildBoardBooking({ startAt })] });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('checking out shows the staff notes on the customer', async () => {
+  const body = 'Minjun collects her on Mondays';
+  const note = { id: 'note-1', body, authorName: 'Hana', createdAt: '2027-02-01T09:00:00+09:00' };
+  mockApi('GET /staff/customers/customer-1', buildCustomer({ notes: [note] }));
+  await renderBoard({ items: [buildBoardBooking({ service: 'playroom', status: 'checked_in' })] });
+
+  await pressButton('Check out, Bori');
+
+  expect(await screen.findByText(body)).toBeOnTheScreen();
+});
+
+test('a common reason fills the rejection in one tap', async () => {
+  const booking = buildBoardBooking({ status: 'requested' });
+  await renderBoard({ requests: [{ id: booking.id, bookings: [booking] }], requestCount: 1 });
+  await pressButton('Reject, Bori');
+
+  await pressButton('Fully booked');
+
+  expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('Fully booked');
 });
 
 test('a request for several dates is confirmed as one group', async () => {

@@ -1,7 +1,7 @@
 import { DELETE, fill, press, pressText, SAVE, TAKE_PHOTO, type RouteTable } from './definitions';
 
 const ADD = press('common:actions.add');
-const CHECK_IN = press('staff:actions.checkIn');
+const CHECK_IN = press('staff:board.checkIn');
 const OPEN_DOG_MENU = pressText('초코');
 const ADD_ANNOUNCEMENT = press('venue:announcements.add');
 const ADD_CUSTOMER = press('customers:add');
@@ -35,7 +35,7 @@ export const STAFF_ROUTES: RouteTable = {
       },
       { state: 'empty', expectedText: 'staff:board.empty.all' },
       { state: 'slow', steps: [press('staff:actions.confirm')] },
-      { state: 'slow', name: 'check-in', steps: [CHECK_IN, CHECK_IN] },
+      { state: 'slow', name: 'check-in', steps: [CHECK_IN, press('staff:actions.checkIn')] },
       { state: 'confirmation', steps: [press('staff:actions.reject')] },
     ],
   },

@@ -9,6 +9,7 @@ import type { BookingSummary } from '@/network/generated';
 import { adjustmentSchema } from '@/validation/staff';
 
 import { EditorSheet } from './EditorSheet';
+import { StaySummary } from './StaySummary';
 
 interface AdjustmentSheetProps {
   booking: BookingSummary;
@@ -32,6 +33,7 @@ export function AdjustmentSheet({ booking, onClose }: AdjustmentSheetProps) {
       onClose={onClose}
       submitButton={{ label: t('actions.confirm') }}
     >
+      <StaySummary booking={booking} />
       <FormTextField
         control={form.control}
         name="estimateKrw"

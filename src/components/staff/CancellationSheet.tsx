@@ -2,12 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, FormSwitchRow, FormTextField, Row, showToast } from '@/components/ui';
+import { FormSwitchRow, FormTextField, showToast } from '@/components/ui';
 import { useCancelBooking } from '@/hooks/bookingActions';
 import type { BookingResponse } from '@/network/generated';
 import { cancellationSchema } from '@/validation/staff';
 
 import { EditorSheet } from './EditorSheet';
+import { ReasonChips } from './ReasonChips';
+import { StaySummary } from './StaySummary';
 
 interface CancellationSheetProps {
   booking: BookingResponse;
@@ -30,15 +32,11 @@ export function CancellationSheet({ booking, onClose }: CancellationSheetProps) 
       onClose={onClose}
       submitButton={{ label: t('actions.cancel'), variant: 'danger' }}
     >
-      <Row wrap>
-        {[t('cancel.askedByGuardian'), t('cancel.noShow')].map((reason) => (
-          <Chip
-            key={reason}
-            label={reason}
-            onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
-          />
-        ))}
-      </Row>
+      <StaySummary booking={booking} />
+      <ReasonChips
+        reasons={[t('cancel.askedByGuardian'), t('cancel.noShow')]}
+        onSelect={(reason) => form.setValue('reason', reason, { shouldValidate: true })}
+      />
       <FormTextField
         control={form.control}
         name="reason"

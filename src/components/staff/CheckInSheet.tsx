@@ -4,14 +4,12 @@ import { CheckInCareSummary } from '@/components/care/CheckInCareSummary';
 import { Button, Notice, playHaptic, Sheet, showToast } from '@/components/ui';
 import { toVenueDate } from '@/domain/venueTime';
 import { useCheckInBooking } from '@/hooks/bookingActions';
-import { useCustomer } from '@/hooks/customers';
 import { useToday } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { BoardBooking, BookingResponse } from '@/network/generated';
 
+import { StaffNoteNotices } from './StaffNoteNotices';
 import { StaySummary } from './StaySummary';
-
-const MAX_STAFF_NOTE_COUNT = 2;
 
 interface CheckInSheetProps {
   booking: BoardBooking | BookingResponse;
@@ -22,7 +20,6 @@ export function CheckInSheet({ booking, onClose }: CheckInSheetProps) {
   const { t } = useTranslation('staff');
   const { formatDate } = useFormatters();
   const checkIn = useCheckInBooking();
-  const staffNotes = useCustomer(booking.userId).data?.notes ?? [];
   const isForOtherDay = toVenueDate(booking.startAt) !== useToday();
   const name = booking.dog?.name;
 
@@ -55,15 +52,7 @@ export function CheckInSheet({ booking, onClose }: CheckInSheetProps) {
       {booking.note ? (
         <Notice icon="chatbox" title={t('checkIn.guardianNote')} message={booking.note} />
       ) : null}
-      {staffNotes.slice(0, MAX_STAFF_NOTE_COUNT).map(({ id, body }) => (
-        <Notice
-          key={id}
-          tone="neutral"
-          icon="lock-closed"
-          title={t('checkIn.staffNote')}
-          message={body}
-        />
-      ))}
+      <StaffNoteNotices customerId={booking.userId} />
       <CheckInCareSummary bookingId={booking.id} />
     </Sheet>
   );

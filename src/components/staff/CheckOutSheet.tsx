@@ -9,12 +9,13 @@ import { useStaffBoard } from '@/hooks/staffBoard';
 import { usePendingUploadCount } from '@/hooks/uploads';
 import { useToday } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
-import type { BookingSummary } from '@/network/generated';
+import type { BoardBooking, BookingResponse } from '@/network/generated';
 
+import { StaffNoteNotices } from './StaffNoteNotices';
 import { StaySummary } from './StaySummary';
 
 interface CheckOutSheetProps {
-  booking: BookingSummary;
+  booking: BoardBooking | BookingResponse;
   onClose: () => void;
 }
 
@@ -86,6 +87,7 @@ export function CheckOutSheet({ booking, onClose }: CheckOutSheetProps) {
           action={createLink(t('actions.careLog'), `/staff/care-logs?dogId=${dogId}`)}
         />
       )}
+      <StaffNoteNotices customerId={booking.userId} />
       <Card>
         <Row justify="space-between" wrap>
           <Text variant="bodyStrong">{t('checkOut.estimate')}</Text>

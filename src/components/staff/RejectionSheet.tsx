@@ -8,6 +8,8 @@ import type { BookingSummary, RejectionRequest } from '@/network/generated';
 import { rejectionSchema } from '@/validation/staff';
 
 import { EditorSheet } from './EditorSheet';
+import { ReasonChips } from './ReasonChips';
+import { StaySummary } from './StaySummary';
 
 interface RejectionSheetProps {
   booking: BookingSummary;
@@ -37,6 +39,11 @@ export function RejectionSheet({ booking, bookingCount, onClose }: RejectionShee
       onClose={onClose}
       submitButton={{ label: t('actions.reject'), variant: 'danger' }}
     >
+      {bookingCount === 1 && <StaySummary booking={booking} />}
+      <ReasonChips
+        reasons={[t('reject.fullyBooked'), t('reject.vaccinationNeeded')]}
+        onSelect={(reason) => form.setValue('reason', reason, { shouldValidate: true })}
+      />
       <FormTextField
         control={form.control}
         name="reason"

@@ -1,16 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import { useBookingFormatters } from '@/components/bookings/useBookingFormatters';
 import { DogAvatar, Row, RowContent } from '@/components/ui';
 import type { BookingSummary } from '@/network/generated';
 
+/** Names the booking that a sheet acts on. */
 export function StaySummary({ booking }: { booking: BookingSummary }) {
-  const { t } = useTranslation();
-  const { formatPeriod } = useBookingFormatters();
+  const { formatTitle, formatPeriod } = useBookingFormatters();
   return (
     <Row gap="md">
       <RowContent
-        title={t(`services.${booking.service}`)}
+        title={formatTitle(booking.service, [booking.dog])}
         subtitle={formatPeriod(booking)}
         leading={booking.dog && <DogAvatar dog={booking.dog} />}
       />

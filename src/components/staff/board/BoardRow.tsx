@@ -45,8 +45,8 @@ export function BoardRow({ booking, date, now, onOpenSheet }: BoardRowProps) {
           <Button
             size="small"
             variant="tinted"
-            label={t(`actions.${nextAction}`)}
-            aria-label={t('actions.forDog', { action: t(`actions.${nextAction}`), name })}
+            label={t(`board.${nextAction}`)}
+            aria-label={t('actions.forDog', { action: t(`board.${nextAction}`), name })}
             onPress={() => onOpenSheet(nextAction)}
           />
         )

@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DateTimePrompt, IconButton, Row } from '@/components/ui';
-import { createThemedStyles, radius, spacing } from '@/design';
+import { createThemedStyles, radius } from '@/design';
 import { addCalendarDays } from '@/domain/venueTime';
+
+import { CareShortcuts } from './CareShortcuts';
 
 interface BoardToolbarProps {
   date: string;
@@ -18,10 +19,9 @@ export function BoardToolbar({ date, today, onChangeDate }: BoardToolbarProps) {
   const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const iconProps = { variant: 'plain', color: 'primary' } as const;
-  const linkProps = { variant: 'plain', size: 'small', style: styles.link } as const;
   return (
-    <Row justify="space-between" gap="none" wrap>
-      <Row gap="none" style={styles.dayControls}>
+    <Row justify="space-between" wrap>
+      <Row gap="none" justify="space-between" style={styles.dayControls}>
         <IconButton
           {...iconProps}
           icon="chevron-back"
@@ -42,22 +42,14 @@ export function BoardToolbar({ date, today, onChangeDate }: BoardToolbarProps) {
         />
       </Row>
       {date === today ? (
-        <Row gap="sm">
-          <Button
-            {...linkProps}
-            label={t('doses')}
-            icon="medkit-outline"
-            onPress={() => router.push('/staff/doses')}
-          />
-          <Button
-            {...linkProps}
-            label={t('careLogs')}
-            icon="document-text-outline"
-            onPress={() => router.push('/staff/care-logs')}
-          />
-        </Row>
+        <CareShortcuts today={today} />
       ) : (
-        <Button {...linkProps} label={t('backToToday')} onPress={() => onChangeDate(today)} />
+        <Button
+          variant="plain"
+          size="small"
+          label={t('backToToday')}
+          onPress={() => onChangeDate(today)}
+        />
       )}
       {isPickerOpen && (
         <DateTimePrompt
@@ -73,6 +65,5 @@ export function BoardToolbar({ date, today, onChangeDate }: BoardToolbarProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  dayControls: { borderRadius: radius.full, backgroundColor: colors.primaryTint },
-  link: { paddingHorizontal: spacing.xxs, gap: spacing.xs },
+  dayControls: { flexGrow: 1, borderRadius: radius.full, backgroundColor: colors.primaryTint },
 }));

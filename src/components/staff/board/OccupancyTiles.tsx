@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card, ProgressBar, Row, SERVICE_STYLES, Text } from '@/components/ui';
 import type { ServiceOccupancy } from '@/network/generated';
 
 const TILE_SERVICES = ['daycare', 'hotel', 'playroom'] as const;
+/** Keeps the tiles equally wide, except one whose label is longer than this. */
+const MIN_LABEL_WIDTH = 60;
 
 export function OccupancyTiles({ occupancy }: { occupancy: ServiceOccupancy[] }) {
   const { t } = useTranslation(['staff', 'common']);
@@ -15,8 +18,8 @@ export function OccupancyTiles({ occupancy }: { occupancy: ServiceOccupancy[] })
       {tiles.map(({ service, dogCount, capacity }) => {
         const serviceName = t(`common:services.${service}`);
         return (
-          <Card key={service} flex padding="md" gap="xxs">
-            <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+          <Card key={service} padding="md" gap="xxs" style={styles.tile}>
+            <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
               {serviceName}
             </Text>
             <Row gap="xs" align="baseline" wrap>
@@ -38,3 +41,8 @@ export function OccupancyTiles({ occupancy }: { occupancy: ServiceOccupancy[] })
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexShrink: 1 },
+  label: { minWidth: MIN_LABEL_WIDTH },
+});
