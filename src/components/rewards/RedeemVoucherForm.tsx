@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { NavigationHeader } from '@/components/navigation';
-import { Button, DetailRow, EmptyState, FormScreen, FormTextField, Notice } from '@/components/ui';
+import {
+  Button,
+  Card,
+  DetailRow,
+  EmptyState,
+  FormScreen,
+  FormTextField,
+  Notice,
+} from '@/components/ui';
 import { playHaptic } from '@/design';
 import { formatVoucherCode } from '@/domain/rewards';
 import { useLookUpVoucher, useRedeemVoucher } from '@/hooks/rewards';
@@ -46,19 +54,21 @@ export function RedeemVoucherForm() {
           <Button label={t('redeem.check')} loading={lookup.isPending} onPress={submitCode} />
         }
       >
-        <FormTextField
-          control={form.control}
-          name="code"
-          label={t('redeem.code')}
-          icon="ticket-outline"
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          keyboardType="ascii-capable"
-          returnKeyType="search"
-          onSubmitEditing={submitCode}
-        />
-        <EmptyState compact picture="voucher" message={t('redeem.instructions')} />
+        <Card>
+          <EmptyState compact picture="voucher" message={t('redeem.instructions')} />
+          <FormTextField
+            control={form.control}
+            name="code"
+            label={t('redeem.code')}
+            icon="ticket-outline"
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            keyboardType="ascii-capable"
+            returnKeyType="search"
+            onSubmitEditing={submitCode}
+          />
+        </Card>
       </FormScreen>
     );
   }

@@ -97,7 +97,12 @@ export function ShopItemForm({ item }: { item?: ShopItemResponse }) {
         onChange={images.field.onChange}
         onUploadingChange={setIsUploading}
       />
-      <FormTextField control={control} name="name" label={t('fields.name')} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        placeholder={t('fields.namePlaceholder')}
+      />
       <FormTextField
         control={control}
         name="priceKrw"
@@ -110,6 +115,7 @@ export function ShopItemForm({ item }: { item?: ShopItemResponse }) {
         name="linkUrl"
         label={t('fields.link')}
         hint={t('fields.linkHint')}
+        placeholder="https://"
         icon="link-outline"
         keyboardType="url"
         autoCapitalize="none"

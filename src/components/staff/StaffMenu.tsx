@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListCard, ListRow, Section } from '@/components/ui';
-import { sizes } from '@/design';
+import { CountBadge, IconTile, ListCard, ListRow, Section } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/currentUser';
+import { useReportedContentList } from '@/hooks/moderation';
+import { useStaffChatUnreadCount } from '@/hooks/unreadCounts';
 
 const SECTIONS = [
   {
@@ -44,6 +45,16 @@ const SECTIONS = [
 export function StaffMenu() {
   const { t } = useTranslation('staff', { keyPrefix: 'menu' });
   const isAdmin = useCurrentUser().role === 'admin';
+  const pendingCounts: Record<string, number | undefined> = {
+    chats: useStaffChatUnreadCount(),
+    reports: useReportedContentList().data?.length,
+  };
+
+  function renderPendingCount(linkName: string) {
+    const count = pendingCounts[linkName];
+    return count ? <CountBadge count={count} /> : undefined;
+  }
+
   return SECTIONS.map(({ name, tone, links }) => (
     <Section key={name} title={t(name)}>
       <ListCard>
@@ -53,7 +64,9 @@ export function StaffMenu() {
             <ListRow
               key={link.name}
               title={t(link.name)}
-              leading={<IconTile icon={link.icon} tone={tone} size={sizes.avatarSmall} />}
+              subtitle={t(`descriptions.${link.name}`)}
+              trailing={renderPendingCount(link.name)}
+              leading={<IconTile icon={link.icon} tone={tone} />}
               onPress={() => router.push(link.href)}
             />
           ))}

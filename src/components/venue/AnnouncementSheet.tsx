@@ -28,7 +28,12 @@ export function AnnouncementSheet({ announcement, onClose }: AnnouncementSheetPr
       onSave={saveAnnouncement.mutateAsync}
       onClose={onClose}
     >
-      <FormTextField control={form.control} name="title" label={t('headline')} />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label={t('headline')}
+        placeholder={t('headlinePlaceholder')}
+      />
       <FormTextField control={form.control} name="body" label={t('body')} multiline />
       <FormSwitchRow
         control={form.control}

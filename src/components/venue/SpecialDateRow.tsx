@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListRow } from '@/components/ui';
+import { ListRow } from '@/components/ui';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Service, SpecialDateResponse } from '@/network/generated';
 
+import { DateTile } from './DateTile';
 import { formatTimeRange } from './HoursCard';
 
 interface SpecialDateRowProps {
@@ -31,9 +32,9 @@ export function SpecialDateRow({ specialDate, onPress }: SpecialDateRowProps) {
   ];
   return (
     <ListRow
-      title={[formatDate(date), name].filter(Boolean).join(' · ')}
-      subtitle={changes.filter(Boolean).join('\n')}
-      leading={<IconTile icon="calendar" tone="warning" />}
+      title={name || formatDate(date)}
+      subtitle={[name && formatDate(date), ...changes].filter(Boolean).join('\n')}
+      leading={<DateTile date={date} />}
       onPress={onPress}
     />
   );

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { NavigationHeader } from '@/components/navigation';
-import { Button, EmptyState, ListCard, PagedList, Screen } from '@/components/ui';
+import { Button, EmptyState, ListCard, Notice, PagedList, Screen } from '@/components/ui';
 import { SpecialDateRow } from '@/components/venue/SpecialDateRow';
 import { useVenue } from '@/hooks/venue';
 
@@ -13,6 +13,7 @@ function openEditor(params: { date?: string }) {
 export default function SpecialDatesRoute() {
   const { t } = useTranslation('venue', { keyPrefix: 'specialDates' });
   const venue = useVenue();
+  const hasDates = Boolean(venue.data?.specialDates.length);
   return (
     <Screen
       header={<NavigationHeader title={t('title')} fallbackHref="/staff/menu" />}
@@ -27,6 +28,7 @@ export default function SpecialDatesRoute() {
             <SpecialDateRow specialDate={item} onPress={() => openEditor({ date: item.date })} />
           </ListCard>
         )}
+        ListHeaderComponent={hasDates ? <Notice message={t('introduction')} /> : undefined}
         empty={<EmptyState picture="calendar" message={t('empty')} />}
       />
     </Screen>
