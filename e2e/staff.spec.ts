@@ -164,7 +164,7 @@ test('a Saturday runs from a phone booking to the last check-out', async ({
   await test.step('the 13:00 medicine is recorded', async () => {
     await openBoardAt('13:00');
     await expect(page.getByText(/medicine 13:00/)).toBeVisible();
-    await pressButton(page, 'Doses');
+    await pressButton(page, 'Doses, Due 13:00');
     await pressButton(page, /^Mark given/);
     await expect(page.getByText('1 of 1 given')).toBeVisible();
     await pressButton(page, 'Back');
@@ -239,4 +239,30 @@ test('a new breed group adds its surcharge to the price list', async ({ createUs
   await pressButton(page, 'Save');
 
   await expect(page.getByText('Hounds: +₩5,000')).toBeVisible();
+});
+
+test('staff write first to a customer who has never written', async ({ createUser, openApp }) => {
+  const guardian = await createUser();
+  const page = await openApp(
+    await createUser({ role: 'staff' }),
+    `/staff/customers/${guardian.id}`,
+  );
+  const guardianPage = await openApp(guardian, '/chat');
+
+  await pressButton(page, 'Message');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Bori left her leash here');
+  await pressButton(page, 'Send');
+
+  await expect(guardianPage.getByText('Bori left her leash here')).toBeVisible();
+});
+
+test('a reload stays on the chat inbox', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser({ role: 'staff' }), '/staff');
+  await pressButton(page, 'Chat inbox');
+  await expect(page).toHaveURL('/staff/chats');
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Chat inbox' })).toBeVisible();
+  await expect(page).toHaveURL('/staff/chats');
 });

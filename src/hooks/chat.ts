@@ -13,6 +13,7 @@ import {
   listChatMessages,
   listChatThreads,
   markChatThreadRead,
+  openCustomerChatThread,
   type ChatMessagePage,
   type ChatMessageResponse,
   type ChatThreadResponse,
@@ -34,6 +35,7 @@ import { getSession } from '@/stores/sessionStore';
 
 import { homeKeys } from './home';
 import { unreadCountKeys } from './unreadCounts';
+import { useApiMutation } from './useApiMutation';
 import { useCursorList } from './useCursorList';
 import { useIsOnline } from './useIsOnline';
 
@@ -72,6 +74,14 @@ export function useChatInbox(topic?: ChatTopic) {
     queryKey: chatKeys.inbox(topic),
     fetchPage: (cursor) => listChatThreads({ query: { topic, cursor } }),
     refetchInterval: POLL_INTERVAL_MS,
+  });
+}
+
+/** Returns the customer's thread, which the server creates if they have never written. */
+export function useOpenCustomerThread() {
+  return useApiMutation({
+    mutationFn: async (customerId: string, { headers }) =>
+      (await openCustomerChatThread({ path: { customer_id: customerId }, headers })).data,
   });
 }
 

@@ -16,7 +16,7 @@ class ChatTopic(StrEnum):
 
 
 class ChatThread(Model):
-    """One user's conversation with all staff. It is created with its first message."""
+    """One user's conversation with all staff. It is empty if staff opened it and sent nothing."""
 
     __tablename__ = "chat_threads"
     __table_args__ = (

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from flask import Blueprint
 
 from sallang.chat import history, sending, threads, unread
@@ -14,6 +16,7 @@ from sallang.chat.schemas import (
     ChatThreadState,
     UnreadCounts,
 )
+from sallang.customers.service import lock_customer
 from sallang.users.access import get_current_user, staff_endpoint, user_endpoint
 from sallang.users.sockets import register_socket_event
 
@@ -54,6 +57,13 @@ def mark_chat_thread_read(json: ChatReadRequest) -> ChatThreadState:
 def list_chat_threads(query: ChatInboxQuery) -> ChatThreadPage:
     """Threads with unread messages first, then the most recent first."""
     return threads.list_inbox_threads(query)
+
+
+@blueprint.put("/staff/customers/<uuid:customer_id>/chat-thread")
+@staff_endpoint()
+def open_customer_chat_thread(customer_id: UUID) -> ChatThreadState:
+    """Create the thread if there is none. The inbox lists it from its first message."""
+    return ChatThreadState.model_validate(sending.open_customer_thread(lock_customer(customer_id)))
 
 
 @blueprint.get("/me/unread-counts")

@@ -104,7 +104,7 @@ class ChatThreadResponse(ChatThreadState):
 
 
 class ChatThreadLookup(ResponseSchema):
-    """`thread` is null until the user's first message."""
+    """`thread` is null until the user writes or staff open the thread."""
 
     thread: ChatThreadResponse | None
 

@@ -27,6 +27,7 @@ from sallang.notifications.recipients import ALL_STAFF
 from sallang.notifications.service import notify_users
 from sallang.notifications.types import NotificationType
 from sallang.users.access import CurrentUser
+from sallang.users.models import User
 
 IMAGE_PREVIEW: LocalizedText = {
     Locale.KO: "사진을 보냈어요.",
@@ -39,10 +40,22 @@ INSERT_THREAD = insert(ChatThread).on_conflict_do_nothing()
 INSERT_MESSAGE = insert(ChatMessage).on_conflict_do_nothing().returning(ChatMessage.id)
 
 
+def insert_thread_if_missing(user_id: UUID) -> None:
+    values = {"topic": ChatTopic.OTHER, "last_message_at": get_current_time()}
+    db.session.execute(INSERT_THREAD, {"user_id": user_id, "last_sequence": 0, **values})
+
+
+def open_customer_thread(customer: User) -> ChatThread:
+    """Return the thread of the locked `customer`, so that staff can send its first message."""
+    if customer.auth_id is None:
+        raise ConflictError("customer_has_no_login", f"customer {customer.id} has no login")
+    insert_thread_if_missing(customer.id)
+    return db.session.scalars(select(ChatThread).filter_by(user_id=customer.id)).one()
+
+
 def lock_or_create_thread(user: CurrentUser, thread_id: UUID | None) -> ChatThread:
     while (thread := lock_thread(user, thread_id)) is None:
-        values = {"topic": ChatTopic.OTHER, "last_message_at": get_current_time()}
-        db.session.execute(INSERT_THREAD, {"user_id": user.id, "last_sequence": 0, **values})
+        insert_thread_if_missing(user.id)
     return thread
 
 

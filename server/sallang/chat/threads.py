@@ -59,9 +59,10 @@ LOCK_UNREAD_REPLY_THREADS = LOCK_THREAD.where(
 DELETE_REPLIES = delete(ChatMessage).where(IS_SENDERS_REPLY)
 
 INBOX_ORDER = (ChatThread.awaits_staff, ChatThread.last_message_at, ChatThread.id)
-INBOX_PAGINATOR = Paginator(SELECT_THREADS, *INBOX_ORDER)
+SELECT_INBOX_THREADS = SELECT_THREADS.where(ChatThread.last_sequence > inline_constant(0))
+INBOX_PAGINATOR = Paginator(SELECT_INBOX_THREADS, *INBOX_ORDER)
 TOPIC_PAGINATOR = Paginator(
-    SELECT_THREADS.where(ChatThread.topic == bindparam("topic")), *INBOX_ORDER
+    SELECT_INBOX_THREADS.where(ChatThread.topic == bindparam("topic")), *INBOX_ORDER
 )
 
 

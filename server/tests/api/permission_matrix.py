@@ -39,7 +39,7 @@ EXAMPLE_NAMES_BY_OUTCOMES = {
         pushAnnouncement updatePriceList createBreedGroup updateBreedGroup deleteBreedGroup
         getStaffBoard getStaffBoard:today getStaffBoard:tomorrow
         listStaffShopItems createShopItem updateShopItem deleteShopItem
-        reorderShopItems listPendingRequests listVenueDoses recordVenueDose
+        reorderShopItems listPendingRequests listVenueDoses recordVenueDose openCustomerChatThread
     """,
     # Admins.
     (401, 403, 403, 403, 403, OK): """

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, Card, IconButton, Row, Stack, Text, UserAvatar } from '@/components/ui';
-import { callPhone } from '@/components/venue/openLink';
+import { Badge, Card, IconButton, Row, Stack, Text, UserAvatar } from '@/components/ui';
 import { sizes } from '@/design';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { CustomerDetail } from '@/network/generated';
 
+import { CustomerContactButtons } from './CustomerContactButtons';
 import { CustomerSheet } from './CustomerSheet';
 
 export function CustomerProfileCard({ customer }: { customer: CustomerDetail }) {
@@ -35,16 +35,7 @@ export function CustomerProfileCard({ customer }: { customer: CustomerDetail }) 
           />
         )}
       </Row>
-      {phone && (
-        <Button
-          label={phone.displayNumber}
-          aria-label={t('call', { number: phone.displayNumber })}
-          icon="call"
-          variant="tinted"
-          size="small"
-          onPress={() => callPhone(phone)}
-        />
-      )}
+      {(phone || hasLogin) && <CustomerContactButtons customer={customer} />}
       {isEditing && <CustomerSheet customer={customer} onClose={() => setIsEditing(false)} />}
     </Card>
   );

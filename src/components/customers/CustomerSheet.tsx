@@ -9,9 +9,15 @@ import { useSaveCustomer } from '@/hooks/customers';
 import type { CustomerSummary } from '@/network/generated';
 import { customerSchema } from '@/validation/staff';
 
+const NAME_PATTERN = /[^\d\s+-]/;
+/** A search for the last digits alone does not match. */
+const FULL_PHONE_NUMBER_PATTERN = /^[\d\s+-]{9,}$/;
+
 interface CustomerSheetProps {
   /** Undefined for a new customer. */
   customer?: CustomerSummary;
+  /** What staff searched for before adding a customer. It prefills the name or the number. */
+  searchText?: string;
   onClose: () => void;
 }
 
@@ -21,14 +27,15 @@ function openFirstDogForm({ id }: CustomerSummary) {
   router.push(`/dogs/new?ownerId=${id}`);
 }
 
-export function CustomerSheet({ customer, onClose }: CustomerSheetProps) {
+export function CustomerSheet({ customer, searchText = '', onClose }: CustomerSheetProps) {
   const { t } = useTranslation('customers');
   const saveCustomer = useSaveCustomer(customer?.id);
+  const matchSearch = (pattern: RegExp) => (pattern.test(searchText) ? searchText : '');
   const form = useForm({
     resolver: zodResolver(customerSchema),
     defaultValues: {
-      displayName: customer?.displayName ?? '',
-      contactPhone: customer?.phone?.displayNumber ?? '',
+      displayName: customer?.displayName ?? matchSearch(NAME_PATTERN),
+      contactPhone: customer?.phone?.displayNumber ?? matchSearch(FULL_PHONE_NUMBER_PATTERN),
     },
   });
   return (

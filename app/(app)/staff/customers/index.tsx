@@ -40,7 +40,9 @@ export default function CustomersRoute() {
         renderItem={({ item }) => <CustomerListItem customer={item} />}
         empty={<EmptyState picture="search" message={t('noMatch')} />}
       />
-      {isAdding && <CustomerSheet onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <CustomerSheet searchText={searchText.trim()} onClose={() => setIsAdding(false)} />
+      )}
     </Screen>
   );
 }

@@ -75,4 +75,5 @@ EXAMPLES = {
     "createCustomerNote": Example("staff", {"body": "Prefers a call."}, path=build_owner_path),
     "deleteCustomerNote": Example("staff"),
     "createOwnerInvite": Example("staff"),
+    "openCustomerChatThread": Example("staff", path=build_owner_path),
 }
