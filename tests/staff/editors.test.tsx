@@ -59,7 +59,12 @@ test('turning off the peak surcharge saves an amount of 0', async () => {
 });
 
 test('an admin removes a teacher after confirming', async () => {
-  const member = { id: 'user-2', authId: 'hana@example.org', displayName: 'Hana', role: 'staff' };
+  const member = {
+    id: 'user-2',
+    displayAuthId: 'hana@example.org',
+    displayName: 'Hana',
+    role: 'staff',
+  };
   mockApi('GET /staff/members', createPage([member]));
   const requests = mockApi('PUT /users/user-2/role', member);
   await renderRoute('/staff/team', { user: buildUser({ role: 'admin' }) });
@@ -70,4 +75,21 @@ test('an admin removes a teacher after confirming', async () => {
   await pressButton('Remove from team');
 
   await waitFor(() => expect(requests[0]?.body).toEqual({ role: 'guardian' }));
+});
+
+test('the default breed group is named in the language of the app', async () => {
+  const breedGroups = [{ id: 'group-1', name: null, breeds: ['poodle'] }];
+  mockApi('GET /prices', { ...buildHotelPriceList(), breedGroups });
+
+  await renderRoute('/staff/prices', { user });
+
+  expect(await screen.findByText('Curly and double coats')).toBeOnTheScreen();
+});
+
+test('the menu counts the unread chat messages', async () => {
+  mockApi('GET /me/unread-counts', { notificationCount: 0, chatCount: 0, staffChatCount: 3 });
+
+  await renderRoute('/staff/menu', { user });
+
+  expect(await screen.findByRole('button', { name: /^Chat inbox.* 3$/ })).toBeOnTheScreen();
 });

@@ -13,7 +13,8 @@ class BreedGroup(Model):
     __tablename__ = "breed_groups"
 
     id: Mapped[UuidPrimaryKey]
-    name: Mapped[str]
+    # Null for the default group, whose name the app translates.
+    name: Mapped[str | None]
     # Values of `Dog.breed`.
     breeds: Mapped[list[str]] = mapped_column(ARRAY(Text))
 

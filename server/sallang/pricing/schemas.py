@@ -24,7 +24,8 @@ class PriceRuleResponse(ResponseSchema):
 
 class BreedGroupResponse(ResponseSchema):
     id: UUID
-    name: str
+    # Null for the default group, whose name the app translates.
+    name: str | None
     breeds: list[str]
 
 

@@ -27,6 +27,10 @@ def test_new_installation_has_the_default_prices(owner):
     ]
 
 
+def test_default_breed_group_has_no_name(staff):
+    assert [group["name"] for group in staff.get("/prices").json["breedGroups"]] == [None]
+
+
 @pytest.mark.parametrize(("breed", "expected_surcharge_krw"), [("poodle", 15000), ("beagle", 0)])
 def test_grooming_surcharge_depends_on_the_breed(commit, breed, expected_surcharge_krw):
     price = commit(get_dog_price, Service.GROOMING, 5, breed)

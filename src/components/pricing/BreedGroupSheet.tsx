@@ -11,6 +11,8 @@ import { useSaveBreedGroup } from '@/hooks/pricing';
 import type { BreedGroupResponse } from '@/network/generated';
 import { breedGroupSchema } from '@/validation/pricing';
 
+import { useFormatBreedGroup } from './useFormatBreedGroup';
+
 interface BreedGroupSheetProps {
   /** Undefined for a new group. */
   group?: BreedGroupResponse;
@@ -20,11 +22,12 @@ interface BreedGroupSheetProps {
 export function BreedGroupSheet({ group, onClose }: BreedGroupSheetProps) {
   const { t } = useTranslation('venue', { keyPrefix: 'breedGroups' });
   const formatBreed = useFormatBreed();
+  const formatBreedGroup = useFormatBreedGroup();
   const saveBreedGroup = useSaveBreedGroup(group?.id);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const form = useForm({
     resolver: zodResolver(breedGroupSchema),
-    defaultValues: group ?? { name: '', breeds: [] },
+    defaultValues: { name: group ? formatBreedGroup(group) : '', breeds: group?.breeds ?? [] },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'breeds' });
   // A saved breed stays listed when it is unchecked, so that it can be checked again.

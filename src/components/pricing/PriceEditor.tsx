@@ -10,10 +10,12 @@ import type { BreedGroupResponse, PriceList, Service } from '@/network/generated
 import { BreedGroupSheet } from './BreedGroupSheet';
 import { PriceTable } from './PriceTable';
 import { ServicePriceSheet } from './ServicePriceSheet';
+import { useFormatBreedGroup } from './useFormatBreedGroup';
 
 export function PriceEditor({ priceList }: { priceList: PriceList }) {
   const { t } = useTranslation(['venue', 'common']);
   const formatBreed = useFormatBreed();
+  const formatBreedGroup = useFormatBreedGroup();
   const deleteBreedGroup = useDeleteBreedGroup();
   const [editedService, setEditedService] = useState<Service>();
   const [groupEditor, setGroupEditor] = useState<{ group?: BreedGroupResponse }>();
@@ -33,14 +35,14 @@ export function PriceEditor({ priceList }: { priceList: PriceList }) {
             {priceList.breedGroups.map((group) => (
               <ListRow
                 key={group.id}
-                title={group.name}
+                title={formatBreedGroup(group)}
                 subtitle={group.breeds.map(formatBreed).join(', ')}
                 subtitleLineCount={2}
                 onPress={() => setGroupEditor({ group })}
                 action={
                   <DeleteButton
                     title={t('breedGroups.deleteTitle')}
-                    message={t('breedGroups.deleteMessage', { name: group.name })}
+                    message={t('breedGroups.deleteMessage', { name: formatBreedGroup(group) })}
                     loading={deleteBreedGroup.isPending && deleteBreedGroup.variables === group.id}
                     onDelete={() => deleteBreedGroup.mutate(group.id)}
                   />

@@ -15,6 +15,8 @@ import { SERVICES } from '@/domain/services';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { PriceList, Service } from '@/network/generated';
 
+import { useFormatBreedGroup } from './useFormatBreedGroup';
+
 interface PriceTableProps {
   priceList: PriceList;
   /** Shows an edit button on each service, and the names of the breed groups. */
@@ -34,6 +36,7 @@ export function PriceTable(props: PriceTableProps) {
 function ServicePriceCard({ service, priceList, onEdit }: PriceTableProps & { service: Service }) {
   const { t } = useTranslation(['venue', 'common']);
   const { formatKrw } = useFormatters();
+  const formatBreedGroup = useFormatBreedGroup();
   const isLargeText = useIsLargeText();
   const PriceCells = isLargeText ? Stack : Row;
   const serviceName = t(`common:services.${service}`);
@@ -77,7 +80,7 @@ function ServicePriceCard({ service, priceList, onEdit }: PriceTableProps & { se
           icon="add-circle-outline"
           text={
             onEdit
-              ? t('prices.surchargeNote', { group: group.name, amount })
+              ? t('prices.surchargeNote', { group: formatBreedGroup(group), amount })
               : t('prices.guardianSurchargeNote', { amount })
           }
         />

@@ -9,6 +9,8 @@ import { useFormatters } from '@/i18n/useFormatters';
 import type { PriceList, Service } from '@/network/generated';
 import { servicePricesSchema } from '@/validation/pricing';
 
+import { useFormatBreedGroup } from './useFormatBreedGroup';
+
 interface ServicePriceSheetProps {
   service: Service;
   priceList: PriceList;
@@ -18,6 +20,7 @@ interface ServicePriceSheetProps {
 export function ServicePriceSheet({ service, priceList, onClose }: ServicePriceSheetProps) {
   const { t } = useTranslation(['venue', 'common']);
   const { formatNumber } = useFormatters();
+  const formatBreedGroup = useFormatBreedGroup();
   const updatePriceRules = useUpdatePriceRules();
   const rules = priceList.rules.filter((rule) => rule.service === service);
   const form = useForm({
@@ -70,7 +73,10 @@ export function ServicePriceSheet({ service, priceList, onClose }: ServicePriceS
         label={t('prices.breedSurcharge')}
         options={[
           { value: '', label: t('prices.noGroup') },
-          ...priceList.breedGroups.map((group) => ({ value: group.id, label: group.name })),
+          ...priceList.breedGroups.map((group) => ({
+            value: group.id,
+            label: formatBreedGroup(group),
+          })),
         ]}
       />
     </EditorSheet>
