@@ -10,7 +10,7 @@ import {
 import { queryClient } from './queryClient';
 
 /** Increment when the shape of a persisted response changes; older caches are then discarded. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 /** Android cannot read back an AsyncStorage entry larger than 2 MB. */
 export const MAX_CACHE_BYTES = 1_800_000;

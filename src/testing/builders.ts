@@ -4,7 +4,9 @@ export function buildUser(overrides: Partial<UserResponse> = {}): UserResponse {
   return {
     id: 'user-1',
     authId: 'jiwoo@example.org',
+    displayAuthId: 'jiwoo@example.org',
     contactPhone: null,
+    displayContactPhone: '',
     displayName: 'Jiwoo',
     role: 'guardian',
     locale: 'en',

@@ -3,7 +3,7 @@ from typing import Annotated
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints, computed_field
 from pydantic_core import PydanticCustomError
 
 from sallang.core.locales import Locale
@@ -17,6 +17,7 @@ from sallang.core.schemas import (
     normalize_typed_text,
 )
 from sallang.users.models import ConsentType, UserRole
+from sallang.venue.schemas import build_phone_contact
 
 
 def is_email_address(identifier: str) -> bool:
@@ -41,18 +42,38 @@ DisplayName = Annotated[
 ]
 
 
-class UserResponse(ResponseSchema):
+def format_phone_number(number: str | None) -> str:
+    """Return an empty string for `None`."""
+    contact = build_phone_contact(number)
+    return contact.display_number if contact else ""
+
+
+class AccountResponse(ResponseSchema):
     id: UUID
     auth_id: str | None
-    contact_phone: str | None
     display_name: str
     role: UserRole
+
+    @computed_field
+    def display_auth_id(self) -> str:
+        """The e-mail address, or the phone number as it is written locally."""
+        if self.auth_id and is_email_address(self.auth_id):
+            return self.auth_id
+        return format_phone_number(self.auth_id)
+
+
+class UserResponse(AccountResponse):
+    contact_phone: str | None
     locale: Locale
     bone_balance: int
     is_suspended: bool
     created_at: datetime
     consents: list[ConsentType]
     has_required_consents: bool
+
+    @computed_field
+    def display_contact_phone(self) -> str:
+        return format_phone_number(self.contact_phone)
 
 
 class ProfileUpdate(RequestSchema):
@@ -67,11 +88,8 @@ class ConsentRequest(RequestSchema):
     types: list[ConsentType] = Field(min_length=1, max_length=len(ConsentType))
 
 
-class StaffMemberResponse(ResponseSchema):
-    id: UUID
-    auth_id: str | None
-    display_name: str
-    role: UserRole
+class StaffMemberResponse(AccountResponse):
+    pass
 
 
 class StaffMemberPage(Page[StaffMemberResponse]):

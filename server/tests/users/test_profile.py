@@ -1,3 +1,5 @@
+import pytest
+
 from sallang.core.database import db
 from sallang.users.models import Consent
 
@@ -12,6 +14,29 @@ def test_update_profile_keeps_omitted_fields(owner):
     profile = owner.patch("/me", json={"locale": "ja"}).json
 
     assert (profile["displayName"], profile["contactPhone"]) == ("Jiwoo", "+821012345678")
+
+
+@pytest.mark.parametrize(
+    ("number", "expected_text"),
+    [
+        ("01012345678", "010-1234-5678"),
+        ("0220001000", "02-2000-1000"),
+        ("+819012345678", "+81 90-1234-5678"),
+        (None, ""),
+    ],
+)
+def test_profile_formats_the_contact_phone(owner, number, expected_text):
+    profile = owner.patch("/me", json={"contactPhone": number}).json
+
+    assert profile["displayContactPhone"] == expected_text
+
+
+@pytest.mark.parametrize(
+    ("auth_id", "expected_text"),
+    [("+821012345678", "010-1234-5678"), ("jiwoo@example.org", "jiwoo@example.org")],
+)
+def test_profile_formats_the_sign_in_identifier(create_user, auth_id, expected_text):
+    assert create_user(auth_id=auth_id).get("/me").json["displayAuthId"] == expected_text
 
 
 def test_update_profile_names_the_length_limit(owner):

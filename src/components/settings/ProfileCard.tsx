@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, Row, Stack, Text, UserAvatar } from '@/components/ui';
 import { sizes } from '@/design';
-import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { useCurrentUser } from '@/hooks/currentUser';
 
 export function ProfileCard() {
   const { t } = useTranslation('settings');
   const router = useRouter();
-  const { displayName, authId } = useCurrentUser();
+  const { displayName, displayAuthId } = useCurrentUser();
   return (
     <Card
       variant="hero"
@@ -23,7 +22,7 @@ export function ProfileCard() {
             {displayName}
           </Text>
           <Text variant="caption" color="onHeroSecondary">
-            {formatPhoneNumber(authId ?? '')}
+            {displayAuthId}
           </Text>
         </Stack>
         <Icon name="create-outline" color="accent" size={sizes.iconLarge} />

@@ -14,7 +14,6 @@ import {
   UserAvatar,
 } from '@/components/ui';
 import { sizes } from '@/design';
-import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { useCurrentUser, useUpdateProfile } from '@/hooks/currentUser';
 import { applyFieldErrors } from '@/validation/fieldErrors';
 import { profileSchema } from '@/validation/profile';
@@ -28,7 +27,7 @@ export function ProfileForm() {
     resolver: zodResolver(profileSchema),
     defaultValues: {
       displayName: user.displayName,
-      contactPhone: formatPhoneNumber(user.contactPhone ?? ''),
+      contactPhone: user.displayContactPhone,
     },
   });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
@@ -58,7 +57,7 @@ export function ProfileForm() {
       <Stack align="center" gap="sm" padding="lg">
         <UserAvatar name={user.displayName} size={sizes.avatarLarge} />
         <Text color="textSecondary" align="center">
-          {t('profile.signedInAs', { identifier: formatPhoneNumber(user.authId ?? '') })}
+          {t('profile.signedInAs', { identifier: user.displayAuthId })}
         </Text>
       </Stack>
       <FormTextField

@@ -20,8 +20,8 @@ const ROLE_ACTIONS: { role: UserRole; icon: IconName }[] = [
   { role: 'guardian', icon: 'person-remove-outline' },
 ];
 
-function getMemberName({ displayName, authId }: StaffMemberResponse): string {
-  return displayName || (authId ?? '');
+function getMemberName({ displayName, displayAuthId }: StaffMemberResponse): string {
+  return displayName || displayAuthId;
 }
 
 export function StaffMemberList({ members }: { members: StaffMemberResponse[] }) {
@@ -50,7 +50,7 @@ export function StaffMemberList({ members }: { members: StaffMemberResponse[] })
           <ListRow
             key={member.id}
             title={getMemberName(member)}
-            subtitle={member.authId}
+            subtitle={member.displayAuthId}
             leading={<UserAvatar name={member.displayName} />}
             detail={
               <Badge
