@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildUser, createPage, mockApi, pressButton, renderRoute } from '@/testing';
 import { buildHotelPriceList, buildVenue } from '@/testing/staffBuilders';
@@ -91,5 +91,6 @@ test('the menu counts the unread chat messages', async () => {
 
   await renderRoute('/staff/menu', { user });
 
-  expect(await screen.findByRole('button', { name: /^Chat inbox.* 3$/ })).toBeOnTheScreen();
+  const inboxLink = await screen.findByRole('button', { name: /Chat inbox/ });
+  expect(await within(inboxLink).findByText('3')).toBeOnTheScreen();
 });
