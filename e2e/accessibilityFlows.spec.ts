@@ -1,10 +1,7 @@
 /** The screens that depend on the date and time, and so cannot be reached in the demo data. */
 import { expectAccessible, expectAccessibleSheet, NARROW_PHONE } from './support/accessibility';
-import { expect, test, type TestUser } from './support/fixtures';
-
-function createDog(guardian: TestUser) {
-  return guardian.api.post('/dogs', { name: 'Bori', weightKg: 8.2, breed: 'mixed', sex: 'female' });
-}
+import { createDog } from './support/factories';
+import { expect, test } from './support/fixtures';
 
 test('the booking steps have no serious accessibility violation', async ({
   createUser,

@@ -1,3 +1,4 @@
+import { createDog } from './support/factories';
 import { expect, test } from './support/fixtures';
 
 test('medicine prefilled from a reminder is given at the venue and shown at home', async ({
@@ -7,8 +8,7 @@ test('medicine prefilled from a reminder is given at the venue and shown at home
 }) => {
   const guardian = await createUser();
   const teacher = await createUser({ role: 'staff', displayName: 'Hana' });
-  const fields = { name: 'Bori', breed: 'mixed', sex: 'female', weightKg: 8.2 };
-  const dog = await guardian.api.post('/dogs', fields);
+  const dog = await createDog(guardian);
   await guardian.api.post(`/dogs/${dog.id}/reminders`, {
     kind: 'medicine',
     label: 'Ear drops',

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { createDog } from './support/factories';
 import { expect, test } from './support/fixtures';
-
-const DOG = { name: 'Bori', breed: 'mixed', sex: 'female', neutered: true, weightKg: 8.2 };
 
 async function sendMessage(page: Page, text: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
@@ -118,7 +117,7 @@ test('a booking from the link is attached to the next message', async ({
   openApp,
 }) => {
   const guardian = await createUser();
-  const dog = await guardian.api.post('/dogs', DOG);
+  const dog = await createDog(guardian);
   const booking = await api.post('/dev/bookings', { dogId: dog.id });
   const page = await openApp(guardian, `/chat?bookingId=${booking.id}`);
 
@@ -156,7 +155,7 @@ test('a confirmed booking appears in the open inbox and opens from it', async ({
 }) => {
   const guardian = await createUser();
   const staff = await createUser({ role: 'staff' });
-  const dog = await guardian.api.post('/dogs', DOG);
+  const dog = await createDog(guardian);
   const booking = await api.post('/dev/bookings', { dogId: dog.id, status: 'requested' });
   const page = await openApp(guardian, '/notifications');
   await expect(page.getByText('No news yet')).toBeVisible();

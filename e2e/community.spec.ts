@@ -1,15 +1,9 @@
+import { createDog } from './support/factories';
 import { expect, setOffline, test } from './support/fixtures';
 
 test('a visitor post appears and is liked', async ({ api, createUser, openApp }) => {
   const guardian = await createUser();
-  const dog = await guardian.api.post('/dogs', {
-    name: 'Bori',
-    breed: 'mixed',
-    sex: 'female',
-    neutered: true,
-    weightKg: 8.2,
-    allowsVisitorPosts: true,
-  });
+  const dog = await createDog(guardian, { allowsVisitorPosts: true });
   await api.post('/dev/bookings', { dogId: dog.id, status: 'checked_in' });
   const staffPage = await openApp(await createUser({ role: 'staff' }), '/community');
   await staffPage.getByRole('button', { name: 'Post a visitor' }).click();

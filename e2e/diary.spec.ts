@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, listDeviceEvents, setOffline, test, type TestUser } from './support/fixtures';
-
-function createDog(guardian: TestUser) {
-  return guardian.api.post('/dogs', { name: 'Bori', breed: 'mixed', sex: 'female', weightKg: 7.9 });
-}
+import { createDog } from './support/factories';
+import { expect, listDeviceEvents, setOffline, test } from './support/fixtures';
 
 async function saveWeight(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Weight' }).fill(text);
@@ -23,7 +20,7 @@ test('acceptance check 9: a medicine reminder added offline fires a minute later
   setClock,
 }) => {
   const guardian = await createUser();
-  await createDog(guardian);
+  await createDog(guardian, { weightKg: 7.9 });
   const page = await openApp(guardian, '/diary?section=reminders');
   await expect(page.getByText(/^Get a nudge/)).toBeVisible();
   await setClock('2027-03-01T09:30:00+09:00');
@@ -50,7 +47,7 @@ test('a weight added and edited offline survives a restart and syncs 25 hours la
   setClock,
 }) => {
   const guardian = await createUser();
-  const dog = await createDog(guardian);
+  const dog = await createDog(guardian, { weightKg: 7.9 });
   const page = await openApp(guardian, '/diary?section=weight');
   await waitForCachedText(page, '"valueKg":7.9');
   await setOffline(page, true);
@@ -79,7 +76,7 @@ test('Home starts offline with a due vaccination and a D-day that is still queue
   openApp,
 }) => {
   const guardian = await createUser();
-  const dog = await createDog(guardian);
+  const dog = await createDog(guardian, { weightKg: 7.9 });
   await guardian.api.post(`/dogs/${dog.id}/diary-entries`, {
     type: 'vaccine',
     vaccine: 'rabies',
@@ -104,7 +101,7 @@ test('Home starts offline with a due vaccination and a D-day that is still queue
 
 test('touching the weight chart reads out the nearest entry', async ({ createUser, openApp }) => {
   const guardian = await createUser();
-  const dog = await createDog(guardian);
+  const dog = await createDog(guardian, { weightKg: 7.9 });
   const entry = { type: 'weight', date: '2027-01-01', valueKg: 6.5 };
   await guardian.api.post(`/dogs/${dog.id}/diary-entries`, entry);
   const page = await openApp(guardian, '/diary?section=weight');

@@ -1,3 +1,4 @@
+import { createDog } from './support/factories';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 1: a first dog of 8.2 kg is size M, and Home has no media', async ({
@@ -27,8 +28,7 @@ test('the profile leads to the diary, which has the weight saved on the profile'
   openApp,
 }) => {
   const guardian = await createUser();
-  const fields = { name: 'Bori', breed: 'mixed', sex: 'female', weightKg: 8.2 };
-  const dog = await guardian.api.post('/dogs', fields);
+  const dog = await createDog(guardian);
   const page = await openApp(guardian, `/dogs/${dog.id}`);
 
   await page.getByRole('button', { name: 'Edit profile' }).click();
@@ -42,12 +42,7 @@ test('the profile leads to the diary, which has the weight saved on the profile'
 
 test('a photo from the library becomes the profile photo', async ({ createUser, openApp }) => {
   const guardian = await createUser();
-  const dog = await guardian.api.post('/dogs', {
-    name: 'Bori',
-    breed: 'mixed',
-    sex: 'female',
-    weightKg: 8.2,
-  });
+  const dog = await createDog(guardian);
   const page = await openApp(guardian, `/dogs/${dog.id}/edit`);
 
   await page.getByRole('button', { name: 'Add a photo' }).click();

@@ -1,5 +1,6 @@
 import { NARROW_PHONE } from './support/accessibility';
 import { setFontScale } from './support/browser';
+import { createDog } from './support/factories';
 import { expect, test } from './support/fixtures';
 
 test("at 200% text, a request's buttons do not split their labels", async ({
@@ -7,9 +8,8 @@ test("at 200% text, a request's buttons do not split their labels", async ({
   openApp,
 }) => {
   const guardian = await createUser();
-  const dog = { name: 'Bori', weightKg: 8.2, breed: 'mixed', sex: 'female' };
   const booking = await guardian.api.post('/bookings', {
-    dogId: (await guardian.api.post('/dogs', dog)).id,
+    dogId: (await createDog(guardian)).id,
     service: 'daycare',
     startAt: '2027-03-02T10:00:00+09:00',
     endAt: '2027-03-02T18:00:00+09:00',

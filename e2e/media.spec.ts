@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ApiClient } from './support/ApiClient';
+import { createDog } from './support/factories';
 import { expect, listDeviceEvents, setOffline, test, type TestUser } from './support/fixtures';
 import { chooseFromLibrary, drawPhoto } from './support/photos';
 
@@ -10,8 +11,7 @@ async function createBookedDog(
   name: string,
   status = 'checked_in',
 ) {
-  const profile = { name, breed: 'mixed', sex: 'female', neutered: true, weightKg: 8.2 };
-  const dog = await owner.api.post('/dogs', profile);
+  const dog = await createDog(owner, { name });
   await api.post('/dev/bookings', { dogId: dog.id, status });
   return dog;
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import fc from 'fast-check';
 
+import { createDog } from './support/factories';
 import { expect, setOffline, test } from './support/fixtures';
 
 const STEPS = fc.sample(
@@ -49,12 +50,7 @@ test('the real server ends with the expected weights after seeded writes and fau
 }) => {
   test.slow();
   const guardian = await createUser();
-  const dog = await guardian.api.post('/dogs', {
-    name: 'Bori',
-    breed: 'mixed',
-    sex: 'female',
-    weightKg: 9,
-  });
+  const dog = await createDog(guardian, { weightKg: 9 });
   const page = await openApp(guardian, '/diary?section=weight');
   await expect.poll(() => page.evaluate(() => localStorage.queryCache)).toContain('"valueKg":9');
   const expectedWeightsKg = [9];
