@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Row, Stack, Text, UserAvatar } from '@/components/ui';
-import { sizes, spacing } from '@/design';
+import { sizes, spacing, useIsLargeText } from '@/design';
 import { useNow } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { Author } from '@/network/generated';
@@ -31,13 +31,14 @@ interface AuthorLineProps {
 
 export function AuthorLine({ content, badgeLabel, trailing }: AuthorLineProps) {
   const { t } = useTranslation('community');
+  const isLargeText = useIsLargeText();
   const { author } = content;
   const label = badgeLabel ?? (author.isStaff ? t('staffBadge') : undefined);
   return (
     <Row gap="md">
       <UserAvatar name={author.displayName} size={AUTHOR_AVATAR_SIZE} />
       <Stack gap="none" flex>
-        <Row>
+        <Row wrap={isLargeText}>
           <Text variant="bodyStrong" numberOfLines={1}>
             {author.displayName}
           </Text>

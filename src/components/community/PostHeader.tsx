@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ContentMenu } from '@/components/moderation/ContentMenu';
 import { Badge, DogAvatar, Row, Stack, Text } from '@/components/ui';
+import { useIsLargeText } from '@/design';
 import type { PostResponse } from '@/network/generated';
 
 import { AuthorLine, useContentAge } from './AuthorLine';
@@ -28,6 +29,7 @@ export function PostHeader({ post, onRemoved }: PostHeaderProps) {
       onRemoved={onRemoved}
     />
   );
+  const isLargeText = useIsLargeText();
   if (!dog) return <AuthorLine content={post} trailing={menu} />;
 
   const name = author.displayName;
@@ -35,7 +37,7 @@ export function PostHeader({ post, onRemoved }: PostHeaderProps) {
     <Row gap="md">
       <DogAvatar dog={dog} />
       <Stack gap="none" flex>
-        <Row>
+        <Row wrap={isLargeText}>
           <Text variant="subheading" numberOfLines={1}>
             {dog.name}
           </Text>

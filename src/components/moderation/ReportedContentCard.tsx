@@ -11,6 +11,7 @@ import {
   InlineNote,
   Row,
   Stack,
+  StackingRow,
   Text,
 } from '@/components/ui';
 import { showToast } from '@/design';
@@ -77,7 +78,12 @@ export function ReportedContentCard({ content }: { content: ReportedContentRespo
         />
         <Badge tone="neutral" label={t(`kind.${content.kind}`)} />
       </Row>
-      <AuthorLine content={content} trailing={<SuspendButton content={content} />} />
+      <StackingRow gap="md">
+        <Stack flex>
+          <AuthorLine content={content} />
+        </Stack>
+        <SuspendButton content={content} />
+      </StackingRow>
       <Card variant="inset" padding="md">
         {content.body !== '' && <Text>{content.body}</Text>}
         <ImageCarousel images={content.images} />

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Row, Text } from '@/components/ui';
+import { Button, Card, StackingRow, Text } from '@/components/ui';
 import { formatVoucherCode, VOUCHER_BOOKING_SERVICES } from '@/domain/rewards';
 import type { VoucherResponse } from '@/network/generated';
 
@@ -29,7 +29,7 @@ export function VoucherListItem({ voucher, onSelectService }: VoucherListItemPro
           </Text>
         </Card>
       )}
-      <Row gap="md">
+      <StackingRow gap="md">
         <Text flex>{t(`voucher.${service ?? 'unselected'}.benefit`)}</Text>
         {service ? (
           <Button
@@ -48,7 +48,7 @@ export function VoucherListItem({ voucher, onSelectService }: VoucherListItemPro
             onPress={() => onSelectService(voucher)}
           />
         )}
-      </Row>
+      </StackingRow>
     </VoucherTicket>
   );
 }

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
 import { ScrollView, View, type FlexStyle, type ViewProps } from 'react-native';
 
-import { createThemedStyles, sizes, spacing, type SpacingName } from '@/design';
+import { createThemedStyles, sizes, spacing, useIsLargeText, type SpacingName } from '@/design';
 
 export interface StackProps extends ViewProps {
   gap?: SpacingName;
@@ -33,6 +33,17 @@ export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }) 
       {...props}
       style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
     />
+  );
+}
+
+/** A `Row` whose children each take a line of their own with large text. */
+export function StackingRow({
+  children,
+  ...props
+}: Pick<StackProps, 'gap' | 'align' | 'children'>) {
+  if (!useIsLargeText()) return <Row {...props}>{children}</Row>;
+  return (
+    <Stack gap={props.gap}>{Children.map(children, (child) => child && <Row>{child}</Row>)}</Stack>
   );
 }
 

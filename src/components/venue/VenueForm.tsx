@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen } from '@/components/staff/EditorScreen';
-import { Card, FormTextField, Row, Section, Text } from '@/components/ui';
+import { Card, FormTextField, Section, StackingRow, Text } from '@/components/ui';
 import { useUpdateVenue } from '@/hooks/venue';
 import type { VenueResponse } from '@/network/generated';
 import { toVenueFormValues, venueSchema } from '@/validation/venue';
@@ -29,7 +29,7 @@ export function VenueForm({ venue }: { venue: VenueResponse }) {
         <Section key={hoursName} title={t(hoursName)}>
           <Card>
             {DAY_GROUPS.map((days) => (
-              <Row key={days} align="flex-start" gap="md">
+              <StackingRow key={days} align="flex-start" gap="md">
                 <HalfHourField
                   control={control}
                   name={`${hoursName}.${days}.opensAt`}
@@ -40,7 +40,7 @@ export function VenueForm({ venue }: { venue: VenueResponse }) {
                   name={`${hoursName}.${days}.closesAt`}
                   label={t('closesAtLabel', { days: t(days) })}
                 />
-              </Row>
+              </StackingRow>
             ))}
           </Card>
         </Section>
