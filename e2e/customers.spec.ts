@@ -1,12 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
-
+import { pressButton } from './support/controls';
 import { expect, test, type TestUser } from './support/fixtures';
 
 const DOG = { name: 'Boksil', breed: 'maltese', sex: 'female', weightKg: 3.8 };
-
-function pressButton(page: Page | Locator, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function createCustomer(staff: TestUser) {
   const customer = await staff.api.post('/staff/customers', { displayName: 'Junghee' });

@@ -1,16 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { expect, test, type TestUser } from './support/fixtures';
+import { pressButton } from './support/controls';
+import { createDog } from './support/factories';
+import { expect, test } from './support/fixtures';
 
 const SATURDAY = '2027-03-06';
-
-function pressButton(page: Page | Locator, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function createDog(guardian: TestUser, name = 'Bori') {
-  return guardian.api.post('/dogs', { name, weightKg: 8.2, breed: 'mixed', sex: 'female' });
-}
 
 function buildDaycare(dogId: string, date: string) {
   const [startAt, endAt] = [`${date}T10:00:00+09:00`, `${date}T18:00:00+09:00`];
@@ -122,7 +116,7 @@ test('a Saturday runs from a phone booking to the last check-out', async ({
 }) => {
   test.slow();
   const guardian = await createUser();
-  const [bori, mochi] = [await createDog(guardian), await createDog(guardian, 'Mochi')];
+  const [bori, mochi] = [await createDog(guardian), await createDog(guardian, { name: 'Mochi' })];
   const booking = await guardian.api.post('/bookings', {
     ...buildDaycare(bori.id, SATURDAY),
     additionalDogIds: [mochi.id],
