@@ -12,7 +12,7 @@ import {
   FormSwitchRow,
   FormTextField,
   InlineNote,
-  Row,
+  StackingRow,
 } from '@/components/ui';
 import { SERVICES } from '@/domain/services';
 import { useToday } from '@/hooks/useNow';
@@ -96,10 +96,10 @@ export function SpecialDateForm({ venue, date }: { venue: VenueResponse; date?: 
       <Card>
         <FormSwitchRow control={control} name="hasHours" label={t('hasHours')} />
         {hasHours && (
-          <Row align="flex-start" gap="md">
+          <StackingRow align="flex-start" gap="md">
             <HalfHourField control={control} name="hours.opensAt" label={t('opensAt')} />
             <HalfHourField control={control} name="hours.closesAt" label={t('closesAt')} />
-          </Row>
+          </StackingRow>
         )}
         <FormSwitchRow control={control} name="hasPeak" label={t('hasPeak')} />
         {hasPeak && (
