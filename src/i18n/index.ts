@@ -5,6 +5,7 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { appendTopicParticle } from './koreanParticles';
 import { resolveLanguage, type Language } from './languages';
 import { en } from './locales/en';
 import { ja } from './locales/ja';
@@ -36,6 +37,9 @@ void i18n.use(initReactI18next).init({
   // React Native renders text, not markup.
   interpolation: { escapeValue: false },
 });
+
+// Korean texts write `{{name, topic}}`.
+i18n.services.formatter?.add('topic', appendTopicParticle);
 
 export function getLanguage(): Language {
   return resolveLanguage([i18n.language]);
