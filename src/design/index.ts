@@ -5,3 +5,4 @@ export * from './toast';
 export * from './tokens';
 export * from './typography';
 export * from './useIsLargeText';
+export * from './useIsNarrowScreen';

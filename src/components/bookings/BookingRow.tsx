@@ -15,7 +15,7 @@ export function BookingRow({ booking }: { booking: BookingSummary }) {
       leading={<ServiceIcon service={booking.service} />}
       title={formatTitle(booking.service, [booking.dog])}
       subtitle={formatPeriod(booking)}
-      detail={<BookingStatusBadge status={booking.status} />}
+      badge={<BookingStatusBadge status={booking.status} />}
       onPress={() => router.push(`/bookings/${booking.id}`)}
     />
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, confirmAction, IconButton, InlineNote, Row, Stack, Text } from '@/components/ui';
-import { playHaptic, sizes, spacing } from '@/design';
+import { playHaptic, sizes, spacing, useIsNarrowScreen } from '@/design';
 import { useRecordDose, useUndoDose, type DoseTarget } from '@/hooks/care';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { DoseRecordResponse } from '@/network/generated';
@@ -71,15 +71,19 @@ export function DoseRow({
   const { t } = useTranslation('care');
   const describeRecord = useDescribeRecord();
   const { fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const recording = useRecordDose();
+  const timeLabel = !leading && (
+    <Text variant="figure" color={record ? 'textSecondary' : 'primary'} style={styles.time}>
+      {dose.time}
+    </Text>
+  );
   return (
     <Row gap="md" wrap justify="flex-end" style={styles.row}>
-      {leading ?? (
-        <Text variant="figure" color={record ? 'textSecondary' : 'primary'} style={styles.time}>
-          {dose.time}
-        </Text>
-      )}
+      {leading}
+      {!isNarrowScreen && timeLabel}
       <Stack gap="xxs" style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+        {isNarrowScreen && timeLabel}
         <Text variant="bodyStrong">{title}</Text>
         {instructions ? <Text variant="caption">{instructions}</Text> : null}
         {record ? (

@@ -4,7 +4,7 @@ import { useFormatSchedule } from '@/components/diary/useFormatSchedule';
 import { IconTile, ListRow } from '@/components/ui';
 import type { StayMedicineResponse } from '@/network/generated';
 
-interface MedicineRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress' | 'detail'> {
+interface MedicineRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress' | 'badge'> {
   medicine: StayMedicineResponse;
   isSuggested?: boolean;
 }

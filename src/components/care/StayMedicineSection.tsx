@@ -49,7 +49,7 @@ export function StayMedicineSection({ bookingId, care }: StayMedicineSectionProp
               key={medicine.scheduleId}
               medicine={{ ...medicine, instructions: t('medicines.suggested') }}
               isSuggested
-              detail={<Badge icon="add" label={t('medicines.addSuggested')} />}
+              badge={<Badge icon="add" label={t('medicines.addSuggested')} />}
               onPress={() => setDraft(medicine)}
             />
           ))}

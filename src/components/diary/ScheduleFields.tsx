@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController, type Control, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -11,6 +12,7 @@ import {
   Row,
   TimeInput,
 } from '@/components/ui';
+import { useIsNarrowScreen } from '@/design';
 import { ISO_WEEKDAYS, toLocalDate, type Schedule } from '@/domain/reminderSchedule';
 import { useNow } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -76,20 +78,24 @@ interface WeekdayListProps {
 function WeekdayList({ days, error, onChange }: WeekdayListProps) {
   const { t } = useTranslation('diary');
   const { formatWeekday } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Field label={t('form.days')} error={error}>
       <Row wrap gap="xs">
         {ISO_WEEKDAYS.map((day) => (
-          <Chip
-            key={day}
-            role="checkbox"
-            label={formatWeekday(day, 'narrow')}
-            aria-label={formatWeekday(day, 'long')}
-            selected={days.includes(day)}
-            onPress={() =>
-              onChange(days.includes(day) ? days.filter((other) => other !== day) : [...days, day])
-            }
-          />
+          <View key={day} style={isNarrowScreen && styles.quarterWidth}>
+            <Chip
+              role="checkbox"
+              label={formatWeekday(day, isNarrowScreen ? 'short' : 'narrow')}
+              aria-label={formatWeekday(day, 'long')}
+              selected={days.includes(day)}
+              onPress={() =>
+                onChange(
+                  days.includes(day) ? days.filter((other) => other !== day) : [...days, day],
+                )
+              }
+            />
+          </View>
         ))}
       </Row>
     </Field>
@@ -128,3 +134,6 @@ export function ScheduleFields<Values extends Schedule, Output>({
     </>
   );
 }
+
+// Seven 44 pt chips do not fit in one row of a narrow screen, so they form rows of four and three.
+const styles = StyleSheet.create({ quarterWidth: { minWidth: '23%' } });

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, Icon, Row, Text } from '@/components/ui';
+import { Card, Icon, Row, Stack, Text } from '@/components/ui';
+import { useIsNarrowScreen } from '@/design';
 
 export function HomeShortcuts({ voucherCount }: { voucherCount: number }) {
   const { t } = useTranslation('home');
+  const ShortcutLayout = useIsNarrowScreen() ? Stack : Row;
   const voucherLabel = t('shortcuts.vouchers');
   const shortcuts = [
     {
@@ -20,12 +22,12 @@ export function HomeShortcuts({ voucherCount }: { voucherCount: number }) {
     <Row wrap>
       {shortcuts.map(({ href, icon, label }) => (
         <Card key={href} padding="md" style={styles.shortcut} onPress={() => router.push(href)}>
-          <Row justify="center">
+          <ShortcutLayout gap="sm" align="center" justify="center">
             <Icon name={icon} color="primary" />
             <Text variant="captionStrong" color="text">
               {label}
             </Text>
-          </Row>
+          </ShortcutLayout>
         </Card>
       ))}
     </Row>

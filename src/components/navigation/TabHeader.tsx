@@ -10,11 +10,11 @@ interface TabHeaderProps extends PropsWithChildren {
   overline?: string;
 }
 
-/** The large header of a tab. `children` are the controls at its end. */
+/** The large header of a tab. `children` are the controls at its end, or above a long title. */
 export function TabHeader({ title, overline, children }: TabHeaderProps) {
   return (
-    <Row gap="xs" style={styles.header}>
-      <Stack gap="none" flex>
+    <Row gap="xs" justify="flex-end" style={styles.header}>
+      <Stack gap="none" style={styles.titles}>
         {overline ? (
           <Text variant="caption" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {overline}
@@ -29,15 +29,17 @@ export function TabHeader({ title, overline, children }: TabHeaderProps) {
           {title}
         </Text>
       </Stack>
-      {children}
+      <Row gap="xs">{children}</Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
+    flexWrap: 'wrap-reverse',
     minHeight: sizes.touchTarget + 2 * spacing.sm,
     paddingHorizontal: sizes.gutter,
     paddingVertical: spacing.sm,
   },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -69,7 +69,7 @@ export function VoucherTicket({
           title={t(`voucher.${service ?? 'unselected'}.name`)}
           titleColor={isSpent ? 'textSecondary' : 'text'}
           subtitle={t(`vouchers.subtitle.${status}`, { date })}
-          detail={<VoucherBadge voucher={voucher} />}
+          badge={<VoucherBadge voucher={voucher} />}
         />
       </Row>
       {children ? (

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { sizes, spacing, useIsLargeText, type ColorName } from '@/design';
+import { sizes, spacing, useIsLargeText, useIsNarrowScreen, type ColorName } from '@/design';
 
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Below this screen width, divided by the font scale, a long word does not fit beside `leading`. */
+const MIN_WIDTH_WITH_LEADING = 220;
 
 interface RowContentProps {
   title: string;
@@ -16,14 +19,20 @@ interface RowContentProps {
   leading?: ReactNode;
   /** Secondary text at the end of the row. */
   value?: string;
-  /** A badge or an amount at the end of the row. With large text it moves under the subtitle. */
+  /** An amount at the end of the row. With large text it moves under the subtitle. */
   detail?: ReactNode;
+  /** Like `detail`, but it also moves under the subtitle on a narrow screen. */
+  badge?: ReactNode;
   trailing?: ReactNode;
 }
 
 /** The parts of a row without its container, for use inside a `Row` or a `SelectableCard`. */
 export function RowContent(props: RowContentProps) {
+  const { width, fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLeadingAbove = isLargeText && width / fontScale < MIN_WIDTH_WITH_LEADING;
+  const isBadgeBelow = isLargeText || isNarrowScreen;
   const details = (
     <>
       {props.value ? (
@@ -36,8 +45,11 @@ export function RowContent(props: RowContentProps) {
   );
   return (
     <>
-      {props.leading}
+      {!isLeadingAbove && props.leading}
       <Stack gap="none" flex>
+        {isLeadingAbove && props.leading ? (
+          <Row style={styles.leadingAbove}>{props.leading}</Row>
+        ) : null}
         <Text variant="bodyStrong" color={props.titleColor}>
           {props.title}
         </Text>
@@ -47,8 +59,10 @@ export function RowContent(props: RowContentProps) {
           </Text>
         ) : null}
         {isLargeText && <Row wrap>{details}</Row>}
+        {isBadgeBelow && props.badge ? <Row style={styles.badgeBelow}>{props.badge}</Row> : null}
       </Stack>
       {!isLargeText && details}
+      {!isBadgeBelow && props.badge}
       {props.trailing}
     </>
   );
@@ -62,18 +76,21 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({ onPress, action, 'aria-label': label, ...content }: ListRowProps) {
-  const hasChevron = onPress && content.trailing === undefined && !content.detail && !action;
+  const hasChevron =
+    onPress && content.trailing === undefined && !content.detail && !content.badge && !action;
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText ? styles.wrappingRow : styles.fillingRow];
   return (
-    <Row>
+    <Row wrap={isLargeText} justify="flex-end">
       {onPress ? (
-        <Touchable aria-label={label} onPress={() => onPress()} style={styles.row}>
+        <Touchable aria-label={label} onPress={() => onPress()} style={rowStyle}>
           <RowContent {...content} />
-          {hasChevron && (
+          {hasChevron && !isLargeText && (
             <Icon name="chevron-forward" size={sizes.iconSmall} color="textSecondary" />
           )}
         </Touchable>
       ) : (
-        <View style={styles.row}>
+        <View style={rowStyle}>
           <RowContent {...content} />
         </View>
       )}
@@ -103,13 +120,17 @@ export function DetailRow({ label, value, color }: DetailRowProps) {
 
 const styles = StyleSheet.create({
   row: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.control,
     paddingVertical: spacing.md,
   },
+  fillingRow: { flex: 1 },
+  // An icon button or a switch still fits beside this; a text button wraps under it.
+  wrappingRow: { flexGrow: 1, flexShrink: 1, flexBasis: '70%' },
+  leadingAbove: { marginBottom: spacing.xs },
+  badgeBelow: { marginTop: spacing.xs },
   value: { maxWidth: '50%', textAlign: 'right' },
   detailRow: { columnGap: spacing.lg },
   detailValue: { flexGrow: 1 },

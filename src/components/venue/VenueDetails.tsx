@@ -21,6 +21,13 @@ export function VenueDetails({ venue }: { venue: VenueResponse }) {
       <OpenStatusCard status={venue.openStatus} />
       <HoursCard venue={venue} />
       <ContactList venue={venue} />
+      <ListCard>
+        <ListRow
+          title={t('announcements.title')}
+          leading={<IconTile icon="megaphone" />}
+          onPress={() => router.push('/announcements')}
+        />
+      </ListCard>
       {venue.specialDates.length > 0 && (
         <Section title={t('specialDates.title')}>
           <ListCard>
@@ -38,13 +45,6 @@ export function VenueDetails({ venue }: { venue: VenueResponse }) {
           <DetailRow label={t('registrationNumber')} value={venue.businessRegistrationNumber} />
         ) : null}
       </Section>
-      <ListCard>
-        <ListRow
-          title={t('announcements.title')}
-          leading={<IconTile icon="megaphone" />}
-          onPress={() => router.push('/announcements')}
-        />
-      </ListCard>
     </>
   );
 }
