@@ -81,6 +81,41 @@ test('acceptance check 7: a hotel voucher takes off one night and is used on con
   expect(await getVoucherStatus()).toBe('used');
 });
 
+test('a voucher without a service gets one in the review and keeps it', async ({
+  api,
+  createUser,
+  openApp,
+}) => {
+  const guardian = await createUser();
+  await createDog(guardian);
+  await api.post(`/dev/users/${guardian.id}/rewards`, { voucherService: null });
+  const page = await openApp(guardian, '/bookings/new?service=hotel');
+  await selectDates(page, 'Friday, 12 March', 'Monday, 15 March');
+  await pressButton(page, 'Review');
+
+  await page.getByRole('switch', { name: 'Stamp voucher' }).click();
+  await pressButton(page, 'Choose and use');
+  await expect(page.getByLabel('Estimated total ₩100,000')).toBeVisible();
+  await page.getByRole('switch', { name: 'Hotel voucher' }).click();
+
+  await expect(page.getByLabel('Estimated total ₩150,000')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Hotel voucher' })).not.toBeChecked();
+});
+
+test('a calendar day is at least 44 pt wide on a 320 pt screen', async ({
+  createUser,
+  openApp,
+}) => {
+  const guardian = await createUser();
+  await createDog(guardian);
+  const viewport = { width: 320, height: 640 };
+  const page = await openApp(guardian, '/bookings/new?service=hotel', { viewport });
+
+  const box = await page.getByRole('checkbox', { name: 'Friday, 12 March' }).boundingBox();
+
+  expect(box?.width).toBeGreaterThanOrEqual(44);
+});
+
 test('acceptance check 11: cancelling 12 hours before the start is refused and offers chat', async ({
   api,
   createUser,

@@ -11,6 +11,7 @@ import {
   type VoucherService,
 } from '@/network/generated';
 
+import { bookingKeys } from './bookings';
 import { useApiMutation } from './useApiMutation';
 import { useCursorList } from './useCursorList';
 
@@ -35,7 +36,8 @@ export function useSelectVoucherService(voucherId: string) {
   return useApiMutation({
     mutationFn: (service: VoucherService, { headers }) =>
       selectVoucherService({ path: { voucher_id: voucherId }, body: { service }, headers }),
-    invalidates: [rewardKeys.vouchers],
+    // A booking estimate includes the voucher that is available for its service.
+    invalidates: [rewardKeys.vouchers, bookingKeys.all],
   });
 }
 

@@ -1,8 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card, Divider, DogAvatar, Row, RowContent, ServiceIcon, Text } from '@/components/ui';
-import { sizes, useIsLargeText } from '@/design';
+import { sizes } from '@/design';
 import { isVoidStatus } from '@/domain/bookingStatus';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { BookingSummary } from '@/network/generated';
@@ -13,7 +14,6 @@ import { useBookingFormatters } from './useBookingFormatters';
 export function BookingListItem({ booking }: { booking: BookingSummary }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const isLargeText = useIsLargeText();
   const { formatKrw } = useFormatters();
   const { formatPeriod, formatDogNames } = useBookingFormatters();
 
@@ -27,16 +27,23 @@ export function BookingListItem({ booking }: { booking: BookingSummary }) {
         />
       </Row>
       <Divider />
-      <Row wrap={isLargeText}>
-        {booking.dog && <DogAvatar dog={booking.dog} size={sizes.avatarSmall} />}
-        <Text variant="bodyStrong" numberOfLines={1} flex={!isLargeText}>
-          {formatDogNames([booking.dog])}
-        </Text>
-        {!isVoidStatus(booking.status) && (
-          <Text color="textSecondary">{formatKrw(booking.estimateKrw)}</Text>
-        )}
-        <BookingStatusBadge status={booking.status} />
+      <Row wrap justify="flex-end">
+        <Row style={styles.dog}>
+          {booking.dog && <DogAvatar dog={booking.dog} size={sizes.avatarSmall} />}
+          <Text variant="bodyStrong">{formatDogNames([booking.dog])}</Text>
+        </Row>
+        <Row wrap style={styles.status}>
+          {!isVoidStatus(booking.status) && (
+            <Text color="textSecondary">{formatKrw(booking.estimateKrw)}</Text>
+          )}
+          <BookingStatusBadge status={booking.status} />
+        </Row>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  dog: { flexGrow: 1, flexShrink: 1 },
+  status: { flexShrink: 1 },
+});

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Divider, DogAvatar, Icon, Row, ServiceIcon, Stack, Text } from '@/components/ui';
-import { sizes, spacing } from '@/design';
+import { sizes, spacing, useIsNarrowScreen } from '@/design';
 import type { Period } from '@/domain/bookingSchedule';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { DogSummary, Service } from '@/network/generated';
@@ -22,9 +22,17 @@ interface BookingOverviewCardProps {
 
 function PeriodSummary({ service, periods }: Omit<BookingOverviewCardProps, 'dogs'>) {
   const { t } = useTranslation('booking');
-  const { formatDateTime } = useFormatters();
+  const { formatDate, formatDateTime, formatTime } = useFormatters();
+  const isNarrowScreen = useIsNarrowScreen();
   const { formatTimeRange, formatDateList } = useBookingFormatters();
   const [period] = periods;
+
+  function formatInstant(instant: string): string {
+    return isNarrowScreen
+      ? `${formatDate(instant)}\n${formatTime(instant)}`
+      : formatDateTime(instant);
+  }
+
   if (!period) return null;
   if (periods.length > 1) {
     return (
@@ -40,13 +48,13 @@ function PeriodSummary({ service, periods }: Omit<BookingOverviewCardProps, 'dog
     <Row justify="space-between">
       <Stack gap="none" style={{ flexShrink: 1 }}>
         <Text variant="caption">{t(`startLabels.${service}`)}</Text>
-        <Text variant="bodyStrong">{formatDateTime(period.startAt)}</Text>
+        <Text variant="bodyStrong">{formatInstant(period.startAt)}</Text>
       </Stack>
       <Icon name="arrow-forward" size={sizes.iconSmall} color="textSecondary" />
       <Stack gap="none" align="flex-end" style={{ flexShrink: 1 }}>
         <Text variant="caption">{t(`endLabels.${service}`)}</Text>
         <Text variant="bodyStrong" align="right">
-          {formatDateTime(period.endAt)}
+          {formatInstant(period.endAt)}
         </Text>
       </Stack>
     </Row>
@@ -68,7 +76,7 @@ export function BookingOverviewCard({ service, dogs, periods }: BookingOverviewC
         ))}
         <Stack gap="none" flex>
           <Text variant="heading" role="heading">
-            {t(`overviewTitles.${service}`, { names: formatDogNames(dogs) })}
+            {t(`overviewTitles.${service}`, { names: formatDogNames(dogs), count: dogs.length })}
           </Text>
           {onlyDog && <Text variant="caption">{formatDogSize(onlyDog)}</Text>}
         </Stack>

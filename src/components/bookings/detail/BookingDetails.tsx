@@ -17,10 +17,13 @@ import { BookingTimeline } from './BookingTimeline';
 
 export function BookingDetails({ booking }: { booking: BookingDetail }) {
   const { t } = useTranslation('booking');
+  // During a stay, the guardian opens the booking for its photos.
+  const areLinksFirst = booking.status === 'checked_in';
   return (
     <>
       <BookingStatusNotice booking={booking} />
       <BookingOverviewCard service={booking.service} dogs={[booking.dog]} periods={[booking]} />
+      {areLinksFirst && <BookingLinks booking={booking} />}
       {booking.isOwner && isOpenStatus(booking.status) && (
         <NotificationPermissionNotice reason="booking" />
       )}
@@ -32,9 +35,9 @@ export function BookingDetails({ booking }: { booking: BookingDetail }) {
       ) : null}
       <BookingEstimateCard booking={booking} />
       {booking.isOwner && isOpenStatus(booking.status) && <CancelDeadlineNote {...booking} />}
-      <BookingCareSection bookingId={booking.id} />
       <BookingGroupSection booking={booking} />
-      <BookingLinks booking={booking} />
+      <BookingCareSection bookingId={booking.id} />
+      {!areLinksFirst && <BookingLinks booking={booking} />}
       <BookingTimeline booking={booking} />
     </>
   );

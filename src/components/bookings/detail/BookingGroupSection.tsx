@@ -38,7 +38,7 @@ export function BookingGroupSection({ booking }: { booking: BookingDetail }) {
             title={formatDateRange(startAt, endAt)}
             titleColor={id === booking.id ? 'primary' : undefined}
             subtitle={`${formatDogNames([dog])} · ${formatKrw(estimateKrw)}`}
-            detail={<BookingStatusBadge status={status} />}
+            badge={<BookingStatusBadge status={status} />}
             onPress={id === booking.id ? undefined : () => router.replace(`/bookings/${id}`)}
           />
         ))}

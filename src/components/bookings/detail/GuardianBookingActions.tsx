@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/ui';
 import { isOpenStatus } from '@/domain/bookingStatus';
@@ -17,7 +18,7 @@ export function GuardianBookingActions({ booking }: { booking: BookingDetail }) 
     <ButtonRow>
       {isOpenStatus(status) && (
         <Button
-          flex
+          style={styles.action}
           variant="dangerTinted"
           label={t('cancel.action')}
           loading={isPending}
@@ -25,7 +26,7 @@ export function GuardianBookingActions({ booking }: { booking: BookingDetail }) 
         />
       )}
       <Button
-        flex
+        style={styles.action}
         variant={isOpenStatus(status) ? 'tinted' : 'primary'}
         label={t('detail.bookAgain')}
         onPress={() => router.push({ pathname: '/bookings/new', params })}
@@ -33,3 +34,6 @@ export function GuardianBookingActions({ booking }: { booking: BookingDetail }) 
     </ButtonRow>
   );
 }
+
+// Equal halves of a 320 pt screen would wrap the longer label.
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

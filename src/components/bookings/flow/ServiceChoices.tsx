@@ -30,7 +30,9 @@ function UnitPrice({ rules, dogs }: { rules: PriceRuleResponse[]; dogs: Bookable
   return (
     <Stack gap="none" align={isLargeText ? 'flex-start' : 'flex-end'}>
       <Text variant="figure">
-        {dogs.length > 0 ? formatKrw(totalKrw) : `${formatKrw(lowestKrw)}~`}
+        {dogs.length > 0
+          ? formatKrw(totalKrw)
+          : t('startingPrice', { price: formatKrw(lowestKrw) })}
       </Text>
       <Text variant="caption">{t(`perUnit.${PRICE_UNITS[firstRule.service]}`)}</Text>
     </Stack>

@@ -1,9 +1,10 @@
 import { useCalendar } from '@marceloterreiro/flash-calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, Notice, Row, showToast } from '@/components/ui';
+import { sizes, spacing, useIsNarrowScreen } from '@/design';
 import {
   isRangeEnd,
   MAX_DATE_COUNT,
@@ -39,6 +40,7 @@ export function AvailabilityCalendar({ selection, onChange }: AvailabilityCalend
   const { service, dogCount, isStaffAction } = selection.context;
   const { t } = useTranslation(['booking', 'common']);
   const today = useToday();
+  const isNarrowScreen = useIsNarrowScreen();
   const [firstDate = today] = selection.schedule.dates;
   const [month, setMonth] = useState(toMonth(firstDate > today ? firstDate : today));
   const monthStart = `${month}-01`;
@@ -84,7 +86,7 @@ export function AvailabilityCalendar({ selection, onChange }: AvailabilityCalend
           message={t('schedule.overCapacity', { count: availability.data.capacity })}
         />
       )}
-      <Card padding="sm" gap="xs">
+      <Card padding="sm" gap="xs" style={isNarrowScreen && styles.fullWidth}>
         <MonthNavigation
           monthStart={monthStart}
           isLoading={availability.isLoading}
@@ -117,3 +119,8 @@ export function AvailabilityCalendar({ selection, onChange }: AvailabilityCalend
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Seven 44 pt columns fit in 320 pt only without the screen's gutters.
+  fullWidth: { marginHorizontal: -sizes.gutter, paddingHorizontal: spacing.xs, borderRadius: 0 },
+});

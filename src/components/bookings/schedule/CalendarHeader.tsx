@@ -55,7 +55,7 @@ export function WeekdayRow({ onPressColumn }: { onPressColumn?: (columnIndex: nu
   const { formatWeekday } = useFormatters();
   const styles = useStyles();
   return (
-    <Row gap={onPressColumn ? 'xxs' : 'none'}>
+    <Row gap="none">
       {WEEKDAYS.map((weekday, columnIndex) =>
         onPressColumn ? (
           <Touchable
@@ -86,6 +86,9 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.chip,
+    // A border separates the buttons, because a gap would shrink their touch targets.
+    borderWidth: sizes.hairline,
+    borderColor: colors.surface,
     backgroundColor: colors.primaryTint,
   },
 }));
