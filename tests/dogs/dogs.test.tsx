@@ -26,6 +26,14 @@ test('the list shows each dog with its breed name, weight and size', async () =>
   expect(await screen.findByText('Maltese · 8.2 kg · M')).toBeOnTheScreen();
 });
 
+test("the list opens a dog's gallery", async () => {
+  const app = await renderRoute('/dogs');
+
+  await pressButton('Gallery');
+
+  expect(app.getPathname()).toBe(`/dogs/${buildDog().id}/gallery`);
+});
+
 test('adding a dog sends the cleaned fields and opens its profile', async () => {
   const requests = mockApi('POST /dogs', buildDog());
   await renderRoute('/dogs/new');

@@ -1,13 +1,14 @@
 import { differenceInMonths } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DogAvatar, Row, Stack, Text } from '@/components/ui';
-import { sizes } from '@/design';
+import { Card, Row, Stack, Text } from '@/components/ui';
 import { toLocalCalendarDate } from '@/domain/venueTime';
 import { useFormatBreed } from '@/hooks/breeds';
 import { useToday } from '@/hooks/useNow';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { DogResponse } from '@/network/generated';
+
+import { DogCover } from './DogCover';
 
 const MONTHS_PER_YEAR = 12;
 
@@ -44,30 +45,32 @@ export function DogProfileCard({ dog }: { dog: DogResponse }) {
   }
 
   return (
-    <Card gap="lg">
-      <Stack align="center" gap="xs">
-        <DogAvatar dog={dog} size={sizes.avatarLarge} />
-        <Text variant="title" role="heading" align="center">
-          {dog.name}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {traits.filter(Boolean).join(' · ')}
-        </Text>
+    <Card padding="none" gap="none">
+      <DogCover dog={dog} />
+      <Stack padding="lg" gap="lg">
+        <Stack align="center" gap="xs">
+          <Text variant="title" role="heading" align="center">
+            {dog.name}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {traits.filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+        <Row align="stretch">
+          <ProfileFigure
+            value={formatWeight(dog.weightKg)}
+            caption={t('sizeClass', { sizeClass: dog.sizeClass })}
+          />
+          <ProfileFigure
+            value={birthDate ? formatAge(birthDate) : t('profile.unknownAge')}
+            caption={
+              birthDate
+                ? t('profile.born', { date: formatDate(birthDate, 'withYear') })
+                : t('profile.age')
+            }
+          />
+        </Row>
       </Stack>
-      <Row align="stretch">
-        <ProfileFigure
-          value={formatWeight(dog.weightKg)}
-          caption={t('sizeClass', { sizeClass: dog.sizeClass })}
-        />
-        <ProfileFigure
-          value={birthDate ? formatAge(birthDate) : t('profile.unknownAge')}
-          caption={
-            birthDate
-              ? t('profile.born', { date: formatDate(birthDate, 'withYear') })
-              : t('profile.age')
-          }
-        />
-      </Row>
     </Card>
   );
 }
