@@ -31,6 +31,17 @@ test('onboarding records the required consents without crash reports', async () 
   expect(requests[0].body).toEqual({ types: ['terms', 'privacy', 'age'] });
 });
 
+test('one checkbox grants the required consents and not the optional one', async () => {
+  const requests = mockApi('POST /me/consents', UNNAMED_USER);
+  await renderRoute('/', { user: NEW_USER });
+
+  await pressCheckboxes(/Select all required/);
+  fireEvent.press(screen.getByRole('button', { name: 'Agree and continue' }));
+
+  expect(await screen.findByText('What should we call you?')).toBeOnTheScreen();
+  expect(requests[0].body).toEqual({ types: ['terms', 'privacy', 'age'] });
+});
+
 test('a display name of 31 characters is refused with the limit', async () => {
   await renderRoute('/', { user: UNNAMED_USER });
 

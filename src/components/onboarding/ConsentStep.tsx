@@ -28,12 +28,12 @@ export function ConsentStep({ header }: { header: ReactNode }) {
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isComplete = REQUIRED_CONSENTS.every((type) => grantedTypes.includes(type));
 
-  function bindCheckbox(type: ConsentType) {
-    const otherTypes = grantedTypes.filter((grantedType) => grantedType !== type);
+  function bindCheckbox(...types: ConsentType[]) {
+    const otherTypes = grantedTypes.filter((grantedType) => !types.includes(grantedType));
     return {
-      value: grantedTypes.includes(type),
+      value: types.every((type) => grantedTypes.includes(type)),
       onChange: (isGranted: boolean) =>
-        setGrantedTypes(isGranted ? [...otherTypes, type] : otherTypes),
+        setGrantedTypes(isGranted ? [...otherTypes, ...types] : otherTypes),
     };
   }
 
@@ -61,6 +61,7 @@ export function ConsentStep({ header }: { header: ReactNode }) {
         subtitle={t('consents.subtitle')}
       />
       <ListCard>
+        <Checkbox label={t('consents.allRequired')} {...bindCheckbox(...REQUIRED_CONSENTS)} />
         {REQUIRED_CONSENTS.map((type) => (
           <Row key={type}>
             <Stack flex>
