@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, Notice, Row, showToast } from '@/components/ui';
-import { sizes, spacing, useIsNarrowScreen } from '@/design';
+import { sizes, useIsNarrowScreen } from '@/design';
 import {
   isRangeEnd,
   MAX_DATE_COUNT,
@@ -86,7 +86,11 @@ export function AvailabilityCalendar({ selection, onChange }: AvailabilityCalend
           message={t('schedule.overCapacity', { count: availability.data.capacity })}
         />
       )}
-      <Card padding="sm" gap="xs" style={isNarrowScreen && styles.fullWidth}>
+      <Card
+        padding={isNarrowScreen ? 'xs' : 'sm'}
+        gap="xs"
+        style={isNarrowScreen && styles.fullWidth}
+      >
         <MonthNavigation
           monthStart={monthStart}
           isLoading={availability.isLoading}
@@ -122,5 +126,5 @@ export function AvailabilityCalendar({ selection, onChange }: AvailabilityCalend
 
 const styles = StyleSheet.create({
   // Seven 44 pt columns fit in 320 pt only without the screen's gutters.
-  fullWidth: { marginHorizontal: -sizes.gutter, paddingHorizontal: spacing.xs, borderRadius: 0 },
+  fullWidth: { marginHorizontal: -sizes.gutter, borderRadius: 0 },
 });
