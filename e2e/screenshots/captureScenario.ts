@@ -31,6 +31,15 @@ export interface Job extends RouteScenario {
   login: Login;
 }
 
+/** Runs in the page. `scrollIntoView` would also shift containers that only clip, such as a sheet. */
+function scrollToCenter(element: Element): void {
+  let view = element.parentElement;
+  while (view && getComputedStyle(view).overflowY !== 'auto') view = view.parentElement;
+  if (!view) return;
+  const offset = element.getBoundingClientRect().top - view.getBoundingClientRect().top;
+  view.scrollTop += offset - view.clientHeight / 2;
+}
+
 function buildJobStorage({ state, login }: Job, language: Language): Record<string, string> {
   const isDenied = state === 'denied';
   return {
@@ -83,9 +92,7 @@ async function captureAppearance(
   await phone.waitUntilIdle();
   if (isFullLength(state, appearance)) await phone.expandViewport(getMaxCaptureHeight(appearance));
   if (SCROLLED_STATES.includes(state)) {
-    await getStateMarker(page, language, state)?.evaluate((marker) =>
-      marker.scrollIntoView({ block: 'center' }),
-    );
+    await getStateMarker(page, language, state)?.evaluate(scrollToCenter);
   }
   const filePath = path.resolve(CAPTURE_DIRECTORY, language, appearance.name, getFileName(job));
   await mkdir(path.dirname(filePath), { recursive: true });

@@ -32,12 +32,19 @@ async function signIn(
   return { servers, session, api: new ApiClient(servers.apiUrl, identifier), listClients };
 }
 
+/** The demo data has no given dose at CAPTURE_TIME, and one is needed to show its undo. */
+async function recordFirstDose(api: ApiClient): Promise<void> {
+  const [{ bookingId, scheduleId, date, time }] = (await api.get('/staff/doses')).items;
+  await api.post(`/bookings/${bookingId}/doses`, { scheduleId, date, time });
+}
+
 async function createDemoLogins(servers: Servers) {
   const [guardian, admin] = [getLoginIdentifier('guardian'), getLoginIdentifier('admin')];
   const listClients = {
     guardian: new ApiClient(servers.apiUrl, guardian),
     admin: new ApiClient(servers.apiUrl, admin),
   };
+  await recordFirstDose(listClients.admin);
   const unnamed = await signIn(servers, 'unnamed@example.com', listClients);
   await unnamed.api.post('/me/consents', { types: ['terms', 'privacy', 'age'] });
   return {

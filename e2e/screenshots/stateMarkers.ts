@@ -37,6 +37,7 @@ export async function assertState(
 ): Promise<void> {
   const { state, expectedText, route } = scenario;
   if (state === 'empty' && !expectedText) throw new Error('An empty state needs expectedText');
+  await page.locator(`html[lang=${language}]`).waitFor({ state: 'attached' });
   await getStateMarker(page, language, state)?.waitFor();
   if (expectedText) await getByKeys(page, language, expectedText).first().waitFor();
   if (state !== 'loading' && state !== 'slow') {
