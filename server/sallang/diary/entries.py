@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import and_, bindparam, delete, exists, func, or_, select, tuple_
+from sqlalchemy import and_, bindparam, delete, exists, func, insert, or_, select, tuple_
 from sqlalchemy.orm import aliased
 
 from sallang.core.clock import get_venue_date
@@ -27,6 +27,7 @@ from sallang.diary.schemas import (
 from sallang.dogs.models import Dog, DogMember
 
 RESPONSE_COLUMNS = [getattr(DiaryEntry, name) for name in DiaryEntryResponse.model_fields]
+INSERT_ENTRY = insert(DiaryEntry).returning(*RESPONSE_COLUMNS)
 SELECT_DOG_ENTRIES = select(*RESPONSE_COLUMNS).where(DiaryEntry.dog_id == bindparam("dog_id"))
 ENTRY_PAGINATOR = Paginator(SELECT_DOG_ENTRIES, DiaryEntry.date, DiaryEntry.sequence_number)
 TYPED_ENTRY_PAGINATOR = Paginator(
@@ -88,17 +89,17 @@ def update_current_weight(dog: Dog) -> None:
     dog.weight_kg = db.session.scalar(SELECT_LATEST_WEIGHT, {"dog_id": dog.id}) or dog.weight_kg
 
 
-def insert_entry(dog: Dog, fields: DiaryEntryCreate) -> DiaryEntry:
+def insert_entry(dog: Dog, fields: DiaryEntryCreate) -> DiaryEntryResponse:
     ensure_real_dog(dog)
     validate_entry(fields, get_venue_date())
-    entry = DiaryEntry(id=fields.id or uuid4(), dog_id=dog.id, **build_entry_columns(fields))
-    id_conflict = ConflictError("conflict", f"diary entry {entry.id} already exists")
+    columns = {"id": fields.id or uuid4(), "dog_id": dog.id, **build_entry_columns(fields)}
+    id_conflict = ConflictError("conflict", f"diary entry {columns['id']} already exists")
     with translate_constraint_violation("pk_diary_entries", id_conflict):
-        db.session.add(entry)
-    return entry
+        (row,) = fetch_rows(INSERT_ENTRY, columns)
+    return DiaryEntryResponse.model_validate(row._asdict())
 
 
-def create_entry(dog: Dog, fields: DiaryEntryCreate) -> DiaryEntry:
+def create_entry(dog: Dog, fields: DiaryEntryCreate) -> DiaryEntryResponse:
     entry = insert_entry(dog, fields)
     if entry.type == DiaryEntryType.WEIGHT:
         update_current_weight(dog)

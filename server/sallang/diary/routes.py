@@ -31,7 +31,7 @@ def list_diary_entries(dog_id: UUID, query: DiaryEntryQuery) -> DiaryEntryPage:
 @user_endpoint(status=201)
 def create_diary_entry(dog_id: UUID, json: DiaryEntryCreate) -> DiaryEntryResponse:
     dog = get_owned_dog(get_current_user(), dog_id, lock=True)
-    return DiaryEntryResponse.model_validate(entries.create_entry(dog, json))
+    return entries.create_entry(dog, json)
 
 
 @blueprint.put("/dogs/<uuid:dog_id>/diary-entries/<uuid:entry_id>")
