@@ -23,3 +23,13 @@ test("at 200% text, a request's buttons do not split their labels", async ({
   // One line of the `button` text variant, doubled.
   await expect(page.getByText('Confirm', { exact: true })).toHaveCSS('height', '44px');
 });
+
+test('at 200% text, a row does not split a long word', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/venue', NARROW_PHONE);
+
+  await setFontScale(page.context(), 2);
+  await page.reload();
+
+  // One line of the `bodyStrong` text variant, doubled.
+  await expect(page.getByText('Announcements', { exact: true })).toHaveCSS('height', '42px');
+});

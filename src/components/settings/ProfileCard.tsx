@@ -2,13 +2,14 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, Row, Stack, Text, UserAvatar } from '@/components/ui';
-import { sizes } from '@/design';
+import { sizes, useIsLargeText } from '@/design';
 import { useCurrentUser } from '@/hooks/currentUser';
 
 export function ProfileCard() {
   const { t } = useTranslation('settings');
   const router = useRouter();
   const { displayName, displayAuthId } = useCurrentUser();
+  const isLargeText = useIsLargeText();
   return (
     <Card
       variant="hero"
@@ -16,7 +17,7 @@ export function ProfileCard() {
       onPress={() => router.push('/settings/profile')}
     >
       <Row gap="md">
-        <UserAvatar name={displayName} size={sizes.control} />
+        {!isLargeText && <UserAvatar name={displayName} size={sizes.control} />}
         <Stack gap="xxs" flex>
           <Text variant="heading" color="onHero">
             {displayName}
