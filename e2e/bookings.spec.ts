@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test, type TestUser } from './support/fixtures';
-
-function createDog(guardian: TestUser, name = 'Bori', weightKg = 8.2) {
-  const dog = { name, weightKg, breed: 'mixed', sex: 'female', neutered: true };
-  return guardian.api.post('/dogs', dog);
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './support/controls';
+import { createDog } from './support/factories';
+import { expect, test } from './support/fixtures';
 
 async function selectDates(page: Page, ...names: string[]) {
   for (const name of names) await page.getByRole('checkbox', { name }).click();
@@ -144,7 +137,7 @@ test('two dogs are booked for every Thursday with one total, then cancelled toge
 }) => {
   const guardian = await createUser();
   await createDog(guardian);
-  await createDog(guardian, 'Mochi', 4.1);
+  await createDog(guardian, { name: 'Mochi', weightKg: 4.1 });
   const page = await openApp(guardian, '/bookings/new?service=daycare');
   await page.getByRole('checkbox', { name: 'Bori' }).click();
   await page.getByRole('checkbox', { name: 'Mochi' }).click();

@@ -11,9 +11,6 @@ const SERIOUS_IMPACTS = ['serious', 'critical'];
 const MIN_TARGET_SIZE = 44;
 const CONTROL = ':is(input, textarea, [tabindex="0"], button):visible';
 
-// Seven columns of MIN_TARGET_SIZE do not fit between the gutters, so only their height counts.
-const CALENDAR_DAY_LABEL = /^\w+day, \d/;
-
 // A phone scrolls by touch and by screen reader gesture, so this keyboard rule does not apply.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 
@@ -36,8 +33,8 @@ async function listControlViolations(page: Page, scope: string): Promise<string[
   );
   return controls.flatMap(({ label, hasRole, width, height }) => {
     if (!hasRole) return `role: "${label}" has none`;
-    const size = CALENDAR_DAY_LABEL.test(label) ? height : Math.min(width, height);
-    return size < MIN_TARGET_SIZE ? `target size: "${label}" is ${width} × ${height}` : [];
+    const isTooSmall = Math.min(width, height) < MIN_TARGET_SIZE;
+    return isTooSmall ? `target size: "${label}" is ${width} × ${height}` : [];
   });
 }
 
