@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '@/components/staff/DeleteButton';
-import { Button, confirmAction, IconButton, InlineNote, Row, showToast } from '@/components/ui';
+import {
+  Button,
+  confirmAction,
+  IconButton,
+  InlineNote,
+  Row,
+  showToast,
+  StackingRow,
+} from '@/components/ui';
 import { useDeleteAnnouncement, usePushAnnouncement } from '@/hooks/announcements';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { AnnouncementResponse } from '@/network/generated';
@@ -29,7 +37,7 @@ export function AnnouncementActions({ announcement, onEdit }: AnnouncementAction
   }
 
   return (
-    <Row gap="none">
+    <StackingRow gap="none">
       <Row flex>
         {pushedAt ? (
           <InlineNote
@@ -47,18 +55,20 @@ export function AnnouncementActions({ announcement, onEdit }: AnnouncementAction
           />
         )}
       </Row>
-      <IconButton
-        icon="create-outline"
-        variant="plain"
-        label={t('common:actions.edit')}
-        onPress={onEdit}
-      />
-      <DeleteButton
-        title={t('announcements.deleteTitle')}
-        message={t('announcements.deleteMessage', { title })}
-        loading={deleteAnnouncement.isPending}
-        onDelete={() => deleteAnnouncement.mutate(id)}
-      />
-    </Row>
+      <Row gap="none">
+        <IconButton
+          icon="create-outline"
+          variant="plain"
+          label={t('common:actions.edit')}
+          onPress={onEdit}
+        />
+        <DeleteButton
+          title={t('announcements.deleteTitle')}
+          message={t('announcements.deleteMessage', { title })}
+          loading={deleteAnnouncement.isPending}
+          onDelete={() => deleteAnnouncement.mutate(id)}
+        />
+      </Row>
+    </StackingRow>
   );
 }

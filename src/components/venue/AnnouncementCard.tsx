@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Card, Row, Text } from '@/components/ui';
+import { Badge, Card, StackingRow, Text } from '@/components/ui';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { AnnouncementResponse } from '@/network/generated';
 
@@ -13,14 +13,14 @@ export function AnnouncementCard({
   const { formatDate } = useFormatters();
   return (
     <Card gap="sm">
-      <Row>
+      <StackingRow gap="sm">
         <Text variant="caption" flex>
           {formatDate(announcement.createdAt, 'withYear')}
         </Text>
         {announcement.isPinned && (
           <Badge label={t('announcements.pinned')} icon="pin" tone="warning" />
         )}
-      </Row>
+      </StackingRow>
       <Text variant="subheading">{announcement.title}</Text>
       {announcement.body ? <Text selectable>{announcement.body}</Text> : null}
       {children}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Card, ProgressBar, Row, SERVICE_STYLES, Text } from '@/components/ui';
+import { Card, ProgressBar, Row, SERVICE_STYLES, StackingRow, Text } from '@/components/ui';
 import type { ServiceOccupancy } from '@/network/generated';
 
 const TILE_SERVICES = ['daycare', 'hotel', 'playroom'] as const;
@@ -14,7 +14,7 @@ export function OccupancyTiles({ occupancy }: { occupancy: ServiceOccupancy[] })
     occupancy.filter(({ service }) => service === name),
   );
   return (
-    <Row align="stretch">
+    <StackingRow gap="sm" align="stretch">
       {tiles.map(({ service, dogCount, capacity }) => {
         const serviceName = t(`common:services.${service}`);
         return (
@@ -38,7 +38,7 @@ export function OccupancyTiles({ occupancy }: { occupancy: ServiceOccupancy[] })
           </Card>
         );
       })}
-    </Row>
+    </StackingRow>
   );
 }
 
