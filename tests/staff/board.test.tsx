@@ -153,6 +153,18 @@ test('the next day button requests the next venue date', async () => {
   await waitFor(() => expect(requests.at(-1)?.query).toEqual({ date: '2027-03-02' }));
 });
 
+test('a day without bookings has no upload button', async () => {
+  await renderBoard({ items: [] });
+
+  expect(screen.queryByRole('button', { name: 'Upload' })).toBeNull();
+});
+
+test('a day with a booking has the upload button', async () => {
+  await renderBoard({ items: [buildBoardBooking({ status: 'checked_in' })] });
+
+  expect(screen.getByRole('button', { name: 'Upload' })).toBeOnTheScreen();
+});
+
 test('a failed request does not look like an empty day', async () => {
   mockApi('GET /staff/board', createErrorResponse(409, 'conflict'));
 

@@ -7,6 +7,7 @@ import { BoardList } from '@/components/staff/board/BoardList';
 import { BoardSheets, type BoardSheet } from '@/components/staff/board/BoardSheets';
 import { BoardToolbar } from '@/components/staff/board/BoardToolbar';
 import { FloatingActionButton, Screen } from '@/components/ui';
+import { useStaffBoard } from '@/hooks/staffBoard';
 import { useToday } from '@/hooks/useNow';
 
 export default function StaffBoardRoute() {
@@ -16,13 +17,15 @@ export default function StaffBoardRoute() {
   const [selectedDate, setSelectedDate] = useState<string>();
   const [sheet, setSheet] = useState<BoardSheet>();
   const date = selectedDate ?? today;
+  const isDayEmpty = useStaffBoard(date).data?.items.length === 0;
   const changeDate = (day: string) => setSelectedDate(day === today ? undefined : day);
 
   return (
     <Screen
       header={<BoardHeader date={date} today={today} />}
       floatingAction={
-        date === today && (
+        date === today &&
+        !isDayEmpty && (
           <FloatingActionButton
             label={t('board.upload')}
             icon="camera"

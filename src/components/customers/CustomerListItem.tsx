@@ -20,7 +20,7 @@ export const CustomerListItem = memo(function CustomerListItem({
           title={displayName}
           subtitle={[dogNames, phone?.displayNumber].filter(Boolean).join(' · ')}
           leading={dogs[0] ? <DogAvatar dog={dogs[0]} /> : <UserAvatar name={displayName} />}
-          detail={!hasLogin && <Badge label={t('noLoginShort')} tone="neutral" />}
+          badge={!hasLogin && <Badge label={t('noLoginShort')} tone="neutral" />}
         />
       </Row>
     </Card>

@@ -48,14 +48,15 @@ export function TaggingPanel({ controller }: { controller: UploadDraftController
     label: t('upload.tagAll'),
     onPress: () => dispatch({ type: 'setFocus', fileIds: [] }),
   };
+
+  function getTitle(): string {
+    if (files.length === 0) return t('upload.todaysDogs');
+    return focusedCount ? t('upload.whoInFocused', { count: focusedCount }) : t('upload.whoInAll');
+  }
+
   return (
     <>
-      <SectionHeader
-        title={
-          focusedCount ? t('upload.whoInFocused', { count: focusedCount }) : t('upload.whoInAll')
-        }
-        action={focusedCount ? clearFocusAction : undefined}
-      />
+      <SectionHeader title={getTitle()} action={focusedCount ? clearFocusAction : undefined} />
       <TargetRow controller={controller} />
       {files.length > 0 && (
         <Row>

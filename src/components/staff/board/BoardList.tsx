@@ -89,6 +89,7 @@ export function BoardList({ date, toolbar, onOpenSheet }: BoardListProps) {
       renderItem={({ item }) => renderEntry(item)}
       empty={
         <EmptyState
+          compact
           picture={filter === 'all' ? 'calendar' : 'done'}
           message={t(`board.empty.${filter}`)}
           action={filter === 'all' ? bookAction : undefined}

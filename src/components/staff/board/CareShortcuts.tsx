@@ -66,7 +66,10 @@ export function CareShortcuts({ today }: { today: string }) {
       />
       <Shortcut
         label={t('careLogs')}
-        status={bookings && t('careLogProgress', careLogCounts)}
+        status={
+          bookings &&
+          t(careLogCounts.totalCount > 0 ? 'careLogProgress' : 'noCareLogDue', careLogCounts)
+        }
         color="textSecondary"
         href="/staff/care-logs"
       />
@@ -75,7 +78,7 @@ export function CareShortcuts({ today }: { today: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, minWidth: MIN_ROW_WIDTH },
+  row: { flexGrow: 1, flexShrink: 1, minWidth: MIN_ROW_WIDTH },
   shortcut: {
     flexGrow: 1,
     flexShrink: 1,
