@@ -84,7 +84,7 @@ test('the report card shortcut counts a dog with two bookings once', async () =>
 
   await renderBoard({ items });
 
-  expect(screen.getByRole('button', { name: 'Report cards, 1 of 1 sent' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Report cards, 1/1 sent' })).toBeOnTheScreen();
 });
 
 test.each([
