@@ -81,7 +81,7 @@ export function ListRow({ onPress, action, 'aria-label': label, ...content }: Li
   const isLargeText = useIsLargeText();
   const rowStyle = [styles.row, isLargeText ? styles.wrappingRow : styles.fillingRow];
   return (
-    <Row wrap={isLargeText} justify="flex-end">
+    <Row wrap={isLargeText} justify="flex-end" style={isLargeText && !!action && styles.actionGap}>
       {onPress ? (
         <Touchable aria-label={label} onPress={() => onPress()} style={rowStyle}>
           <RowContent {...content} />
@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
   leadingAbove: { marginBottom: spacing.xs },
   badgeBelow: { marginTop: spacing.xs },
   value: { maxWidth: '50%', textAlign: 'right' },
+  actionGap: { paddingBottom: spacing.md },
   detailRow: { columnGap: spacing.lg },
   detailValue: { flexGrow: 1 },
 });
