@@ -69,6 +69,7 @@ export function CareLogRoster({ initialDogId }: { initialDogId?: string }) {
         extraData={excludedIds}
         keyExtractor={({ dog }) => dog.id}
         gap="sm"
+        compact={false}
         ListHeaderComponent={
           <Stack>
             <SegmentedControl

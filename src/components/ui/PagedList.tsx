@@ -26,6 +26,8 @@ interface PagedListProps<Item> extends FlashListProps<Item> {
   empty: ReactNode;
   skeleton?: ReactNode;
   gap?: SpacingName;
+  /** Use the smaller error view. Defaults to true when `ListHeaderComponent` is set. */
+  compact?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -36,6 +38,8 @@ export function PagedList<Item>({
   empty,
   skeleton,
   gap = 'md',
+  ListHeaderComponent,
+  compact = Boolean(ListHeaderComponent),
   renderItem,
   contentContainerStyle,
   ...props
@@ -66,14 +70,15 @@ export function PagedList<Item>({
         if (query.hasNextPage && !query.isFetchNextPageError) fetchNextPage();
       }}
       ListEmptyComponent={
-        <QueryView query={query} skeleton={skeleton} compact={Boolean(props.ListHeaderComponent)}>
+        <QueryView query={query} skeleton={skeleton} compact={compact}>
           {() => empty}
         </QueryView>
       }
+      ListHeaderComponent={ListHeaderComponent}
       ListHeaderComponentStyle={{ paddingBottom: spacing.md }}
       ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : nextPageError}
       contentContainerStyle={[
-        { paddingHorizontal: sizes.gutter, paddingTop: spacing.xs, paddingBottom },
+        { flexGrow: 1, paddingHorizontal: sizes.gutter, paddingTop: spacing.xs, paddingBottom },
         contentContainerStyle,
       ]}
       {...props}
