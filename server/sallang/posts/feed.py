@@ -11,8 +11,9 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sallang.core.database import fetch_rows
 from sallang.core.errors import NotFoundError
 from sallang.core.pagination import Paginator
+from sallang.core.storage import build_thumbnail_url
 from sallang.dogs.models import Dog
-from sallang.dogs.schemas import DogAppearance
+from sallang.dogs.schemas import get_appearance
 from sallang.images.models import StoredFile
 from sallang.images.schemas import STORED_IMAGE_COLUMNS, StoredImage, build_stored_image
 from sallang.posts.access import IS_COMMENT_VISIBLE, IS_POST_VISIBLE
@@ -27,7 +28,13 @@ from sallang.posts.schemas import (
 )
 from sallang.users.models import User
 
-POST_DOG_COLUMNS = (Dog.id.label("dog_id"), Dog.name.label("dog_name"), Dog.coat, Dog.ears)
+POST_DOG_COLUMNS = (
+    Dog.id.label("dog_id"),
+    Dog.name.label("dog_name"),
+    Dog.photo_key,
+    Dog.coat,
+    Dog.ears,
+)
 COUNT_LIKES = select(func.count()).where(PostLike.post_id == Post.id)
 COUNT_VIEWER_LIKES = COUNT_LIKES.where(PostLike.user_id == bindparam("viewer_id"))
 COUNT_COMMENTS = select(func.count()).where(Comment.post_id == Post.id, IS_COMMENT_VISIBLE)
@@ -71,8 +78,12 @@ def list_images_by_post(post_ids: list[UUID]) -> defaultdict[UUID, list[StoredIm
 
 
 def build_post_dog(row: Any) -> PostDog:
-    appearance = DogAppearance(coat=row.coat, ears=row.ears)
-    return PostDog(id=row.dog_id, name=row.dog_name, appearance=appearance)
+    return PostDog(
+        id=row.dog_id,
+        name=row.dog_name,
+        photo_url=build_thumbnail_url(row.photo_key) if row.photo_key else None,
+        appearance=get_appearance(row.coat, row.ears),
+    )
 
 
 def build_post_responses(rows: Sequence[Any]) -> list[PostResponse]:

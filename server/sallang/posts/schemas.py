@@ -42,6 +42,7 @@ class PostDog(ResponseSchema):
 
     id: UUID
     name: str
+    photo_url: str | None
     appearance: DogAppearance
 
 

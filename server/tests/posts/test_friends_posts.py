@@ -3,6 +3,7 @@ import pytest
 from dev.booking_factories import insert_booking
 from sallang.core.database import db
 from sallang.dogs.models import Dog
+from tests.support.images import upload_image
 from tests.support.posts import create_post, list_post_bodies
 
 
@@ -27,8 +28,17 @@ def test_staff_post_a_checked_in_dog_as_a_visitor(visitor_dog, staff, stranger):
     [post] = stranger.get("/posts?board=friends").json["items"]
 
     assert (post["isVisitorPost"], post["author"]["isStaff"]) == (True, True)
-    assert post["dog"].keys() == {"id", "name", "appearance"}
+    assert post["dog"].keys() == {"id", "name", "photoUrl", "appearance"}
     assert list_visitor_dog_names(staff) == ["Bori"]
+
+
+def test_post_includes_the_dogs_profile_photo(dog, owner, stranger, client):
+    owner.patch(f"/dogs/{dog.id}", json={"photoKey": upload_image(owner)})
+    post_dog(owner, dog)
+
+    [post] = stranger.get("/posts?board=friends").json["items"]
+
+    assert client.get(post["dog"]["photoUrl"]).status_code == 200
 
 
 def test_visitor_post_requires_the_owners_consent(dog, staff, commit):
