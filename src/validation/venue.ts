@@ -80,8 +80,10 @@ export type SpecialDateFormValues = z.input<typeof specialDateSchema>;
 export function toSpecialDateFormValues(
   specialDate: SpecialDateResponse | undefined,
   regularHours: TimeRangeResponse,
+  formatNumber: (value: number) => string,
 ): SpecialDateFormValues {
-  const hasPeak = Boolean(specialDate?.peakSurchargeKrw);
+  const peakSurchargeKrw = specialDate?.peakSurchargeKrw ?? 0;
+  const hasPeak = peakSurchargeKrw > 0;
   return {
     date: specialDate?.date ?? '',
     name: specialDate?.name ?? '',
@@ -90,7 +92,7 @@ export function toSpecialDateFormValues(
     closedServices: specialDate?.closedServices ?? [],
     acceptsVouchers: specialDate?.acceptsVouchers ?? true,
     hasPeak,
-    peakSurchargeKrw: hasPeak ? String(specialDate?.peakSurchargeKrw) : '',
+    peakSurchargeKrw: hasPeak ? formatNumber(peakSurchargeKrw) : '',
     peakServices: specialDate?.peakServices.length ? specialDate.peakServices : ['hotel'],
   };
 }

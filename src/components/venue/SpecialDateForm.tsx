@@ -31,7 +31,7 @@ import { HalfHourField } from './HalfHourField';
 export function SpecialDateForm({ venue, date }: { venue: VenueResponse; date?: string }) {
   const { t } = useTranslation('venue', { keyPrefix: 'specialDates' });
   const { t: translateShared } = useTranslation(['common', 'venue']);
-  const { formatDate } = useFormatters();
+  const { formatDate, formatNumber } = useFormatters();
   const today = useToday();
   const saveSpecialDate = useSaveSpecialDate();
   const deleteSpecialDate = useDeleteSpecialDate();
@@ -39,7 +39,7 @@ export function SpecialDateForm({ venue, date }: { venue: VenueResponse; date?: 
   const existing = findSpecialDate(date);
   const form = useForm<SpecialDateFormValues, unknown, SpecialDateRequest>({
     resolver: zodResolver(specialDateSchema),
-    defaultValues: toSpecialDateFormValues(existing, venue.hours.weekend),
+    defaultValues: toSpecialDateFormValues(existing, venue.hours.weekend, formatNumber),
   });
   const { control } = form;
   const [hasHours, hasPeak] = useWatch({ control, name: ['hasHours', 'hasPeak'] });
