@@ -84,7 +84,7 @@ TEMPLATES: Mapping[NotificationType, Mapping[Locale, tuple[str, str]]] = {
         Locale.KO: ("이용권이 곧 만료돼요", "{date}까지 사용할 수 있어요."),
         Locale.EN: ("Your voucher expires soon", "Use it by {date}."),
         Locale.JA: ("利用券の期限が近づいています", "{date}までご利用いただけます。"),
-        Locale.ZH: ("使用券即将到期", "请在{date}前（含当天）使用。"),
+        Locale.ZH: ("兑换券即将到期", "请在{date}前（含当天）使用。"),
     },
     NotificationType.VACCINATION_DUE: {
         Locale.KO: ("{dog} 접종일이 다가와요", "{text} · {date}"),
@@ -138,7 +138,7 @@ SERVICE_NAMES: Mapping[str, LocalizedText] = {
         Locale.ZH: "游乐室",
     },
     "daycare": {Locale.KO: "유치원", Locale.EN: "Daycare", Locale.JA: "保育園", Locale.ZH: "日托"},
-    "hotel": {Locale.KO: "호텔", Locale.EN: "Hotel", Locale.JA: "ホテル", Locale.ZH: "寄宿"},
+    "hotel": {Locale.KO: "호텔", Locale.EN: "Hotel", Locale.JA: "ホテル", Locale.ZH: "寄养"},
     "grooming": {
         Locale.KO: "미용",
         Locale.EN: "Grooming",
