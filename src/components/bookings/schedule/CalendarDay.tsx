@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Text, Touchable } from '@/components/ui';
-import { createThemedStyles, radius, sizes, spacing, type ColorName } from '@/design';
+import { createThemedStyles, radius, sizes, type ColorName } from '@/design';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { DayAvailability } from '@/network/generated';
 
@@ -72,7 +72,7 @@ export function CalendarDay(props: CalendarDayProps) {
 const useStyles = createThemedStyles((colors) => ({
   day: {
     flex: 1,
-    minHeight: sizes.touchTarget + spacing.xs,
+    minHeight: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
   },
