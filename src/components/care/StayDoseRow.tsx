@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DogAvatar, InlineNote } from '@/components/ui';
+import { sizes, useIsNarrowScreen } from '@/design';
 import { toVenueInstant } from '@/domain/venueTime';
 import { useIsStaff } from '@/hooks/currentUser';
 import { useNow } from '@/hooks/useNow';
@@ -22,6 +23,8 @@ export function getDoseKey({ bookingId, scheduleId, time }: StayDose): string {
 /** A dose at the venue, which staff record. With `showsDog`, the dog replaces the time. */
 export function StayDoseRow({ dose, showsDog }: { dose: StayDose; showsDog?: boolean }) {
   const isStaff = useIsStaff();
+  // The smaller avatar leaves room for the button beside the text.
+  const avatarSize = useIsNarrowScreen() ? sizes.avatarSmall : sizes.avatar;
   const { bookingId, scheduleId, date, time, dog, label } = dose;
   return (
     <DoseRow
@@ -29,7 +32,7 @@ export function StayDoseRow({ dose, showsDog }: { dose: StayDose; showsDog?: boo
       title={showsDog ? `${dog.name} · ${label}` : label}
       instructions={dose.instructions}
       record={dose.record}
-      leading={showsDog ? <DogAvatar dog={dog} /> : undefined}
+      leading={showsDog ? <DogAvatar dog={dog} size={avatarSize} /> : undefined}
       note={<StayDoseNote dose={dose} />}
       canRecord={isStaff && dose.isCheckedIn}
     />
