@@ -47,6 +47,13 @@ function measureHiddenHeight(): number {
   return Math.max(0, ...hiddenHeights);
 }
 
+/** Runs in the page. A sheet moves to its new position some frames after the viewport shrinks. */
+function areSheetsInViewport(): boolean {
+  return [...document.querySelectorAll('[role=dialog]')].every(
+    (sheet) => Math.floor(sheet.getBoundingClientRect().bottom) <= innerHeight,
+  );
+}
+
 export interface LaunchOptions {
   servers: Servers;
   url: string;
@@ -98,6 +105,7 @@ export class Phone {
   async setAppearance({ theme, width, height }: Appearance): Promise<void> {
     await this.page.emulateMedia({ colorScheme: theme });
     await this.page.setViewportSize({ width, height });
+    await this.page.waitForFunction(areSheetsInViewport);
   }
 
   async setLanguage(language: Language): Promise<void> {
