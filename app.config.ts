@@ -23,10 +23,10 @@ const PERMISSION_TEXTS = {
       "Sallang saves your dog's photos and videos to your library.",
   },
   ja: {
-    NSCameraUsageDescription: 'わんちゃんの写真や動画を撮影するためにカメラを使用します。',
+    NSCameraUsageDescription: 'ワンちゃんの写真や動画を撮影するためにカメラを使用します。',
     NSMicrophoneUsageDescription: '動画の音声を録音するためにマイクを使用します。',
     NSPhotoLibraryUsageDescription: 'アップロードする写真や動画を選ぶために使用します。',
-    NSPhotoLibraryAddUsageDescription: 'わんちゃんの写真や動画をライブラリに保存します。',
+    NSPhotoLibraryAddUsageDescription: 'ワンちゃんの写真や動画をライブラリに保存します。',
   },
   'zh-Hans': {
     NSCameraUsageDescription: '使用相机为狗狗拍摄照片和视频。',

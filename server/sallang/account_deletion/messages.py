@@ -19,7 +19,7 @@ PAGE_TEXTS: dict[str, LocalizedText] = {
     "removed": {
         Locale.KO: "프로필, 강아지, 사진, 다이어리, 이용권, 게시글과 채팅이 바로 삭제돼요.",
         Locale.EN: "Your profile, dogs, photos, diary, vouchers, posts and chat go at once.",
-        Locale.JA: "プロフィール、愛犬、写真、日記、利用券、投稿、チャットがすぐに削除されます。",
+        Locale.JA: "プロフィール、愛犬、写真、手帳、利用券、投稿、チャットがすぐに削除されます。",
         Locale.ZH: "个人资料、爱犬、照片、日记、使用券、帖子和聊天记录将立即删除。",
     },
     "kept": {
