@@ -26,10 +26,10 @@ import { TOPIC_STYLES, useTopicOptions } from './topicStyles';
 function ThreadListItem({ thread, now }: { thread: ChatThreadResponse; now: Date }) {
   const { t } = useTranslation('chat');
   const router = useRouter();
-  const { formatRelativeTime } = useFormatters();
+  const { formatList, formatRelativeTime } = useFormatters();
   const isLargeText = useIsLargeText();
   const { customerName, unreadStaff } = thread;
-  const dogNames = thread.dogNames.join(', ');
+  const dogNames = formatList(thread.dogNames);
   const topic = t(`topics.${thread.topic}`);
   const preview = thread.lastMessagePreview ?? t('photo');
   const time = formatRelativeTime(thread.lastMessageAt, now);

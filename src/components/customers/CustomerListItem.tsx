@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, DogAvatar, Row, RowContent, UserAvatar } from '@/components/ui';
+import { useFormatters } from '@/i18n/useFormatters';
 import type { CustomerSummary } from '@/network/generated';
 
 export const CustomerListItem = memo(function CustomerListItem({
@@ -11,8 +12,9 @@ export const CustomerListItem = memo(function CustomerListItem({
   customer: CustomerSummary;
 }) {
   const { t } = useTranslation('customers');
+  const { formatList } = useFormatters();
   const { id, displayName, dogs, phone, hasLogin } = customer;
-  const dogNames = dogs.map(({ name }) => name).join(', ');
+  const dogNames = formatList(dogs.map(({ name }) => name));
   return (
     <Card padding="md" onPress={() => router.push(`/staff/customers/${id}`)}>
       <Row gap="md">

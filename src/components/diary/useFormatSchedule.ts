@@ -6,11 +6,11 @@ import { useFormatters } from '@/i18n/useFormatters';
 /** Returns a function that formats a schedule as "08:00, 20:00 · Every day · until 5 Mar". */
 export function useFormatSchedule(): (schedule: Schedule) => string {
   const { t } = useTranslation('diary');
-  const { formatDate, formatWeekday } = useFormatters();
+  const { formatDate, formatList, formatWeekday } = useFormatters();
   return function formatSchedule({ times, days, endDate }) {
-    const weekdays = days.map((day) => formatWeekday(day)).join(', ');
+    const weekdays = formatList(days.map((day) => formatWeekday(day)));
     return [
-      times.join(', '),
+      formatList(times),
       days.length === ISO_WEEKDAYS.length ? t('reminders.everyDay') : weekdays,
       endDate && t('reminders.until', { date: formatDate(endDate, 'monthDay') }),
     ]

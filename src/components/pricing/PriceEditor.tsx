@@ -5,6 +5,7 @@ import { DeleteButton } from '@/components/staff/DeleteButton';
 import { InlineNote, ListCard, ListRow, Section, Text } from '@/components/ui';
 import { useFormatBreed } from '@/hooks/breeds';
 import { useDeleteBreedGroup } from '@/hooks/pricing';
+import { useFormatters } from '@/i18n/useFormatters';
 import type { BreedGroupResponse, PriceList, Service } from '@/network/generated';
 
 import { BreedGroupSheet } from './BreedGroupSheet';
@@ -14,6 +15,7 @@ import { useFormatBreedGroup } from './useFormatBreedGroup';
 
 export function PriceEditor({ priceList }: { priceList: PriceList }) {
   const { t } = useTranslation(['venue', 'common']);
+  const { formatList } = useFormatters();
   const formatBreed = useFormatBreed();
   const formatBreedGroup = useFormatBreedGroup();
   const deleteBreedGroup = useDeleteBreedGroup();
@@ -36,7 +38,7 @@ export function PriceEditor({ priceList }: { priceList: PriceList }) {
               <ListRow
                 key={group.id}
                 title={formatBreedGroup(group)}
-                subtitle={group.breeds.map(formatBreed).join(', ')}
+                subtitle={formatList(group.breeds.map(formatBreed))}
                 subtitleLineCount={2}
                 onPress={() => setGroupEditor({ group })}
                 action={

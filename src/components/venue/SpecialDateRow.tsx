@@ -14,10 +14,10 @@ interface SpecialDateRowProps {
 
 export function SpecialDateRow({ specialDate, onPress }: SpecialDateRowProps) {
   const { t } = useTranslation(['venue', 'common']);
-  const { formatDate, formatKrw } = useFormatters();
+  const { formatDate, formatKrw, formatList } = useFormatters();
   const { date, name, hours, closedServices, peakSurchargeKrw, peakServices } = specialDate;
   const formatServices = (services: Service[]) =>
-    services.map((service) => t(`common:services.${service}`)).join(', ');
+    formatList(services.map((service) => t(`common:services.${service}`)));
 
   const changes = [
     hours && t('specialDates.summaryHours', { hours: formatTimeRange(hours) }),
