@@ -66,7 +66,7 @@ function ServicePriceCard({ service, priceList, onEdit }: PriceTableProps & { se
       <PriceCells align="stretch" gap="xs">
         {rules.map((rule) => (
           <Card key={rule.sizeClass} variant="inset" padding="sm" gap="none" flex={!isLargeText}>
-            <Text variant="micro" color="textSecondary" align="center">
+            <Text variant={isLargeText ? 'caption' : 'micro'} align="center">
               {t(`prices.size.${rule.sizeClass}`)}
             </Text>
             <Text variant="bodyStrong" align="center" numberOfLines={1} adjustsFontSizeToFit>

@@ -1,4 +1,4 @@
-import { createThemedStyles, opacity, radius, sizes, spacing } from '@/design';
+import { createThemedStyles, opacity, radius, sizes, spacing, useIsNarrowScreen } from '@/design';
 
 import { Icon, type IconName } from './Icon';
 import { Row, ScrollRow } from './Layout';
@@ -30,6 +30,7 @@ export function Chip({
   ...props
 }: ChipProps) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const color = selected ? 'onPrimary' : 'text';
   return (
     <Touchable
@@ -40,6 +41,7 @@ export function Chip({
       style={[
         styles.chip,
         styles[shape],
+        isNarrowScreen && shape === 'pill' && styles.narrowPill,
         selected && styles.selected,
         props.disabled && styles.disabled,
       ]}
@@ -123,6 +125,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   pill: { borderRadius: radius.full },
+  narrowPill: { paddingHorizontal: spacing.md - sizes.hairline },
   box: { borderRadius: radius.chip },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   disabled: { opacity: opacity.disabled },

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TileRow } from '@/components/media/TileRow';
 import { Button, ButtonRow, EmptyState, IconButton, Row, Stack, Text } from '@/components/ui';
-import { sizes, spacing } from '@/design';
+import { sizes, spacing, useIsNarrowScreen } from '@/design';
 import { splitIntoRows } from '@/domain/galleryRows';
 
 import { DraftTile } from './DraftTile';
@@ -14,6 +14,7 @@ import type { UploadDraftController } from './useUploadDraft';
 export function DraftGrid({ controller }: { controller: UploadDraftController }) {
   const { draft, files, dispatch, pick } = controller;
   const { t } = useTranslation('media');
+  const isNarrowScreen = useIsNarrowScreen();
   const libraryAction = {
     label: t('picker.library'),
     icon: 'images-outline',
@@ -36,7 +37,7 @@ export function DraftGrid({ controller }: { controller: UploadDraftController })
   if (files.length === 0) {
     return (
       <ScrollView contentContainerStyle={styles.prompt}>
-        <EmptyState picture="photos" message={t('upload.prompt')} />
+        <EmptyState picture="photos" message={t('upload.prompt')} compact={isNarrowScreen} />
         <Stack gap="sm">
           <Button {...libraryAction} />
           <ButtonRow>
@@ -84,7 +85,7 @@ export function DraftGrid({ controller }: { controller: UploadDraftController })
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
+  prompt: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
   grid: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
   header: { paddingBottom: spacing.sm },
   row: { paddingBottom: spacing.xs },
