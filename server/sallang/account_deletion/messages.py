@@ -20,7 +20,7 @@ PAGE_TEXTS: dict[str, LocalizedText] = {
         Locale.KO: "프로필, 강아지, 사진, 다이어리, 이용권, 게시글과 채팅이 바로 삭제돼요.",
         Locale.EN: "Your profile, dogs, photos, diary, vouchers, posts and chat go at once.",
         Locale.JA: "プロフィール、愛犬、写真、手帳、利用券、投稿、チャットがすぐに削除されます。",
-        Locale.ZH: "个人资料、爱犬、照片、日记、使用券、帖子和聊天记录将立即删除。",
+        Locale.ZH: "个人资料、狗狗、照片、日记、兑换券、帖子和咨询记录将立即删除。",
     },
     "kept": {
         Locale.KO: "남은 예약은 취소되고, 지난 예약은 개인정보 없이 보관돼요.",
@@ -62,7 +62,7 @@ PAGE_TEXTS: dict[str, LocalizedText] = {
         Locale.KO: "계정이 삭제되었어요. 함께해 주셔서 고마워요.",
         Locale.EN: "Your account has been deleted. Thank you for being with us.",
         Locale.JA: "アカウントを削除しました。ご利用ありがとうございました。",
-        Locale.ZH: "账号已注销，感谢您的陪伴。",
+        Locale.ZH: "账号已注销，感谢你的陪伴。",
     },
     "no_account": {
         Locale.KO: "이 번호나 이메일로 가입한 계정이 없어요.",
@@ -113,7 +113,7 @@ ERROR_TEXTS: dict[str, LocalizedText] = {
         Locale.KO: "강아지가 매장에 있어요. 데려가신 뒤에 삭제할 수 있어요.",
         Locale.EN: "Your dog is with us now. You can do this after pick-up.",
         Locale.JA: "愛犬をお預かり中です。お迎えの後に削除できます。",
-        Locale.ZH: "爱犬正在店内，接回后即可注销。",
+        Locale.ZH: "狗狗正在店内，接回后即可注销。",
     },
     "last_admin": {
         Locale.KO: "먼저 다른 관리자를 지정해 주세요.",
