@@ -85,7 +85,12 @@ export function DraftGrid({ controller }: { controller: UploadDraftController })
 }
 
 const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
+  prompt: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+    paddingBottom: spacing.lg,
+  },
   grid: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.lg },
   header: { paddingBottom: spacing.sm },
   row: { paddingBottom: spacing.xs },
