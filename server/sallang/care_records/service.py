@@ -30,7 +30,7 @@ from sallang.dogs.access import get_visible_dog
 from sallang.dogs.edit_access import can_edit_dog, get_editable_dog
 from sallang.dogs.models import Dog
 from sallang.users.access import CurrentUser
-from sallang.venue.schemas import build_phone_contact
+from sallang.core.phone_numbers import build_phone_contact
 
 SELECT_BOOKING_CARE = (
     select(Booking, CareSheet, VACCINATION_DUE_DATES)

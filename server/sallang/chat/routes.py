@@ -16,8 +16,8 @@ from sallang.chat.schemas import (
     ChatThreadState,
     UnreadCounts,
 )
-from sallang.customers.service import lock_customer
 from sallang.users.access import get_current_user, staff_endpoint, user_endpoint
+from sallang.users.service import lock_user
 from sallang.users.sockets import register_socket_event
 
 blueprint = Blueprint("chat", __name__)
@@ -63,7 +63,7 @@ def list_chat_threads(query: ChatInboxQuery) -> ChatThreadPage:
 @staff_endpoint()
 def open_customer_chat_thread(customer_id: UUID) -> ChatThreadState:
     """Create the thread if there is none. The inbox lists it from its first message."""
-    return ChatThreadState.model_validate(sending.open_customer_thread(lock_customer(customer_id)))
+    return ChatThreadState.model_validate(sending.open_customer_thread(lock_user(customer_id)))
 
 
 @blueprint.get("/me/unread-counts")

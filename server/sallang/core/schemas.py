@@ -5,7 +5,6 @@ import unicodedata
 from datetime import UTC, date, datetime, time
 from typing import Annotated, Any
 
-import phonenumbers
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -101,18 +100,6 @@ def validate_minute_precision(value: time) -> time:
     return value
 
 
-def normalize_phone_number(text: str) -> str:
-    """Return the number in E.164 form. A number without a country code is Korean."""
-    error = PydanticCustomError("invalid_phone_number", "value is not a valid phone number")
-    try:
-        phone_number = phonenumbers.parse(normalize_typed_text(text), "KR")
-    except phonenumbers.NumberParseException as cause:
-        raise error from cause
-    if not phonenumbers.is_valid_number(phone_number):
-        raise error
-    return phonenumbers.format_number(phone_number, phonenumbers.PhoneNumberFormat.E164)
-
-
 def validate_year(value: date) -> date:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise PydanticCustomError(
@@ -139,9 +126,6 @@ ClockTime = Annotated[
 ]
 CalendarDate = Annotated[date, AfterValidator(validate_year)]
 Instant = Annotated[AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)]
-PhoneNumber = Annotated[
-    str, StringConstraints(max_length=40), AfterValidator(normalize_phone_number)
-]
 TypedCode = Annotated[str, StringConstraints(max_length=40), AfterValidator(normalize_code)]
 UploadedFile = Annotated[
     InstanceOf[FileStorage], WithJsonSchema({"type": "string", "format": "binary"})

@@ -19,7 +19,7 @@ from sallang.family import service as invites
 from sallang.family.schemas import AcceptedInvite, InviteAcceptRequest
 from sallang.users.access import get_current_user, staff_endpoint, user_endpoint
 from sallang.users.models import User
-from sallang.users.service import get_user
+from sallang.users.service import get_user, lock_user
 
 blueprint = Blueprint("customers", __name__)
 
@@ -59,7 +59,7 @@ def list_customer_bookings(customer_id: UUID, query: BookingListQuery) -> Bookin
 @blueprint.post("/staff/customers/<uuid:customer_id>/notes")
 @staff_endpoint(status=201)
 def create_customer_note(customer_id: UUID, json: CustomerNoteRequest) -> CustomerNoteResponse:
-    return service.create_note(service.lock_customer(customer_id), get_current_user(), json.body)
+    return service.create_note(lock_user(customer_id), get_current_user(), json.body)
 
 
 @blueprint.delete("/staff/customer-notes/<uuid:note_id>")

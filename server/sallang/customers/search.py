@@ -17,7 +17,7 @@ from sallang.dogs.models import Dog, DogMember, DogMemberRole
 from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, DogSummary, build_dog_summary
 from sallang.users.models import User
 from sallang.users.schemas import is_email_address
-from sallang.venue.schemas import PhoneContact, build_phone_contact
+from sallang.core.phone_numbers import PhoneContact, build_phone_contact
 
 # A whole national number, whose leading zero its E.164 form lacks.
 NATIONAL_NUMBER_PATTERN = re.compile(r"0[0-9]{8,}")

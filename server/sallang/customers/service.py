@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, delete, select
 
 from sallang.bookings.queries import list_upcoming_bookings
 from sallang.core.database import db, fetch_rows
-from sallang.core.errors import ConflictError, NotFoundError
+from sallang.core.errors import ConflictError
 from sallang.customers.models import CustomerNote
 from sallang.customers.schemas import CustomerDetail, CustomerNoteResponse, CustomerRequest
 from sallang.customers.search import SELECT_MEMBER_DOGS, build_customer_summary
@@ -15,6 +15,7 @@ from sallang.dogs.schemas import build_dog_summary
 from sallang.users.access import CurrentUser
 from sallang.users.models import User
 from sallang.users.schemas import is_email_address
+from sallang.users.service import lock_user
 
 SELECT_NOTES = (
     select(
@@ -43,16 +44,9 @@ def build_customer_detail(customer: User) -> CustomerDetail:
     )
 
 
-def lock_customer(customer_id: UUID) -> User:
-    customer = db.session.get(User, customer_id, with_for_update={"key_share": True})
-    if customer is None:
-        raise NotFoundError("customer", customer_id)
-    return customer
-
-
 def lock_customer_without_login(customer_id: UUID) -> User:
     """Staff can edit or transfer only a customer that staff added."""
-    customer = lock_customer(customer_id)
+    customer = lock_user(customer_id)
     if customer.auth_id is not None:
         raise ConflictError("customer_has_login", f"customer {customer_id} has a login")
     return customer

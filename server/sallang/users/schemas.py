@@ -8,16 +8,9 @@ from pydantic_core import PydanticCustomError
 
 from sallang.core.locales import Locale
 from sallang.core.pagination import Page
-from sallang.core.schemas import (
-    PhoneNumber,
-    RequestSchema,
-    ResponseSchema,
-    normalize_name,
-    normalize_phone_number,
-    normalize_typed_text,
-)
+from sallang.core.schemas import RequestSchema, ResponseSchema, normalize_name, normalize_typed_text
 from sallang.users.models import ConsentType, UserRole
-from sallang.venue.schemas import build_phone_contact
+from sallang.core.phone_numbers import PhoneNumber, format_phone_number, normalize_phone_number
 
 
 def is_email_address(identifier: str) -> bool:
@@ -40,12 +33,6 @@ Identifier = Annotated[str, StringConstraints(max_length=254), AfterValidator(no
 DisplayName = Annotated[
     str, StringConstraints(min_length=1, max_length=30), AfterValidator(normalize_name)
 ]
-
-
-def format_phone_number(number: str | None) -> str:
-    """Return an empty string for `None`."""
-    contact = build_phone_contact(number)
-    return contact.display_number if contact else ""
 
 
 class AccountResponse(ResponseSchema):

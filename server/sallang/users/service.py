@@ -35,6 +35,13 @@ def get_user(user_id: UUID) -> User:
     return user
 
 
+def lock_user(user_id: UUID) -> User:
+    user = db.session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None:
+        raise NotFoundError("user", user_id)
+    return user
+
+
 def lock_user_for_deletion(user_id: UUID) -> None:
     """Block new rows that refer to the user, and disable sequential scans for this transaction.
 

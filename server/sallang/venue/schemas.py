@@ -1,11 +1,8 @@
 import datetime as dt
 import re
-from functools import lru_cache
 from typing import Annotated
 from uuid import UUID
 
-import phonenumbers
-from phonenumbers import PhoneNumberFormat
 from pydantic import (
     AfterValidator,
     Field,
@@ -21,13 +18,13 @@ from sallang.core.schemas import (
     AmountKrw,
     CalendarDate,
     ClockTime,
-    PhoneNumber,
     RequestSchema,
     ResponseSchema,
     normalize_code,
     normalize_typed_text,
 )
 from sallang.venue.models import Service
+from sallang.core.phone_numbers import PhoneContact, PhoneNumber
 
 TIME_GRID_MIN = 30
 SOCIAL_HANDLE_PATTERN = re.compile(
@@ -75,31 +72,6 @@ class TimeRangeResponse(ResponseSchema):
 class WeeklyHoursResponse(ResponseSchema):
     weekday: TimeRangeResponse
     weekend: TimeRangeResponse
-
-
-class PhoneContact(ResponseSchema):
-    """`number` is in E.164 form. `displayNumber` omits the country code of a Korean number."""
-
-    number: str
-    display_number: str
-
-
-def parse_e164_number(number: str) -> phonenumbers.PhoneNumber:
-    """Skip the general parser for a Korean mobile number: it costs as much as the formatting."""
-    if number.startswith("+8210"):
-        return phonenumbers.PhoneNumber(82, int(number.removeprefix("+82")))
-    return phonenumbers.parse(number)
-
-
-@lru_cache(maxsize=4096)
-def build_phone_contact(number: str | None) -> PhoneContact | None:
-    if number is None:
-        return None
-    parsed_number = parse_e164_number(number)
-    is_korean = parsed_number.country_code == phonenumbers.country_code_for_region("KR")
-    number_format = PhoneNumberFormat.NATIONAL if is_korean else PhoneNumberFormat.INTERNATIONAL
-    display_number = phonenumbers.format_number(parsed_number, number_format)
-    return PhoneContact(number=number, display_number=display_number)
 
 
 class VenueContacts(ResponseSchema):

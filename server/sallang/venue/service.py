@@ -21,8 +21,8 @@ from sallang.venue.schemas import (
     VenueContacts,
     VenueResponse,
     VenueUpdate,
-    build_phone_contact,
 )
+from sallang.core.phone_numbers import build_phone_contact
 
 MAX_SPECIAL_DATE_LEAD_DAYS = 730
 
