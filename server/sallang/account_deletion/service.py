@@ -10,7 +10,7 @@ from sallang.bookings.ownership import release_user_bookings
 from sallang.chat.models import ChatMessage, ChatThread
 from sallang.chat.threads import delete_staff_replies
 from sallang.core.database import db, fetch_rows, is_one_of
-from sallang.core.errors import ConflictError
+from sallang.core.errors import ConflictError, NotFoundError
 from sallang.core.idempotency import erase_stored_responses
 from sallang.core.sockets import disconnect_user_sockets
 from sallang.core.transactions import run_after_commit
@@ -53,12 +53,15 @@ DELETE_SIGN_IN_CODE = delete(SignInCode).where(SignInCode.identifier == bindpara
 
 
 def delete_user_rows(user_id: UUID) -> None:
-    """Refuse if a concurrent request added a dog. The lock blocks any further one."""
+    """Refuse if a concurrent request added a dog or transferred the user's dogs."""
     lock_user_for_deletion(user_id)
-    for owns_dog, file_keys in fetch_rows(DELETE_USER, {"user_id": user_id}):
-        if owns_dog:
-            raise ConflictError("conflict", f"user {user_id} received a dog during the deletion")
-        enqueue_file_cleanup(file_keys)
+    rows = fetch_rows(DELETE_USER, {"user_id": user_id})
+    if not rows:
+        raise NotFoundError("user", user_id)
+    [(owns_dog, file_keys)] = rows
+    if owns_dog:
+        raise ConflictError("conflict", f"user {user_id} received a dog during the deletion")
+    enqueue_file_cleanup(file_keys)
 
 
 def delete_user(user: User) -> None:

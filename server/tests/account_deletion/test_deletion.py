@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import func, select, text
 
 from dev.booking_factories import insert_booking
-from dev.factories import insert_dog
+from dev.factories import insert_dog, insert_user
 from sallang.account_deletion import service
 from sallang.bookings.models import Booking
 from sallang.core.database import db
@@ -167,6 +167,24 @@ def test_delete_account_leaves_no_ownerless_dog_when_one_is_added_concurrently(
 
     ownerless_dog_ids = select(Dog.id).except_(select(DogMember.dog_id))
     assert commit(lambda: db.session.scalars(ownerless_dog_ids).all()) == []
+
+
+def test_delete_customer_keeps_the_dogs_that_were_transferred_concurrently(
+    staff, owner, commit, monkeypatch
+):
+    customer = commit(insert_user, auth_id=None)
+    commit(insert_dog, customer.id, name="Boksil")
+    code = staff.post(f"/staff/customers/{customer.id}/owner-invite").json["code"]
+
+    def accept_invite_in_another_transaction(*_):
+        with ThreadPoolExecutor(1) as executor:
+            executor.submit(owner.post, "/invites/accept", json={"code": code}).result()
+
+    monkeypatch.setattr(service, "erase_stored_responses", accept_invite_in_another_transaction)
+
+    staff.delete(f"/staff/customers/{customer.id}")
+
+    assert [dog["name"] for dog in owner.get("/dogs").json["items"]] == ["Boksil"]
 
 
 def test_deleting_a_teacher_removes_their_replies_from_the_unread_count(owner, staff, admin):
