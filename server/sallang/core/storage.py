@@ -63,14 +63,23 @@ def open_file_directory(storage_key: str) -> AbstractContextManager[Path]:
 
 
 def flush_file(path: Path) -> None:
-    """Make the file durable. Once an upload is acknowledged, the phone deletes its copy."""
-    with path.open("rb") as file:
-        os.fsync(file.fileno())
+    """Make a file, or a directory's entries, durable."""
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
 
 
 def flush_directory(directory: Path) -> None:
     for path in directory.iterdir():
         flush_file(path)
+
+
+def rename_durably(source_path: Path, target_path: Path) -> None:
+    flush_file(source_path)
+    source_path.replace(target_path)
+    flush_file(target_path.parent)
 
 
 def flush_before_commit(directory: Path) -> None:

@@ -15,9 +15,9 @@ from sallang.core.database import db
 from sallang.core.errors import InvalidInputError, ServiceUnavailableError
 from sallang.core.storage import (
     FileVariant,
-    flush_directory,
     get_file_directory,
     open_file_directory,
+    rename_durably,
 )
 from sallang.core.tasks import VIDEO_QUEUE, define_task, enqueue_after_commit
 from sallang.core.transactions import run_after_commit, transaction
@@ -71,8 +71,7 @@ def write_playable_video(storage_key: str) -> MediaStatus:
             convert_video(
                 directory / ORIGINAL_FILE_NAME, partial_path, create_lease_renewer(storage_key)
             )
-            flush_directory(directory)
-            partial_path.replace(directory / FileVariant.VIDEO)
+            rename_durably(partial_path, directory / FileVariant.VIDEO)
         except (av.FFmpegError, InvalidInputError, FileNotFoundError) as error:
             # Any other OSError is a fault of the disk, which `open_file_directory` reports.
             if isinstance(error, OSError) and not isinstance(error, FileNotFoundError):

@@ -1,4 +1,6 @@
 import errno
+import os
+import stat
 from unittest.mock import Mock
 
 import pytest
@@ -139,6 +141,20 @@ def test_video_becomes_ready_after_disk_was_full(unprocessed_video, owner, dog, 
     enqueue_unleased_videos()
 
     assert list_gallery(owner, dog)[0]["status"] == "ready"
+
+
+def test_video_is_not_ready_until_its_file_name_is_flushed(
+    unprocessed_video, owner, dog, monkeypatch
+):
+    def fail_for_directory(descriptor):
+        if stat.S_ISDIR(os.fstat(descriptor).st_mode):
+            raise OSError(errno.EIO, "Input/output error")
+
+    monkeypatch.setattr(os, "fsync", fail_for_directory)
+
+    enqueue_unleased_videos()
+
+    assert list_gallery(owner, dog)[0]["status"] == "processing"
 
 
 def test_video_deleted_while_processing_leaves_no_file(unprocessed_video, staff, media_directory):
