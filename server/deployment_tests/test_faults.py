@@ -41,16 +41,34 @@ def stall_gateways(deployment):
         deployment.gateways.is_responsive.set()
 
 
+def replace_link(link_path, target_path):
+    """Replace atomically, since an upload would create a directory where the link is missing."""
+    temporary_path = link_path.with_suffix(".new")
+    temporary_path.symlink_to(target_path)
+    temporary_path.replace(link_path)
+
+
+@pytest.fixture
+def media_link(deployment):
+    """Turn the media directory's path into a symbolic link, while no upload is running."""
+    link_path = deployment.media_directory
+    directory = link_path.rename(link_path.with_name("linked-media"))
+    link_path.symlink_to(directory)
+    yield link_path
+    link_path.unlink()
+    directory.rename(link_path)
+
+
 @contextmanager
-def make_directory_unwritable(directory):
-    """Permission bits do not stop root, so a regular file takes the directory's name."""
-    moved_directory = directory.rename(directory.with_name("moved"))
-    directory.touch()
+def make_unwritable(link_path):
+    """Permission bits do not stop root, so the link points to a regular file instead."""
+    directory, file_path = link_path.readlink(), link_path.with_name("regular-file")
+    file_path.touch()
+    replace_link(link_path, file_path)
     try:
         yield
     finally:
-        directory.unlink()
-        moved_directory.rename(directory)
+        replace_link(link_path, directory)
 
 
 def terminate_database_connections(database_url):
@@ -144,8 +162,8 @@ def test_stalled_code_sender_returns_503_until_it_recovers(deployment, load, ide
     load.assert_each_write_is_stored_once()
 
 
-def test_unwritable_media_directory_returns_503_for_uploads_only(deployment, venue, guardian, load):
-    with load.run(), make_directory_unwritable(deployment.media_directory):
+def test_unwritable_media_directory_returns_503_for_uploads_only(media_link, venue, guardian, load):
+    with load.run(), make_unwritable(media_link):
         upload_response = venue.upload_media(guardian.dog_id)
         stamp = post_json(guardian.client, "/stamps")
 

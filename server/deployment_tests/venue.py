@@ -14,6 +14,8 @@ from sallang.core.clock import VENUE_TIME_ZONE, to_venue_instant
 from tests.support.images import encode_photo
 
 ADMIN_IDENTIFIER = "first-admin@example.com"
+# Read once, so that a request retried after midnight has the same body.
+START_DATE = datetime.now(VENUE_TIME_ZONE).date()
 DOG = {"name": "Bori", "breed": "mixed", "sex": "female", "neutered": True, "weightKg": 8.2}
 
 
@@ -22,7 +24,7 @@ def post_json(client, path, body=None):
 
 
 def build_daycare_request(dog_id, day_offset):
-    day = datetime.now(VENUE_TIME_ZONE).date() + timedelta(days=day_offset)
+    day = START_DATE + timedelta(days=day_offset)
     return {
         "dogId": dog_id,
         "service": "daycare",

@@ -25,7 +25,7 @@ from tests.support.clients import ApiClient, UserClient, run_in_transaction
 # A Monday.
 START_TIME = "2027-03-01T09:00:00+09:00"
 
-pytest_plugins = ["tests.support.scenarios"]
+pytest_plugins = ["tests.support.scenarios", "tests.support.sockets"]
 
 settings.register_profile(
     "seeded",

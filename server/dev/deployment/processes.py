@@ -32,7 +32,7 @@ def wait_until(get_result: Callable[[], Result | None], timeout_sec: float = 120
         if result := get_result():
             return result
         time.sleep(0.05)
-    raise TimeoutError(f"{get_result.__qualname__} had no result within {timeout_sec} s")
+    raise TimeoutError(f"{get_result!r} had no result within {timeout_sec} s")
 
 
 class ManagedProcess:

@@ -35,21 +35,20 @@ def test_operation_outcome_for_each_role(create_scenario, example_name):
     assert outcomes == EXPECTED_OUTCOMES[example_name]
 
 
-def emit_as_role(app, scenario, role, event_name):
+def emit_as_role(connect_socket, scenario, role, event_name):
     payload = {"threadId": scenario.get_result("sendChatMessage")["threadId"], "text": "Hello"}
     token = None if role == "anonymous" else scenario.issue_access_token(role)
-    socket = socketio.test_client(app, auth={"token": token})
+    socket = connect_socket(auth={"token": token})
     if not socket.is_connected():
         return 401
     acknowledgement = socket.emit(event_name, payload, callback=True)
-    socket.disconnect()
     return acknowledgement["error"]["status"] if "error" in acknowledgement else OK
 
 
 @pytest.mark.parametrize("event_name", EXPECTED_SOCKET_OUTCOMES)
-def test_socket_event_outcome_for_each_role(app, create_scenario, event_name):
+def test_socket_event_outcome_for_each_role(connect_socket, create_scenario, event_name):
     scenario = create_scenario()
 
-    outcomes = {role: emit_as_role(app, scenario, role, event_name) for role in ROLES}
+    outcomes = {role: emit_as_role(connect_socket, scenario, role, event_name) for role in ROLES}
 
     assert outcomes == EXPECTED_SOCKET_OUTCOMES[event_name]

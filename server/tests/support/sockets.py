@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 from sallang.core.sockets import socketio
@@ -12,6 +14,8 @@ def list_events(socket, event_name):
 def connect_socket(app, monkeypatch):
     """Return a function that opens a socket. After-commit callbacks run before `emit` returns."""
     monkeypatch.setattr(socketio, "start_background_task", lambda target, *args: target(*args))
+    # The monitor's thread would outlive the test and query the database during later ones.
+    monkeypatch.setattr("sallang.users.sockets.start_session_monitor", Mock())
     sockets = []
 
     def connect(user=None, *, auth=None):

@@ -1,1 +1,0 @@
-from tests.support.sockets import connect_socket  # noqa: F401
