@@ -87,12 +87,12 @@ def list_slots(query: SlotQuery) -> SlotList:
 
 def count_max_remaining(occupancy: Occupancy, start_indexes: range) -> int:
     slot_count = count_min_slots(occupancy.schedule)
-    best_count = 0
+    max_count = 0
     for index in start_indexes:
-        best_count = max(best_count, occupancy.count_remaining(range(index, index + slot_count)))
-        if best_count == occupancy.schedule.capacity:
+        max_count = max(max_count, occupancy.count_remaining(range(index, index + slot_count)))
+        if max_count == occupancy.schedule.capacity:
             break
-    return best_count
+    return max_count
 
 
 def count_remaining_sessions(occupancy: Occupancy, start_indexes: range, dog_count: int) -> int:

@@ -64,19 +64,6 @@ SELECT_DOG_PRICES = (
 SELECT_DOG_PRICES_AND_LOCK_CAPACITY = SELECT_DOG_PRICES.join(
     ServiceCapacity, ServiceCapacity.service == PriceRule.service
 ).with_for_update(of=ServiceCapacity, key_share=True)
-SELECT_AVAILABLE_VOUCHER = (
-    select(Voucher)
-    .where(
-        Voucher.user_id == bindparam("user_id"),
-        Voucher.status == VoucherStatus.ACTIVE,
-        Voucher.expires_at >= bindparam("now"),
-        or_(Voucher.service == bindparam("voucher_service"), Voucher.service.is_(None)),
-    )
-    .order_by(Voucher.service.nulls_last(), Voucher.expires_at, Voucher.id)
-    .limit(1)
-)
-VOUCHER_SERVICES = {service: voucher for voucher, service in BOOKING_SERVICES.items()}
-
 
 @dataclass(frozen=True)
 class PricedDog:
@@ -103,7 +90,7 @@ class BookingPlan:
     accepts_vouchers: bool
 
 
-def select_priced_dog(
+def build_priced_dog(
     rows: list[Any], dog_id: UUID, user: CurrentUser, is_for_customer: bool
 ) -> PricedDog:
     dog_rows = [row for row in rows if row.dog_id == dog_id]
@@ -125,7 +112,7 @@ def load_priced_dogs(
     statement = SELECT_DOG_PRICES_AND_LOCK_CAPACITY if lock else SELECT_DOG_PRICES
     parameters = {"dog_ids": request.dog_ids, "service": request.service, "user_id": user.id}
     rows = fetch_rows(statement, parameters)
-    dogs = [select_priced_dog(rows, dog_id, user, is_for_customer) for dog_id in request.dog_ids]
+    dogs = [build_priced_dog(rows, dog_id, user, is_for_customer) for dog_id in request.dog_ids]
     if len({dog.owner_id for dog in dogs}) > 1:
         raise InvalidInputError("owners_differ", "all dogs of a request must have the same owner")
     return dogs
@@ -185,67 +172,4 @@ def plan_bookings(
         bookings=[plan_booking(dog, period) for period in periods for dog in dogs],
         full_dates=occupancy.list_full_dates(added_counts),
         accepts_vouchers=voucher_period is not None,
-    )
-
-
-def merge_estimates(estimates: list[Estimate]) -> Estimate:
-    """Add up one dog's estimates, with one line per kind and date."""
-    amounts_krw: Counter[Any] = Counter()
-    for estimate in estimates:
-        for line in estimate.lines:
-            amounts_krw[line.kind, line.date] += line.amount_krw
-    return Estimate(
-        estimate_krw=sum(estimate.estimate_krw for estimate in estimates),
-        unit=estimates[0].unit,
-        unit_count=sum(estimate.unit_count for estimate in estimates),
-        base_krw=estimates[0].base_krw,
-        lines=[
-            EstimateLine(kind=kind, date=day, amount_krw=amount_krw)
-            for (kind, day), amount_krw in amounts_krw.items()
-        ],
-    )
-
-
-def find_available_voucher(owner_id: UUID, service: Service) -> VoucherResponse | None:
-    if service not in VOUCHER_SERVICES:
-        return None
-    parameters = {
-        "user_id": owner_id,
-        "now": get_current_time(),
-        "voucher_service": VOUCHER_SERVICES[service],
-    }
-    voucher = db.session.scalar(SELECT_AVAILABLE_VOUCHER, parameters)
-    return build_voucher_response(voucher) if voucher else None
-
-
-def estimate_request(
-    user: CurrentUser, request: BookingRequest, *, is_for_customer: bool
-) -> BookingEstimate:
-    plan = plan_bookings(user, request, is_for_customer=is_for_customer, lock=False)
-    available_voucher: VoucherResponse | None
-    if request.voucher_id:
-        voucher = get_applicable_voucher(plan.owner_id, request.voucher_id, request.service)
-        available_voucher = build_voucher_response(voucher)
-    else:
-        available_voucher = find_available_voucher(plan.owner_id, request.service)
-    dogs = [
-        DogEstimate(
-            dog_id=dog_id,
-            estimate=merge_estimates(
-                [booking.estimate for booking in plan.bookings if booking.dog.id == dog_id]
-            ),
-        )
-        for dog_id in request.dog_ids
-    ]
-    start_at = plan.bookings[0].period.start_at
-    return BookingEstimate(
-        estimate_krw=sum(dog.estimate.estimate_krw for dog in dogs),
-        unit=dogs[0].estimate.unit,
-        unit_count=dogs[0].estimate.unit_count,
-        dogs=dogs,
-        full_dates=plan.full_dates,
-        cancel_deadline_at=get_cancel_deadline(start_at),
-        can_cancel=is_within_cancel_deadline(start_at, get_current_time()),
-        accepts_vouchers=plan.accepts_vouchers,
-        available_voucher=available_voucher,
     )

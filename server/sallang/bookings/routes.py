@@ -2,7 +2,7 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from sallang.bookings import availability, corrections, creation, planning, queries, transitions
+from sallang.bookings import availability, corrections, creation, estimates, queries, transitions
 from sallang.bookings.models import BookingEventType
 from sallang.bookings.queries import BookingWithDog
 from sallang.bookings.schemas import (
@@ -58,7 +58,7 @@ def get_booking_availability(query: AvailabilityQuery) -> MonthAvailability:
 @blueprint.post("/bookings/estimate")
 @user_endpoint(stores_response=False)
 def estimate_booking(json: BookingRequest) -> BookingEstimate:
-    return planning.estimate_request(get_current_user(), json, is_for_customer=False)
+    return estimates.estimate_request(get_current_user(), json, is_for_customer=False)
 
 
 @blueprint.post("/bookings")
@@ -71,7 +71,7 @@ def request_booking(json: BookingRequest) -> BookingResponse:
 @blueprint.post("/staff/bookings/estimate")
 @staff_endpoint(stores_response=False)
 def estimate_customer_booking(json: BookingRequest) -> BookingEstimate:
-    return planning.estimate_request(get_current_user(), json, is_for_customer=True)
+    return estimates.estimate_request(get_current_user(), json, is_for_customer=True)
 
 
 @blueprint.post("/staff/bookings")

@@ -24,7 +24,7 @@ from sallang.care_records.schemas import (
 from sallang.core.clock import get_current_time, to_venue_date
 from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError
-from sallang.diary.entries import ensure_real_dog
+from sallang.diary.entries import require_real_dog
 from sallang.diary.models import Reminder, ReminderKind
 from sallang.dogs.access import get_visible_dog
 from sallang.dogs.edit_access import can_edit_dog, get_editable_dog
@@ -73,7 +73,7 @@ def build_care_sheet_response(sheet: CareSheet | None) -> CareSheetResponse:
 
 
 def save_care_sheet(dog: Dog, fields: CareSheetFields) -> None:
-    ensure_real_dog(dog)
+    require_real_dog(dog)
     db.session.merge(CareSheet(dog_id=dog.id, **dict(fields)))
     db.session.flush()
 

@@ -15,6 +15,7 @@ from sallang.customers.schemas import (
     OwnerInvite,
 )
 from sallang.customers.transfer import lock_customer_for_transfer, transfer_customer
+from sallang.family import redemption
 from sallang.family import service as invites
 from sallang.family.schemas import AcceptedInvite, InviteAcceptRequest
 from sallang.users.access import get_current_user, staff_endpoint, user_endpoint
@@ -82,10 +83,10 @@ def create_owner_invite(customer_id: UUID) -> OwnerInvite:
 def accept_invite(json: InviteAcceptRequest) -> AcceptedInvite:
     """Redeem a family invite or an owner invite."""
     user = get_current_user()
-    reference = invites.resolve_invite_code(user.id, json.code)
+    reference = redemption.resolve_invite_code(user.id, json.code)
     if reference.customer_id:
         lock_customer_for_transfer(reference.customer_id)
-    invite = invites.redeem_invite(user, reference.id)
+    invite = redemption.redeem_invite(user, reference.id)
     if invite.customer_id:
         transfer_customer(invite.customer_id, user.id)
-    return invites.build_accepted_invite(invite)
+    return redemption.build_accepted_invite(invite)

@@ -66,7 +66,7 @@ SELECT_HOME_ENTRIES = (
 )
 
 
-def ensure_real_dog(dog: Dog) -> None:
+def require_real_dog(dog: Dog) -> None:
     if dog.is_virtual:
         raise ConflictError("virtual_dog_has_no_records", f"dog {dog.id} is virtual")
 
@@ -90,7 +90,7 @@ def update_current_weight(dog: Dog) -> None:
 
 
 def insert_entry(dog: Dog, fields: DiaryEntryCreate) -> DiaryEntryResponse:
-    ensure_real_dog(dog)
+    require_real_dog(dog)
     validate_entry(fields, get_venue_date())
     columns = {"id": fields.id or uuid4(), "dog_id": dog.id, **build_entry_columns(fields)}
     id_conflict = ConflictError("conflict", f"diary entry {columns['id']} already exists")

@@ -7,7 +7,7 @@ from sqlalchemy import bindparam, delete, func, select
 
 from sallang.core.database import db, translate_constraint_violation
 from sallang.core.errors import ConflictError, NotFoundError
-from sallang.diary.entries import ensure_real_dog
+from sallang.diary.entries import require_real_dog
 from sallang.diary.models import Reminder
 from sallang.diary.schemas import ReminderCreate, ReminderFields
 from sallang.dogs.models import Dog, DogMember
@@ -35,7 +35,7 @@ def get_reminder(dog_id: UUID, reminder_id: UUID) -> Reminder:
 
 
 def create_reminder(dog: Dog, fields: ReminderCreate) -> Reminder:
-    ensure_real_dog(dog)
+    require_real_dog(dog)
     reminder_count = db.session.execute(COUNT_DOG_REMINDERS, {"dog_id": dog.id}).scalar_one()
     if reminder_count >= MAX_REMINDERS_PER_DOG:
         raise ConflictError(

@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, func, insert, select
 from sallang.core.clock import get_venue_date
 from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, ForbiddenError, NotFoundError
-from sallang.diary.entries import ensure_real_dog, record_weight, update_current_weight
+from sallang.diary.entries import require_real_dog, record_weight, update_current_weight
 from sallang.diary.rules import round_weight, validate_not_in_future
 from sallang.dog_profiles.schemas import DogCreate, DogUpdate
 from sallang.dogs.breeds import get_breed_appearance
@@ -95,7 +95,7 @@ def set_photo(user: CurrentUser, dog: Dog, photo_key: str | None) -> None:
 
 
 def update_dog(user: CurrentUser, dog: Dog, fields: DogUpdate) -> None:
-    ensure_real_dog(dog)
+    require_real_dog(dog)
     plain_fields = {"name", "sex", "neutered", "allows_visitor_posts"}
     for name, value in fields.model_dump(include=plain_fields, exclude_none=True).items():
         setattr(dog, name, value)

@@ -6,7 +6,7 @@ from sallang.core.clock import get_current_time
 from sallang.core.database import db
 from sallang.core.tasks import define_task
 from sallang.family.models import Invite, InviteAttempt
-from sallang.family.service import ATTEMPT_WINDOW
+from sallang.family.redemption import ATTEMPT_WINDOW
 
 
 @define_task(schedule=timedelta(hours=1))

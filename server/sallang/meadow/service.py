@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, select
 from sallang.core.clock import get_current_time
 from sallang.core.database import db, translate_constraint_violation
 from sallang.core.errors import ConflictError, InvalidInputError
-from sallang.core.storage import build_thumbnail_url
+from sallang.core.file_urls import build_thumbnail_url
 from sallang.dogs.models import Dog, DogMember, DogMemberRole
 from sallang.dogs.schemas import DogAppearance
 from sallang.meadow import rules

@@ -71,7 +71,7 @@ TYPE_DEFINITIONS = {
     Type.COMMENT_ADDED: TypeDefinition(Category.COMMENT, "/posts/{subject_id}"),
     Type.VOUCHER_EXPIRING: TypeDefinition(Category.VOUCHER, "/vouchers"),
     Type.VACCINATION_DUE: TypeDefinition(Category.HEALTH, "/diary?dogId={dog_id}&section=health"),
-    Type.ANNOUNCEMENT: TypeDefinition(Category.ANNOUNCEMENT, "/venue"),
+    Type.ANNOUNCEMENT: TypeDefinition(Category.ANNOUNCEMENT, "/announcements"),
     Type.FAMILY_JOINED: TypeDefinition(Category.FAMILY, "/dogs/{dog_id}/family"),
     Type.STAFF_BOOKING_REQUESTED: TypeDefinition(Category.STAFF_BOOKING, BOOKING_ROUTE),
     Type.STAFF_BOOKING_CANCELLED: TypeDefinition(Category.STAFF_BOOKING, BOOKING_ROUTE),

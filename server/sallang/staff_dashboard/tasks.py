@@ -24,5 +24,4 @@ def send_pending_announcements() -> None:
             NotificationType.ANNOUNCEMENT,
             actor_id=announcement.pushed_by_id,
             text=announcement.title,
-            route="/announcements",
         )
