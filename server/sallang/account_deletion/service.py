@@ -68,7 +68,7 @@ def delete_user(user: User) -> None:
     release_user_bookings(user.id)
     [(dog_ids, viewer_ids)] = fetch_rows(SELECT_DOG_AND_VIEWER_IDS, {"user_id": user.id})
     erase_stored_responses(viewer_ids, [user.id, *dog_ids])
-    for dog_id in dog_ids:
+    for dog_id in sorted(dog_ids):
         delete_dog_rows(dog_id)
     if user.role == UserRole.ADMIN:
         require_another_admin(user.id)

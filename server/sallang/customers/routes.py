@@ -14,9 +14,9 @@ from sallang.customers.schemas import (
     CustomerRequest,
     OwnerInvite,
 )
-from sallang.customers.transfer import lock_customer_for_transfer, transfer_customer
-from sallang.family import redemption
+from sallang.customers.transfer import redeem_owner_invite
 from sallang.family import service as invites
+from sallang.family.redemption import redeem_family_invite, resolve_invite_code
 from sallang.family.schemas import AcceptedInvite, InviteAcceptRequest
 from sallang.users.access import get_current_user, staff_endpoint, user_endpoint
 from sallang.users.models import User
@@ -82,11 +82,8 @@ def create_owner_invite(customer_id: UUID) -> OwnerInvite:
 @user_endpoint()
 def accept_invite(json: InviteAcceptRequest) -> AcceptedInvite:
     """Redeem a family invite or an owner invite."""
-    user = get_current_user()
-    reference = redemption.resolve_invite_code(user.id, json.code)
-    if reference.customer_id:
-        lock_customer_for_transfer(reference.customer_id)
-    invite = redemption.redeem_invite(user, reference.id)
+    user_id = get_current_user().id
+    invite = resolve_invite_code(user_id, json.code)
     if invite.customer_id:
-        transfer_customer(invite.customer_id, user.id)
-    return redemption.build_accepted_invite(invite)
+        return redeem_owner_invite(user_id, invite.id, invite.customer_id)
+    return redeem_family_invite(user_id, invite.id)

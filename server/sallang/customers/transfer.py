@@ -9,7 +9,9 @@ from sallang.bookings.ownership import transfer_bookings
 from sallang.bookings.transitions import lock_bookings
 from sallang.core.database import db
 from sallang.customers.models import CustomerNote
-from sallang.dogs.models import DogMember
+from sallang.dogs.models import DogMember, DogMemberRole
+from sallang.family.redemption import build_accepted_invite, mark_invite_used
+from sallang.family.schemas import AcceptedInvite
 from sallang.rewards.bones import grant_bones
 from sallang.rewards.models import BoneTransaction
 from sallang.users.models import User
@@ -23,14 +25,7 @@ def transfer_bones(customer_id: UUID, user_id: UUID) -> None:
         grant_bones(user_id, grant.amount, grant.reason, grant.source_id)
 
 
-def lock_customer_for_transfer(customer_id: UUID) -> None:
-    """Call this before locking the invite: reissuing one also locks the customer first."""
-    lock_bookings(Booking.user_id == customer_id)
-    lock_user_for_deletion(customer_id)
-
-
 def transfer_customer(customer_id: UUID, user_id: UUID) -> None:
-    """The caller has called `lock_customer_for_transfer`."""
     customer = db.session.get_one(User, customer_id)
     transfer_bookings(customer_id, user_id)
     db.session.execute(update(DogMember).filter_by(user_id=customer_id).values(user_id=user_id))
@@ -44,3 +39,13 @@ def transfer_customer(customer_id: UUID, user_id: UUID) -> None:
         .values(contact_phone=customer.contact_phone)
     )
     db.session.execute(delete(User).filter_by(id=customer_id))
+
+
+def redeem_owner_invite(user_id: UUID, invite_id: UUID, customer_id: UUID) -> AcceptedInvite:
+    """Lock the customer before the invite, as reissuing the invite does."""
+    lock_bookings(Booking.user_id == customer_id)
+    lock_user_for_deletion(customer_id)
+    mark_invite_used(user_id, invite_id)
+    dog_ids = list(db.session.scalars(select(DogMember.dog_id).filter_by(user_id=customer_id)))
+    transfer_customer(customer_id, user_id)
+    return build_accepted_invite(DogMemberRole.OWNER, dog_ids)

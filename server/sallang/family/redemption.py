@@ -41,14 +41,14 @@ SELECT_ATTEMPTS_AND_INVITE = select(
     InviteAttempt.created_at > bindparam("window_start"),
 )
 HAS_INVITE_ID = Invite.id == bindparam("invite_id")
-LOCK_INVITE = (
-    select(Invite.id, Invite.customer_id, Invite.used_by_id, Invite.expires_at)
-    .where(HAS_INVITE_ID)
-    .with_for_update()
-)
+LOCK_INVITE = select(Invite.used_by_id, Invite.expires_at).where(HAS_INVITE_ID).with_for_update()
 MARK_INVITE_USED = update(Invite).where(HAS_INVITE_ID).values(used_by_id=bindparam("user_id"))
-SELECT_INVITED_DOG_IDS = select(InviteDog.dog_id).where(
-    InviteDog.invite_id == bindparam("invite_id")
+LOCK_INVITED_DOGS = (
+    select(Dog.id)
+    .join(InviteDog)
+    .where(InviteDog.invite_id == bindparam("invite_id"))
+    .order_by(Dog.id)
+    .with_for_update(of=Dog, read=True, key_share=True)
 )
 INSERT_MEMBERS = insert(DogMember).on_conflict_do_nothing().returning(DogMember.dog_id)
 SELECT_DOGS = (
@@ -61,14 +61,7 @@ SELECT_DOGS = (
 @dataclass(frozen=True)
 class InviteReference:
     id: UUID
-    # Set for an owner invite. The caller locks this customer before it redeems the invite.
-    customer_id: UUID | None
-
-
-@dataclass(frozen=True)
-class RedeemedInvite:
-    dog_ids: list[UUID]
-    # Set for an owner invite. The caller then transfers this customer's dogs and records.
+    # Set for an owner invite.
     customer_id: UUID | None
 
 
@@ -95,21 +88,19 @@ def resolve_invite_code(user_id: UUID, code: str) -> InviteReference:
     return InviteReference(invite_id, customer_id)
 
 
-def lock_usable_invite(invite_id: UUID) -> Any:
-    """Return a row of `LOCK_INVITE`."""
+def mark_invite_used(user_id: UUID, invite_id: UUID) -> None:
     rows = fetch_rows(LOCK_INVITE, {"invite_id": invite_id})
     if not rows:
         raise create_invalid_code_error()
     (invite,) = rows
     if invite.used_by_id:
-        raise ConflictError("invite_used", f"invite {invite.id} has been used")
+        raise ConflictError("invite_used", f"invite {invite_id} has been used")
     if invite.expires_at <= get_current_time():
-        raise ConflictError("invite_expired", f"invite {invite.id} expired at {invite.expires_at}")
-    return invite
+        raise ConflictError("invite_expired", f"invite {invite_id} expired at {invite.expires_at}")
+    db.session.connection().execute(MARK_INVITE_USED, {"invite_id": invite_id, "user_id": user_id})
 
 
-def add_family_member(user_id: UUID, invite_id: UUID) -> list[UUID]:
-    dog_ids = [row.dog_id for row in fetch_rows(SELECT_INVITED_DOG_IDS, {"invite_id": invite_id})]
+def add_family_member(user_id: UUID, dog_ids: list[UUID]) -> list[UUID]:
     if not dog_ids:  # Every invited dog has since been deleted.
         raise create_invalid_code_error()
     rows = [
@@ -124,18 +115,13 @@ def add_family_member(user_id: UUID, invite_id: UUID) -> list[UUID]:
     return joined_dog_ids
 
 
-def redeem_invite(user: CurrentUser, invite_id: UUID) -> RedeemedInvite:
-    invite = lock_usable_invite(invite_id)
-    db.session.connection().execute(MARK_INVITE_USED, {"invite_id": invite_id, "user_id": user.id})
-    if invite.customer_id is None:
-        return RedeemedInvite(add_family_member(user.id, invite.id), None)
-    dog_ids = db.session.scalars(select(DogMember.dog_id).filter_by(user_id=invite.customer_id))
-    return RedeemedInvite(list(dog_ids), invite.customer_id)
+def build_accepted_invite(role: DogMemberRole, dog_ids: list[UUID]) -> AcceptedInvite:
+    rows = fetch_rows(SELECT_DOGS, {"dog_ids": dog_ids})
+    return AcceptedInvite(role=role, dogs=[build_dog_summary(row) for row in rows])
 
 
-def build_accepted_invite(invite: RedeemedInvite) -> AcceptedInvite:
-    rows = fetch_rows(SELECT_DOGS, {"dog_ids": invite.dog_ids})
-    return AcceptedInvite(
-        role=DogMemberRole.OWNER if invite.customer_id else DogMemberRole.FAMILY,
-        dogs=[build_dog_summary(row) for row in rows],
-    )
+def redeem_family_invite(user_id: UUID, invite_id: UUID) -> AcceptedInvite:
+    """Lock the dogs before the invite, as the deletion of their owner's account does."""
+    dog_ids = [row.id for row in fetch_rows(LOCK_INVITED_DOGS, {"invite_id": invite_id})]
+    mark_invite_used(user_id, invite_id)
+    return build_accepted_invite(DogMemberRole.FAMILY, add_family_member(user_id, dog_ids))

@@ -6,7 +6,8 @@ from sqlalchemy import func, select
 from sallang.core.database import db
 from sallang.family.models import Invite
 from sallang.family.tasks import delete_expired_invites
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import run_blocked_in_order, run_concurrently
+from sallang.users.models import User
 
 
 def create_invite(owner, *dogs):
@@ -103,6 +104,18 @@ def test_accept_invite_refuses_correct_code_for_an_hour_after_ten_wrong_codes(
     assert accept_invite(stranger, code).status_code == 429
     clock.freeze_time("2027-03-01T10:00:00+09:00")
     assert accept_invite(stranger, code).status_code == 200
+
+
+def test_accept_invite_during_the_owners_deletion_is_refused_without_a_deadlock(
+    engine, owner, dog, stranger
+):
+    code = create_invite(owner, dog).json["code"]
+    lock_owner = select(User.id).filter_by(id=owner.id).with_for_update()
+    calls = [partial(owner.delete, "/me"), partial(accept_invite, stranger, code)]
+
+    responses = run_blocked_in_order(engine, lock_owner, calls)
+
+    assert [response.status_code for response in responses] == [204, 422]
 
 
 def test_delete_expired_invites_keeps_valid_invite(owner, dog, clock, commit):
