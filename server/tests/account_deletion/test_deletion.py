@@ -13,6 +13,7 @@ from sallang.meadow import service as meadow_service
 from sallang.users.service import get_user
 from tests.support.images import list_stored_files, upload_image
 from tests.support.media import list_gallery, upload_media
+from tests.support.family import accept_invite
 
 # Together, these fill the tables that can hold a guardian's data.
 ACTIVITY_EXAMPLE_NAMES = """
@@ -178,7 +179,7 @@ def test_delete_customer_keeps_the_dogs_that_were_transferred_concurrently(
 
     def accept_invite_in_another_transaction(*_):
         with ThreadPoolExecutor(1) as executor:
-            executor.submit(owner.post, "/invites/accept", json={"code": code}).result()
+            executor.submit(accept_invite, owner, code).result()
 
     monkeypatch.setattr(service, "erase_stored_responses", accept_invite_in_another_transaction)
 

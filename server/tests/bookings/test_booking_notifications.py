@@ -10,11 +10,9 @@ from tests.support.bookings import (
     post_action,
 )
 from tests.support.notifications import list_inbox
+from tests.support.notifications import list_notification_types
 
 
-def list_notification_types(user):
-    """Oldest first."""
-    return [notification["type"] for notification in reversed(list_inbox(user))]
 
 
 @pytest.mark.parametrize(

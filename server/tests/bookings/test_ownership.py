@@ -19,11 +19,9 @@ from tests.support.bookings import (
     post_action,
 )
 from tests.support.notifications import list_inbox
+from sallang.dog_profiles.deletion import delete_dog
 
 
-def delete_dog(dog_id, owner_id):
-    release_dog_bookings(dog_id, owner_id)
-    db.session.execute(delete(Dog).where(Dog.id == dog_id))
 
 
 def delete_user_and_dog(user_id, dog_id):

@@ -45,9 +45,13 @@ def test_save_care_sheet_returns_422_for_invalid_phone_number(owner, dog):
     assert response.json["details"]["fields"]["vetPhone"]["code"] == "invalid_phone_number"
 
 
-def test_only_owner_saves_care_sheet_and_medicine(family_member, staff, dog, stay):
+def test_only_owner_saves_care_sheet(family_member, staff, dog):
     for user in (family_member, staff):
         assert user.put(f"/dogs/{dog.id}/care-sheet", json={}).status_code == 403
+
+
+def test_only_owner_saves_medicine(family_member, staff, stay):
+    for user in (family_member, staff):
         assert put_medicine(user, stay).status_code == 403
 
 

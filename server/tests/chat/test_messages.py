@@ -57,11 +57,15 @@ def test_inbox_shows_customer_dogs_topic_and_unread_count(dog, thread_id, staff)
     assert expected_fields.items() <= thread.items()
 
 
-def test_reply_names_its_author_and_keeps_topic(thread_id, owner, staff):
+def test_reply_names_its_author(thread_id, owner, staff):
     send_message(staff, "Yes", threadId=thread_id)
 
     reply = list_messages(owner)[0]
-    assert (reply["senderName"], reply["isFromStaff"], reply["topic"]) == ("Hana", True, "grooming")
+    assert (reply["senderName"], reply["isFromStaff"]) == ("Hana", True)
+
+
+def test_reply_keeps_the_topic(thread_id, staff):
+    assert send_message(staff, "Yes", threadId=thread_id).json["topic"] == "grooming"
 
 
 def test_reply_pushes_without_inbox_entry(thread_id, owner, staff, outbox):
@@ -170,16 +174,24 @@ def test_history_pages_are_stable_after_new_message(owner):
     assert [item["text"] for item in list_messages(owner, cursor=cursor)] == ["0"]
 
 
-def test_history_and_inbox_statement_counts_are_constant(owner, stranger, staff, record_statements):
-    for user in (owner, stranger, owner, owner):
+def test_history_runs_three_statements(owner, record_statements):
+    for _ in range(3):
+        send_message(owner, imageKey=upload_image(owner))
+
+    with record_statements() as statements:
+        list_messages(owner)
+
+    assert len(statements) == 3
+
+
+def test_inbox_runs_two_statements(owner, stranger, staff, record_statements):
+    for user in (owner, stranger):
         send_message(user, imageKey=upload_image(user))
 
-    with record_statements() as history_statements:
-        list_messages(owner)
-    with record_statements() as inbox_statements:
+    with record_statements() as statements:
         list_inbox_names(staff)
 
-    assert (len(history_statements), len(inbox_statements)) == (3, 2)
+    assert len(statements) == 2
 
 
 def test_markup_and_emoji_stay_text(owner):

@@ -5,11 +5,9 @@ import unicodedata
 import pytest
 
 from sallang.core.schemas import normalize_code
+from tests.support.dogs import post_dog
 
 
-def post_dog(user, **fields):
-    dog = {"name": "Bori", "breed": "mixed", "sex": "male", "weightKg": 5}
-    return user.post("/dogs", json=dog | fields)
 
 
 def post_shop_item(staff, price):

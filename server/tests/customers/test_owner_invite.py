@@ -10,6 +10,7 @@ from dev.factories import insert_dog
 from sallang.users.models import User
 from tests.support.concurrency import run_blocked_in_order, run_concurrently
 from tests.support.media import post_media
+from tests.support.family import accept_invite
 
 CUSTOMER = {"displayName": "Junghee", "contactPhone": "010-2000-7788"}
 
@@ -34,8 +35,6 @@ def code(staff, customer_id, booking):
     return staff.post(f"/staff/customers/{customer_id}/owner-invite").json["code"]
 
 
-def accept_invite(user, code):
-    return user.post("/invites/accept", json={"code": code})
 
 
 def test_signing_in_with_the_contact_number_creates_a_separate_account(client, outbox, customer_id):
@@ -87,13 +86,19 @@ def test_redeeming_moves_the_bookings(owner, code, booking):
     assert owner.get(f"/bookings/{booking.id}").json["isOwner"] is True
 
 
-def test_redeeming_moves_the_notes_and_the_contact_number(staff, owner, code, customer_id):
+def test_redeeming_moves_the_notes(staff, owner, code, customer_id):
     staff.post(f"/staff/customers/{customer_id}/notes", json={"body": "Call after 14:00"})
 
     accept_invite(owner, code)
 
+    notes = staff.get(f"/staff/customers/{owner.id}").json["notes"]
+    assert [note["body"] for note in notes] == ["Call after 14:00"]
+
+
+def test_redeeming_moves_the_contact_number(staff, owner, code):
+    accept_invite(owner, code)
+
     customer = staff.get(f"/staff/customers/{owner.id}").json
-    assert [note["body"] for note in customer["notes"]] == ["Call after 14:00"]
     assert customer["phone"]["displayNumber"] == "010-2000-7788"
 
 

@@ -5,11 +5,9 @@ from dev.factories import insert_dog, insert_user
 from sallang.dogs.models import DogCoat
 from tests.support.diary import add_weight, list_entries
 from tests.support.images import upload_image
+from tests.support.dogs import post_dog
 
 
-def post_dog(user, **fields):
-    defaults = {"name": "Kong", "breed": "shiba", "sex": "male", "neutered": True, "weightKg": 8.2}
-    return user.post("/dogs", json=defaults | fields)
 
 
 def list_dog_weights(user, dog_id):

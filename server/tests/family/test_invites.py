@@ -8,21 +8,21 @@ from sallang.family.models import Invite
 from sallang.family.tasks import delete_expired_invites
 from tests.support.concurrency import run_blocked_in_order, run_concurrently
 from sallang.users.models import User
+from tests.support.family import accept_invite
 
 
 def create_invite(owner, *dogs):
     return owner.post("/invites", json={"dogIds": [str(dog.id) for dog in dogs]})
 
 
-def accept_invite(user, code):
-    return user.post("/invites/accept", json={"code": code})
 
 
-def test_create_invite_returns_six_characters_without_look_alikes_for_48_hours(owner, dog):
-    invite = create_invite(owner, dog).json
+def test_invite_code_has_six_unambiguous_characters(owner, dog):
+    assert re.fullmatch(r"[^0O1IL]{6}", create_invite(owner, dog).json["code"])
 
-    assert re.fullmatch(r"[^0O1IL]{6}", invite["code"])
-    assert invite["expiresAt"] == "2027-03-03T00:00:00Z"
+
+def test_invite_expires_in_48_hours(owner, dog):
+    assert create_invite(owner, dog).json["expiresAt"] == "2027-03-03T00:00:00Z"
 
 
 def test_create_invite_returns_403_for_family_member(family_member, dog):

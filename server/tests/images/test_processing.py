@@ -10,30 +10,30 @@ from sallang.images.processing import process_photo
 from tests.support.images import create_noise_image, create_rotated_photo, encode_photo
 
 
-def process(content):
+def process_bytes(content):
     return process_photo(BytesIO(content))
 
 
 def get_error_code(content):
     with pytest.raises(ApiError) as error:
-        process(content)
+        process_bytes(content)
     return error.value.code
 
 
 def get_display_pixel(content, position=(0, 0)):
-    return Image.open(BytesIO(process(content).display)).getpixel(position)
+    return Image.open(BytesIO(process_bytes(content).display)).getpixel(position)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "AVIF", "HEIF"])
 def test_process_photo_accepts_format(image_format):
-    image = process(encode_photo(image_format=image_format))
+    image = process_bytes(encode_photo(image_format=image_format))
 
     assert (image.width, image.height) == (40, 30)
 
 
 @pytest.mark.parametrize("variant", ["display", "thumbnail"])
 def test_process_photo_applies_exif_orientation(variant):
-    image = Image.open(BytesIO(getattr(process(create_rotated_photo()), variant)))
+    image = Image.open(BytesIO(getattr(process_bytes(create_rotated_photo()), variant)))
 
     assert image.size == (30, 40)
     assert image.getpixel((15, 5)) == pytest.approx((255, 0, 0), abs=20)
@@ -41,7 +41,7 @@ def test_process_photo_applies_exif_orientation(variant):
 
 @pytest.mark.parametrize("variant", ["display", "thumbnail"])
 def test_process_photo_drops_location(variant):
-    content = getattr(process(create_rotated_photo()), variant)
+    content = getattr(process_bytes(create_rotated_photo()), variant)
 
     assert not Image.open(BytesIO(content)).getexif()
     assert b"GPS" not in content
@@ -55,7 +55,7 @@ def test_process_photo_orients_like_pillow(orientation):
     exif[ExifTags.Base.Orientation] = orientation
     content = encode_photo(image, "PNG", exif=exif)
 
-    display = Image.open(BytesIO(process(content).display))
+    display = Image.open(BytesIO(process_bytes(content).display))
 
     assert display.getbbox() == ImageOps.exif_transpose(Image.open(BytesIO(content))).getbbox()
 
@@ -84,14 +84,14 @@ def test_process_photo_ignores_invalid_color_profile():
 
 
 def test_process_photo_keeps_thumbnail_of_noise_under_30_kilobytes():
-    assert len(process(encode_photo(create_noise_image((512, 512)), "PNG")).thumbnail) <= 30_000
+    assert len(process_bytes(encode_photo(create_noise_image((512, 512)), "PNG")).thumbnail) <= 30_000
 
 
 @pytest.mark.parametrize(
     ("size", "expected_size"), [((4032, 3024), (2016, 1512)), ((9000, 1), (2048, 1))]
 )
 def test_process_photo_limits_display_size(size, expected_size):
-    image = process(encode_photo(Image.new("RGB", size)))
+    image = process_bytes(encode_photo(Image.new("RGB", size)))
 
     assert (image.width, image.height) == expected_size
 
@@ -126,7 +126,7 @@ def test_process_photo_accepts_or_refuses_damaged_file_without_crashing(
 ):
     offset %= len(content)
     try:
-        outcome = process(content[:offset] + replacement + content[offset + len(replacement) :])
+        outcome = process_bytes(content[:offset] + replacement + content[offset + len(replacement) :])
     except ApiError as error:
         outcome = error
 

@@ -57,17 +57,24 @@ def test_gallery_pages_list_photos_with_equal_times_once(staff, owner, dog, book
     assert sorted(item["id"] for page in pages for item in page["items"]) == sorted(expected_ids)
 
 
-def test_largest_gallery_page_takes_three_statements_and_under_40_kilobytes(
-    staff, owner, dog, booking, record_statements
-):
+def test_largest_gallery_page_is_under_40_kilobytes(staff, owner, dog, booking):
     for _ in range(61):
         upload_media(staff, [dog])
 
-    with record_statements() as statements:
-        response = owner.get(f"/dogs/{dog.id}/media?limit=100")
+    response = owner.get(f"/dogs/{dog.id}/media?limit=100")
 
-    assert (len(response.json["items"]), len(statements)) == (60, 3)
+    assert len(response.json["items"]) == 60
     assert len(response.data) < 40_000
+
+
+def test_gallery_page_runs_three_statements(staff, owner, dog, booking, record_statements):
+    for _ in range(3):
+        upload_media(staff, [dog])
+
+    with record_statements() as statements:
+        list_gallery(owner, dog)
+
+    assert len(statements) == 3
 
 
 def test_staff_media_lists_upload_with_two_dogs_once(

@@ -132,8 +132,11 @@ def test_upload_retried_after_check_out_returns_first_response(staff, dog, booki
     assert upload_media(staff, [dog], headers=RETRY_HEADERS) == first_item
 
 
-def test_upload_media_reads_kind_from_bytes(staff, dog, booking):
+def test_upload_media_recognizes_a_video_with_a_photo_file_name(staff, dog, booking):
     assert upload_media(staff, [dog], encode_video(), name="photo.jpg")["kind"] == "video"
+
+
+def test_upload_media_recognizes_a_photo_with_a_video_file_name(staff, dog, booking):
     assert upload_media(staff, [dog], encode_photo(None, "HEIF"), name="a.mp4")["kind"] == "photo"
 
 

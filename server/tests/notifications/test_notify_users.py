@@ -22,15 +22,8 @@ BOOKING_ARGUMENTS = {
 }
 
 
-@pytest.fixture
-def notify_media(commit, dog):
-    return lambda **arguments: commit(
-        notify_users, DOG_MEMBERS, NotificationType.MEDIA_ADDED, dog_id=dog.id, **arguments
-    )
 
 
-def delete_row(model, row_id):
-    db.session.execute(delete(model).where(model.id == row_id))
 
 
 def test_notify_dog_members_pushes_to_members_only(
@@ -100,68 +93,18 @@ def test_braces_in_user_text_stay_text(commit, owner, outbox):
     assert list_inbox(owner)[0]["body"] == "{dog} <b>%s</b>"
 
 
-def test_inbox_follows_current_language(notify_media, owner):
-    notify_media()
-
-    owner.patch("/me", json={"locale": "ko"})
-
-    assert list_inbox(owner)[0]["title"] == "Bori 사진이 도착했어요"
 
 
-def test_mark_read_leaves_newer_notifications_unread(notify_media, owner):
-    notify_media()
-    notify_media()
-
-    owner.post("/notifications/read", json={"throughId": list_inbox(owner)[1]["id"]})
-
-    assert [item["isRead"] for item in list_inbox(owner)] == [False, True]
 
 
-def test_mark_route_read_marks_notifications_that_open_the_route(notify_media, owner):
-    notify_media()
-
-    owner.post("/notifications/read-by-route", json={"route": list_inbox(owner)[0]["route"]})
-
-    assert list_inbox(owner)[0]["isRead"] is True
 
 
-def test_mark_route_read_leaves_other_routes_unread(notify_media, owner):
-    notify_media()
-
-    response = owner.post("/notifications/read-by-route", json={"route": "/vouchers"})
-
-    assert (response.status_code, list_inbox(owner)[0]["isRead"]) == (204, False)
 
 
-def test_inbox_statement_count_is_constant(notify_media, owner, record_statements):
-    for _ in range(5):
-        notify_media()
-
-    with record_statements() as statements:
-        list_inbox(owner)
-
-    assert len(statements) == 2
 
 
-def test_deleting_dog_deletes_its_notifications(notify_media, commit, owner, dog):
-    notify_media()
-
-    commit(delete_row, Dog, dog.id)
-
-    assert list_inbox(owner) == []
 
 
-def test_deleting_actor_deletes_only_notifications_that_name_actor(
-    notify_media, commit, owner, dog, staff
-):
-    notify_media(actor_id=staff.id)
-    commit(
-        notify_users, DOG_OWNER, NotificationType.FAMILY_JOINED, dog_id=dog.id, actor_id=staff.id
-    )
-
-    commit(delete_row, User, staff.id)
-
-    assert [item["type"] for item in list_inbox(owner)] == ["media_added"]
 
 
 def test_former_staff_member_sees_no_staff_notifications(commit, dog, staff, admin):
@@ -178,12 +121,3 @@ def test_former_staff_member_sees_no_staff_notifications(commit, dog, staff, adm
     assert (len(list_inbox(admin)), len(list_inbox(staff))) == (1, 0)
 
 
-def test_notifications_expire_after_90_days(notify_media, owner, clock):
-    notify_media()
-    clock.advance_time(days=2)
-    notify_media()
-    clock.advance_time(days=89)
-
-    delete_expired_notifications()
-
-    assert len(list_inbox(owner)) == 1

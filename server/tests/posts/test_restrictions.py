@@ -25,10 +25,15 @@ def test_block_user_hides_their_comments_and_excludes_them_from_the_count(owner,
     assert owner.get(path).json["commentCount"] == 0
 
 
+def test_blocked_user_is_listed(owner, stranger):
+    owner.put(f"/me/blocked-users/{stranger.id}")
+
+    assert list_display_names(owner, "/me/blocked-users") == ["Seoyeon"]
+
+
 def test_unblock_user_shows_their_posts_again(owner, stranger):
     create_post(stranger, "Hello")
     owner.put(f"/me/blocked-users/{stranger.id}")
-    assert list_display_names(owner, "/me/blocked-users") == ["Seoyeon"]
 
     owner.delete(f"/me/blocked-users/{stranger.id}")
 
@@ -59,9 +64,14 @@ def test_suspended_user_cannot_post_comment_or_edit(owner, staff):
     assert [response.json["code"] for response in responses] == ["posting_suspended"] * 4
 
 
+def test_suspended_user_is_listed(owner, staff):
+    staff.put(f"/staff/suspended-users/{owner.id}")
+
+    assert list_display_names(staff, "/staff/suspended-users") == ["Jiwoo"]
+
+
 def test_lift_suspension_allows_posting_again(owner, staff):
     staff.put(f"/staff/suspended-users/{owner.id}")
-    assert list_display_names(staff, "/staff/suspended-users") == ["Jiwoo"]
 
     staff.delete(f"/staff/suspended-users/{owner.id}")
 

@@ -3,10 +3,9 @@ import pytest
 from dev.reward_factories import insert_voucher
 from sallang.rewards.tasks import send_voucher_expiry_notices
 from sallang.rewards.vouchers import use_voucher
+from tests.support.notifications import list_notification_types
 
 
-def list_notification_types(user):
-    return [item["type"] for item in user.get("/notifications").json["items"]]
 
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(52, 0), (53, 1), (60, 1), (61, 0)])

@@ -7,10 +7,9 @@ from sallang.core.errors import ConflictError, NotFoundError
 from sallang.rewards import vouchers
 from sallang.rewards.vouchers import reserve_voucher
 from tests.support.concurrency import run_concurrently
+from tests.support.bookings import get_voucher_status
 
 
-def get_status(user):
-    return user.get("/vouchers").json["items"][0]["status"]
 
 
 def redeem_code(user, code):
@@ -25,7 +24,7 @@ def test_voucher_is_valid_through_the_60th_day(owner, commit, clock, now, expect
     commit(insert_voucher, owner.id)
     clock.freeze_time(now)
 
-    assert get_status(owner) == expected_status
+    assert get_voucher_status(owner) == expected_status
 
 
 def test_issue_voucher_retries_on_a_code_collision(owner, commit, monkeypatch):
@@ -53,7 +52,7 @@ def test_reserved_voucher_does_not_expire(owner, commit, clock):
     commit(reserve_voucher, owner.id, commit(insert_voucher, owner.id, "hotel", 60).id, "hotel")
     clock.freeze_time("2027-03-05T09:00:00+09:00")
 
-    assert get_status(owner) == "reserved"
+    assert get_voucher_status(owner) == "reserved"
 
 
 @pytest.mark.parametrize(
@@ -88,14 +87,14 @@ def test_redeem_voucher_normalizes_case_spaces_and_hyphens(owner, staff, commit)
     response = redeem_code(staff, f" {code[:3].lower()}-{code[3:]} ")
 
     assert response.json["holderName"] == "Jiwoo"
-    assert get_status(owner) == "used"
+    assert get_voucher_status(owner) == "used"
 
 
 def test_look_up_voucher_leaves_it_active(owner, staff, commit):
     code = commit(insert_voucher, owner.id, "cafe").code
 
     assert staff.post("/staff/vouchers/lookup", json={"code": code}).json["holderName"] == "Jiwoo"
-    assert get_status(owner) == "active"
+    assert get_voucher_status(owner) == "active"
 
 
 def test_concurrent_redemptions_succeed_once(owner, staff, commit):

@@ -9,3 +9,8 @@ def list_pushes(outbox, user=None):
 
 def list_inbox(user):
     return user.get("/notifications").json["items"]
+
+
+def list_notification_types(user):
+    """Oldest first."""
+    return [notification["type"] for notification in reversed(list_inbox(user))]
