@@ -1,47 +1,25 @@
 """The estimate of a whole request, with the voucher to offer for it."""
 
 from collections import Counter
-from dataclasses import dataclass
-from datetime import date
-from itertools import pairwise
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, any_, bindparam, exists, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import aliased
+from sqlalchemy import bindparam, or_, select
 
-from sallang.bookings.occupancy import count_dogs_per_unit, load_occupancy, require_open_dates
-from sallang.bookings.periods import (
-    Period,
-    create_time_error,
-    get_earliest_start,
-    resolve_period,
-    validate_period,
-)
+from sallang.bookings.planning import plan_bookings
 from sallang.bookings.rules import get_cancel_deadline, is_within_cancel_deadline
 from sallang.bookings.schemas import BookingEstimate, BookingRequest, DogEstimate
-from sallang.core.clock import get_current_time, to_venue_date
-from sallang.core.database import db, fetch_rows
-from sallang.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
-from sallang.dogs.models import Dog, DogMember, DogMemberRole
-from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, DogSummary, build_dog_summary
-from sallang.pricing.models import BreedGroup, PriceRule
+from sallang.core.clock import get_current_time
+from sallang.core.database import db
 from sallang.pricing.rules import (
-    DogPrice,
     Estimate,
     EstimateLine,
-    calculate_estimate,
-    list_charged_dates,
 )
-from sallang.pricing.service import build_dog_price
 from sallang.rewards.models import Voucher, VoucherStatus
 from sallang.rewards.schemas import VoucherResponse, build_voucher_response
 from sallang.rewards.vouchers import BOOKING_SERVICES, get_applicable_voucher
 from sallang.users.access import CurrentUser
-from sallang.venue.models import Service, ServiceCapacity
-from sallang.venue.rules import ServiceSchedule
-from sallang.bookings.planning import plan_bookings
+from sallang.venue.models import Service
 
 SELECT_AVAILABLE_VOUCHER = (
     select(Voucher)

@@ -1,13 +1,12 @@
 """Validates and prices a request for one or more dogs and periods, without writing anything."""
 
-from collections import Counter
 from dataclasses import dataclass
 from datetime import date
 from itertools import pairwise
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, any_, bindparam, exists, or_, select
+from sqlalchemy import Uuid, and_, any_, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
@@ -19,10 +18,9 @@ from sallang.bookings.periods import (
     resolve_period,
     validate_period,
 )
-from sallang.bookings.rules import get_cancel_deadline, is_within_cancel_deadline
-from sallang.bookings.schemas import BookingEstimate, BookingRequest, DogEstimate
+from sallang.bookings.schemas import BookingRequest
 from sallang.core.clock import get_current_time, to_venue_date
-from sallang.core.database import db, fetch_rows
+from sallang.core.database import fetch_rows
 from sallang.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from sallang.dogs.models import Dog, DogMember, DogMemberRole
 from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, DogSummary, build_dog_summary
@@ -30,16 +28,12 @@ from sallang.pricing.models import BreedGroup, PriceRule
 from sallang.pricing.rules import (
     DogPrice,
     Estimate,
-    EstimateLine,
     calculate_estimate,
     list_charged_dates,
 )
 from sallang.pricing.service import build_dog_price
-from sallang.rewards.models import Voucher, VoucherStatus
-from sallang.rewards.schemas import VoucherResponse, build_voucher_response
-from sallang.rewards.vouchers import BOOKING_SERVICES, get_applicable_voucher
 from sallang.users.access import CurrentUser
-from sallang.venue.models import Service, ServiceCapacity
+from sallang.venue.models import ServiceCapacity
 from sallang.venue.rules import ServiceSchedule
 
 Owner = aliased(DogMember, name="owner")
@@ -64,6 +58,7 @@ SELECT_DOG_PRICES = (
 SELECT_DOG_PRICES_AND_LOCK_CAPACITY = SELECT_DOG_PRICES.join(
     ServiceCapacity, ServiceCapacity.service == PriceRule.service
 ).with_for_update(of=ServiceCapacity, key_share=True)
+
 
 @dataclass(frozen=True)
 class PricedDog:

@@ -6,11 +6,11 @@ from uuid import UUID, uuid4
 from pydantic import Field, StringConstraints
 
 from sallang.core.pagination import Page
+from sallang.core.phone_numbers import PhoneContact, PhoneNumber
 from sallang.core.schemas import CalendarDate, ClockTime, RequestSchema, ResponseSchema
 from sallang.diary.models import Vaccine
 from sallang.diary.schemas import MAX_TITLE_LENGTH, ClockTimes, IsoWeekdays, Title
 from sallang.dogs.schemas import DogSummary
-from sallang.core.phone_numbers import PhoneContact, PhoneNumber
 
 MAX_MEDICINE_COUNT = 10
 MAX_INSTRUCTIONS_LENGTH = 200

@@ -24,13 +24,13 @@ from sallang.care_records.schemas import (
 from sallang.core.clock import get_current_time, to_venue_date
 from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError
+from sallang.core.phone_numbers import build_phone_contact
 from sallang.diary.entries import require_real_dog
 from sallang.diary.models import Reminder, ReminderKind
 from sallang.dogs.access import get_visible_dog
 from sallang.dogs.edit_access import can_edit_dog, get_editable_dog
 from sallang.dogs.models import Dog
 from sallang.users.access import CurrentUser
-from sallang.core.phone_numbers import build_phone_contact
 
 SELECT_BOOKING_CARE = (
     select(Booking, CareSheet, VACCINATION_DUE_DATES)

@@ -6,10 +6,10 @@ from pydantic import Field, StringConstraints
 
 from sallang.bookings.schemas import BookingSummary
 from sallang.core.pagination import MAX_PAGE_SIZE, Page, PageQuery
+from sallang.core.phone_numbers import PhoneContact, PhoneNumber
 from sallang.core.schemas import RequestSchema, ResponseSchema
 from sallang.dogs.schemas import DogSummary
 from sallang.users.schemas import DisplayName
-from sallang.core.phone_numbers import PhoneContact, PhoneNumber
 
 
 class CustomerQuery(PageQuery):

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from sallang.core.database import fetch_rows, inline_constant
 from sallang.core.pagination import Paginator
+from sallang.core.phone_numbers import PhoneContact, build_phone_contact
 from sallang.core.schemas import normalize_code, normalize_typed_text
 from sallang.customers.models import build_search_key, list_ngrams, split_into_pairs
 from sallang.customers.schemas import CustomerPage, CustomerQuery, CustomerSummary
@@ -17,7 +18,6 @@ from sallang.dogs.models import Dog, DogMember, DogMemberRole
 from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, DogSummary, build_dog_summary
 from sallang.users.models import User
 from sallang.users.schemas import is_email_address
-from sallang.core.phone_numbers import PhoneContact, build_phone_contact
 
 # A whole national number, whose leading zero its E.164 form lacks.
 NATIONAL_NUMBER_PATTERN = re.compile(r"0[0-9]{8,}")

@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, func, insert, select
 from sallang.core.clock import get_venue_date
 from sallang.core.database import db, fetch_rows
 from sallang.core.errors import ConflictError, ForbiddenError, NotFoundError
-from sallang.diary.entries import require_real_dog, record_weight, update_current_weight
+from sallang.diary.entries import record_weight, require_real_dog, update_current_weight
 from sallang.diary.rules import round_weight, validate_not_in_future
 from sallang.dog_profiles.schemas import DogCreate, DogUpdate
 from sallang.dogs.breeds import get_breed_appearance

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import Double, cast
 
-from sallang.core.schemas import ResponseSchema
 from sallang.core.file_urls import build_thumbnail_url
+from sallang.core.schemas import ResponseSchema
 from sallang.dogs.models import Dog, DogCoat, DogEars
 from sallang.dogs.rules import SizeClass, calculate_size_class
 

@@ -1,28 +1,18 @@
 """Creates and revokes invites."""
 
-from dataclasses import dataclass
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
-from flask import request
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, delete, func, select, update
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from sallang.core.clock import get_current_time
 from sallang.core.codes import generate_code
-from sallang.core.database import db, fetch_rows
-from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
-from sallang.core.rate_limits import enforce_rate_limit
-from sallang.core.transactions import transaction
+from sallang.core.database import db
+from sallang.core.errors import ConflictError, InvalidInputError, NotFoundError
 from sallang.dogs.access import get_owned_dog
-from sallang.dogs.models import Dog, DogMember, DogMemberRole
-from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, build_dog_summary
-from sallang.family.models import Invite, InviteAttempt, InviteDog
-from sallang.family.schemas import AcceptedInvite, FamilyInvite
-from sallang.notifications.recipients import DOG_OWNER
-from sallang.notifications.service import notify_users
-from sallang.notifications.types import NotificationType
+from sallang.family.models import Invite, InviteDog
+from sallang.family.schemas import FamilyInvite
 from sallang.users.access import CurrentUser
 
 INVITE_LIFETIME = timedelta(hours=48)

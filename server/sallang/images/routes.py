@@ -2,9 +2,9 @@ from flask import Blueprint, Response, request, send_from_directory
 
 from sallang.core.clock import get_current_time
 from sallang.core.errors import ForbiddenError
+from sallang.core.file_urls import is_signature_valid
 from sallang.core.rate_limits import enforce_rate_limit
 from sallang.core.storage import FileVariant, get_file_directory
-from sallang.core.file_urls import is_signature_valid
 from sallang.images.processing import MAX_PHOTO_BYTES, MULTIPART_OVERHEAD_BYTES
 from sallang.images.schemas import ImageUpload, StoredImage, build_stored_image
 from sallang.images.service import store_photo

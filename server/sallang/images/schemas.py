@@ -2,8 +2,8 @@ from typing import Annotated, Any
 
 from pydantic import StringConstraints
 
-from sallang.core.schemas import RequestSchema, ResponseSchema, UploadedFile
 from sallang.core.file_urls import build_display_url, build_thumbnail_url
+from sallang.core.schemas import RequestSchema, ResponseSchema, UploadedFile
 from sallang.images.models import StoredFile
 
 ImageKey = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{32}$")]

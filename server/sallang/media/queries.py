@@ -10,9 +10,9 @@ from sqlalchemy.orm import aliased
 from sallang.bookings.models import Booking, BookingStatus, has_status, overlaps_period
 from sallang.core.clock import get_venue_date, to_venue_instant
 from sallang.core.database import fetch_rows, inline_constant
+from sallang.core.file_urls import build_file_url, build_thumbnail_url
 from sallang.core.pagination import PageQuery, Paginator
 from sallang.core.storage import FileVariant
-from sallang.core.file_urls import build_file_url, build_thumbnail_url
 from sallang.dogs.models import Dog, DogMember
 from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, build_dog_summary
 from sallang.images.models import StoredFile

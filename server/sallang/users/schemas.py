@@ -8,9 +8,9 @@ from pydantic_core import PydanticCustomError
 
 from sallang.core.locales import Locale
 from sallang.core.pagination import Page
+from sallang.core.phone_numbers import PhoneNumber, format_phone_number, normalize_phone_number
 from sallang.core.schemas import RequestSchema, ResponseSchema, normalize_name, normalize_typed_text
 from sallang.users.models import ConsentType, UserRole
-from sallang.core.phone_numbers import PhoneNumber, format_phone_number, normalize_phone_number
 
 
 def is_email_address(identifier: str) -> bool:

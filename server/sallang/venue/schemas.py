@@ -13,6 +13,7 @@ from pydantic import (
 from pydantic_core import PydanticCustomError
 
 from sallang.core.pagination import Page
+from sallang.core.phone_numbers import PhoneContact, PhoneNumber
 from sallang.core.schemas import (
     TYPED_NUMBER,
     AmountKrw,
@@ -24,7 +25,6 @@ from sallang.core.schemas import (
     normalize_typed_text,
 )
 from sallang.venue.models import Service
-from sallang.core.phone_numbers import PhoneContact, PhoneNumber
 
 TIME_GRID_MIN = 30
 SOCIAL_HANDLE_PATTERN = re.compile(

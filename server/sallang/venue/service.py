@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sallang.core.clock import get_current_time, get_venue_date, to_venue_date, to_venue_instant
 from sallang.core.database import db
 from sallang.core.errors import InvalidInputError
+from sallang.core.phone_numbers import build_phone_contact
 from sallang.venue.models import VENUE_INFO_ID, ServiceCapacity, SpecialDate, VenueInfo
 from sallang.venue.rules import TimeRange, WeeklyHours
 from sallang.venue.schedule import build_playroom_hours, build_special_hours, build_venue_hours
@@ -22,7 +23,6 @@ from sallang.venue.schemas import (
     VenueResponse,
     VenueUpdate,
 )
-from sallang.core.phone_numbers import build_phone_contact
 
 MAX_SPECIAL_DATE_LEAD_DAYS = 730
 

@@ -11,9 +11,9 @@ from sallang.core.database import db
 from sallang.dogs.models import Dog, DogMember
 from sallang.meadow import service as meadow_service
 from sallang.users.service import get_user
+from tests.support.family import accept_invite
 from tests.support.images import list_stored_files, upload_image
 from tests.support.media import list_gallery, upload_media
-from tests.support.family import accept_invite
 
 # Together, these fill the tables that can hold a guardian's data.
 ACTIVITY_EXAMPLE_NAMES = """

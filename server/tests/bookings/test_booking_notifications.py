@@ -9,10 +9,7 @@ from tests.support.bookings import (
     get_voucher_status,
     post_action,
 )
-from tests.support.notifications import list_inbox
 from tests.support.notifications import list_notification_types
-
-
 
 
 @pytest.mark.parametrize(

@@ -3,12 +3,12 @@ from sqlalchemy import delete
 
 from dev.reward_factories import insert_voucher
 from sallang.bookings.ownership import (
-    release_dog_bookings,
     release_user_bookings,
     transfer_bookings,
 )
 from sallang.core.database import db
 from sallang.core.errors import ConflictError
+from sallang.dog_profiles.deletion import delete_dog
 from sallang.dogs.models import Dog
 from sallang.users.models import User
 from tests.support.bookings import (
@@ -19,9 +19,6 @@ from tests.support.bookings import (
     post_action,
 )
 from tests.support.notifications import list_inbox
-from sallang.dog_profiles.deletion import delete_dog
-
-
 
 
 def delete_user_and_dog(user_id, dog_id):

@@ -8,8 +8,6 @@ from sallang.core.schemas import normalize_code
 from tests.support.dogs import post_dog
 
 
-
-
 def post_shop_item(staff, price):
     item = {"name": "Harness", "priceKrw": price, "linkUrl": "https://shop.example.com"}
     return staff.post("/staff/shop-items", json=item)

@@ -9,8 +9,8 @@ from dev.booking_factories import insert_booking
 from dev.factories import insert_dog
 from sallang.users.models import User
 from tests.support.concurrency import run_blocked_in_order, run_concurrently
-from tests.support.media import post_media
 from tests.support.family import accept_invite
+from tests.support.media import post_media
 
 CUSTOMER = {"displayName": "Junghee", "contactPhone": "010-2000-7788"}
 
@@ -33,8 +33,6 @@ def booking(customer_dog, commit):
 @pytest.fixture
 def code(staff, customer_id, booking):
     return staff.post(f"/staff/customers/{customer_id}/owner-invite").json["code"]
-
-
 
 
 def test_signing_in_with_the_contact_number_creates_a_separate_account(client, outbox, customer_id):

@@ -4,10 +4,8 @@ from dev.booking_factories import insert_booking
 from dev.factories import insert_dog, insert_user
 from sallang.dogs.models import DogCoat
 from tests.support.diary import add_weight, list_entries
-from tests.support.images import upload_image
 from tests.support.dogs import post_dog
-
-
+from tests.support.images import upload_image
 
 
 def list_dog_weights(user, dog_id):

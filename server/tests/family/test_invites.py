@@ -6,15 +6,13 @@ from sqlalchemy import func, select
 from sallang.core.database import db
 from sallang.family.models import Invite
 from sallang.family.tasks import delete_expired_invites
-from tests.support.concurrency import run_blocked_in_order, run_concurrently
 from sallang.users.models import User
+from tests.support.concurrency import run_blocked_in_order, run_concurrently
 from tests.support.family import accept_invite
 
 
 def create_invite(owner, *dogs):
     return owner.post("/invites", json={"dogIds": [str(dog.id) for dog in dogs]})
-
-
 
 
 def test_invite_code_has_six_unambiguous_characters(owner, dog):

@@ -4,11 +4,10 @@ import pytest
 from sqlalchemy import update
 
 from sallang.core.database import db
-from sallang.core.errors import InvalidInputError
 from sallang.dogs.models import Dog
 from sallang.images.service import attach_images
 from sallang.images.tasks import delete_unfinished_uploads, delete_unreferenced_files
-from tests.support.images import download_image, list_stored_files, post_image, upload_image
+from tests.support.images import list_stored_files, post_image, upload_image
 
 IMAGE_FILES = ["display.jpg", "thumbnail.webp"]
 

@@ -1,15 +1,8 @@
-from unittest.mock import Mock
-
 import pytest
-from sqlalchemy import update
 
-from sallang.core.database import db
 from sallang.core.errors import InvalidInputError
-from sallang.dogs.models import Dog
 from sallang.images.service import attach_images
-from sallang.images.tasks import delete_unfinished_uploads, delete_unreferenced_files
-from tests.support.images import download_image, list_stored_files, post_image, upload_image
-
+from tests.support.images import download_image, post_image, upload_image
 
 
 def test_upload_image_returns_url_that_needs_no_token(owner, client):
@@ -83,13 +76,3 @@ def test_attach_images_refuses_another_users_key(owner, stranger, commit):
 
     with pytest.raises(InvalidInputError, match=key):
         commit(attach_images, owner.id, [key])
-
-
-
-
-
-
-
-
-
-

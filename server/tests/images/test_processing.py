@@ -84,7 +84,9 @@ def test_process_photo_ignores_invalid_color_profile():
 
 
 def test_process_photo_keeps_thumbnail_of_noise_under_30_kilobytes():
-    assert len(process_bytes(encode_photo(create_noise_image((512, 512)), "PNG")).thumbnail) <= 30_000
+    assert (
+        len(process_bytes(encode_photo(create_noise_image((512, 512)), "PNG")).thumbnail) <= 30_000
+    )
 
 
 @pytest.mark.parametrize(
@@ -126,7 +128,9 @@ def test_process_photo_accepts_or_refuses_damaged_file_without_crashing(
 ):
     offset %= len(content)
     try:
-        outcome = process_bytes(content[:offset] + replacement + content[offset + len(replacement) :])
+        outcome = process_bytes(
+            content[:offset] + replacement + content[offset + len(replacement) :]
+        )
     except ApiError as error:
         outcome = error
 

@@ -4,15 +4,13 @@ import pytest
 
 from dev.fake_push_sender import FakePushSender
 from sallang.core.adapters import DeliveryError, PushRefusedError
-from sallang.notifications.recipients import ALL_STAFF, DOG_MEMBERS
+from sallang.notifications.recipients import ALL_STAFF
 from sallang.notifications.service import notify_users
 from sallang.notifications.tasks import deliver_pushes, retry_pending_pushes
 from sallang.notifications.types import NotificationType
 from tests.support.bookings import post_booking
 from tests.support.concurrency import run_concurrently
-from tests.support.notifications import list_inbox, list_pushes
-
-
+from tests.support.notifications import list_pushes
 
 
 @pytest.fixture
@@ -34,10 +32,6 @@ def failed_sends(monkeypatch):
 
     monkeypatch.setattr(FakePushSender, "send", raise_delivery_error)
     return attempts
-
-
-
-
 
 
 def test_push_arrives_after_broker_outage(stop_broker, notify_media, outbox):
@@ -118,20 +112,6 @@ def test_pending_staff_push_is_dropped_after_demotion(
     retry_pending_pushes()
 
     assert [push.recipient for push in list_pushes(outbox)] == [str(admin.id)]
-
-
-
-
-
-
-
-
-
-
-
-
-
-
 
 
 def test_push_refused_for_one_recipient_does_not_delay_the_others(

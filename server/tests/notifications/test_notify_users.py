@@ -2,16 +2,11 @@ from datetime import date, datetime
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import delete
 
-from sallang.core.database import db
 from sallang.core.locales import Locale
-from sallang.dogs.models import Dog
 from sallang.notifications.recipients import ALL_STAFF, DOG_MEMBERS, DOG_OWNER
 from sallang.notifications.service import notify_users
-from sallang.notifications.tasks import delete_expired_notifications
 from sallang.notifications.types import NotificationType
-from sallang.users.models import User
 from tests.support.notifications import list_inbox, list_pushes
 
 BOOKING_ID = uuid4()
@@ -20,10 +15,6 @@ BOOKING_ARGUMENTS = {
     "service": "daycare",
     "instant": datetime.fromisoformat("2027-03-05T23:30:00Z"),
 }
-
-
-
-
 
 
 def test_notify_dog_members_pushes_to_members_only(
@@ -93,20 +84,6 @@ def test_braces_in_user_text_stay_text(commit, owner, outbox):
     assert list_inbox(owner)[0]["body"] == "{dog} <b>%s</b>"
 
 
-
-
-
-
-
-
-
-
-
-
-
-
-
-
 def test_former_staff_member_sees_no_staff_notifications(commit, dog, staff, admin):
     commit(
         notify_users,
@@ -119,5 +96,3 @@ def test_former_staff_member_sees_no_staff_notifications(commit, dog, staff, adm
     admin.put(f"/users/{staff.id}/role", json={"role": "guardian"})
 
     assert (len(list_inbox(admin)), len(list_inbox(staff))) == (1, 0)
-
-

@@ -1,15 +1,4 @@
-from datetime import datetime
-
-import pytest
-
 from dev.fake_push_sender import FakePushSender
-from sallang.core.adapters import DeliveryError, PushRefusedError
-from sallang.notifications.recipients import ALL_STAFF, DOG_MEMBERS
-from sallang.notifications.service import notify_users
-from sallang.notifications.tasks import deliver_pushes, retry_pending_pushes
-from sallang.notifications.types import NotificationType
-from tests.support.bookings import post_booking
-from tests.support.concurrency import run_concurrently
 from tests.support.notifications import list_inbox, list_pushes
 
 

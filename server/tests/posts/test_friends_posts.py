@@ -102,7 +102,10 @@ def test_friends_post_needs_no_dog(owner):
 
 
 def test_friends_post_refuses_a_virtual_dog(owner, create_dog):
-    assert post_about_dog(owner, create_dog(owner, is_virtual=True)).json["code"] == "post_dog_required"
+    assert (
+        post_about_dog(owner, create_dog(owner, is_virtual=True)).json["code"]
+        == "post_dog_required"
+    )
 
 
 def test_each_board_lists_only_its_own_posts(dog, owner):

@@ -6,8 +6,6 @@ from sallang.rewards.vouchers import use_voucher
 from tests.support.notifications import list_notification_types
 
 
-
-
 @pytest.mark.parametrize(("age_days", "expected_count"), [(52, 0), (53, 1), (60, 1), (61, 0)])
 def test_expiry_notice_is_sent_once_from_7_days_before(owner, commit, age_days, expected_count):
     commit(insert_voucher, owner.id, "hotel", age_days)

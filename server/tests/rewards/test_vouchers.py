@@ -6,10 +6,8 @@ from dev.reward_factories import insert_voucher
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.rewards import vouchers
 from sallang.rewards.vouchers import reserve_voucher
-from tests.support.concurrency import run_concurrently
 from tests.support.bookings import get_voucher_status
-
-
+from tests.support.concurrency import run_concurrently
 
 
 def redeem_code(user, code):
