@@ -10,8 +10,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from sallang.core.database import fetch_rows
 from sallang.core.errors import NotFoundError
+from sallang.core.file_urls import build_thumbnail_url
 from sallang.core.pagination import Paginator
-from sallang.core.storage import build_thumbnail_url
 from sallang.dogs.models import Dog
 from sallang.dogs.schemas import get_appearance
 from sallang.images.models import StoredFile
