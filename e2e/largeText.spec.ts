@@ -33,3 +33,14 @@ test('at 200% text, a row does not split a long word', async ({ createUser, open
   // One line of the `bodyStrong` text variant, doubled.
   await expect(page.getByText('Announcements', { exact: true })).toHaveCSS('height', '42px');
 });
+
+test('at 200% text, a header does not split a long word', async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), '/announcements', NARROW_PHONE);
+
+  await setFontScale(page.context(), 2);
+  await page.reload();
+
+  // One line of the `heading` text variant, at MAX_COMPACT_FONT_SCALE.
+  const heading = page.getByRole('heading', { name: 'Announcements' });
+  await expect(heading).toHaveJSProperty('offsetHeight', 30);
+});

@@ -44,6 +44,14 @@ test('a new item is sent with its typed price as a number', async () => {
   await waitFor(() => expect(requests[0].body).toMatchObject({ priceKrw: 9000, visible: true }));
 });
 
+test('the editor shows a saved price with a thousands separator', async () => {
+  mockApi('GET /staff/shop-items', createPage([BALL]));
+
+  await renderRoute('/staff/shop/ball', { user });
+
+  expect(await screen.findByLabelText('Price')).toHaveDisplayValue('9,000');
+});
+
 test('a refused link is explained and the form keeps its text', async () => {
   const fields = { linkUrl: { code: 'invalid_link' } };
   mockApi('POST /staff/shop-items', createErrorResponse(422, 'invalid_input', { fields }));

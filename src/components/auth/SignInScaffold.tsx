@@ -9,7 +9,7 @@ import { Stack, Text } from '@/components/ui';
 import { createThemedStyles, radius, sizes, spacing } from '@/design';
 
 const WORDMARK = 'sallang';
-const MIN_HERO_HEIGHT = 280;
+const MIN_HERO_HEIGHT = 240;
 /** Keeps the error and the button under the focused field above the keyboard. */
 const KEYBOARD_CLEARANCE = 2 * sizes.control + spacing.lg;
 

@@ -26,7 +26,7 @@ export function NavigationHeader(props: NavigationHeaderProps) {
   const goBack = useGoBack(fallbackHref);
   return (
     <Stack gap="sm" style={[styles.header, step && styles.withSteps]}>
-      <Row>
+      <Row gap="xxs">
         <Row style={styles.side}>
           <IconButton
             icon="chevron-back"

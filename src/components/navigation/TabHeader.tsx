@@ -37,6 +37,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps) {
 const styles = StyleSheet.create({
   header: {
     flexWrap: 'wrap-reverse',
+    alignContent: 'center',
     minHeight: sizes.touchTarget + 2 * spacing.sm,
     paddingHorizontal: sizes.gutter,
     paddingVertical: spacing.sm,

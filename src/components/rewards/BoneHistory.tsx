@@ -108,6 +108,7 @@ export function BoneHistory() {
       }
       empty={
         <EmptyState
+          compact
           picture="dog"
           message={t('bones.empty')}
           action={{ label: t('goToStampCard'), onPress: () => router.dismissTo('/') }}

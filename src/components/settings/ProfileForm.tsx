@@ -56,7 +56,7 @@ export function ProfileForm() {
     >
       <Stack align="center" gap="sm" padding="lg">
         <UserAvatar name={user.displayName} size={sizes.avatarLarge} />
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={{ alignSelf: 'stretch' }}>
           {t('profile.signedInAs', { identifier: user.displayAuthId })}
         </Text>
       </Stack>

@@ -9,6 +9,7 @@ import {
   PagedList,
   Row,
   Stack,
+  StackingRow,
   Text,
   Touchable,
 } from '@/components/ui';
@@ -35,12 +36,10 @@ function ShopEditorRow({ item, isFirst, isLast, onMove }: ShopEditorRowProps) {
     <Card padding="sm">
       <Row gap="none">
         <Touchable style={{ flex: 1 }} onPress={() => router.push(`/staff/shop/${item.id}`)}>
-          <Row gap="md">
+          <StackingRow gap="md">
             <ShopItemImage image={item.image} size={sizes.control + spacing.md} />
             <Stack gap="xxs" align="flex-start" flex>
-              <Text variant="bodyStrong" numberOfLines={2}>
-                {name}
-              </Text>
+              <Text variant="bodyStrong">{name}</Text>
               <Row wrap>
                 <Text variant="caption">{formatKrw(item.priceKrw)}</Text>
                 {!item.visible && (
@@ -48,7 +47,7 @@ function ShopEditorRow({ item, isFirst, isLast, onMove }: ShopEditorRowProps) {
                 )}
               </Row>
             </Stack>
-          </Row>
+          </StackingRow>
         </Touchable>
         <IconButton
           icon="arrow-up"

@@ -16,6 +16,7 @@ import {
   useDiscardGuard,
 } from '@/components/ui';
 import { useDeleteShopItem, useSaveShopItem } from '@/hooks/shop';
+import { useFormatters } from '@/i18n/useFormatters';
 import type { ShopItemResponse } from '@/network/generated';
 import { applyFieldErrors } from '@/validation/fieldErrors';
 import { shopItemSchema } from '@/validation/shopItem';
@@ -48,6 +49,7 @@ function DeleteItemButton({ item, onDeleted }: { item: ShopItemResponse; onDelet
 /** Edits `item`, or adds one if it is undefined. */
 export function ShopItemForm({ item }: { item?: ShopItemResponse }) {
   const { t } = useTranslation(['shop', 'common']);
+  const { formatNumber } = useFormatters();
   const goBack = useGoBack(LIST_HREF);
   const saveItem = useSaveShopItem(item?.id);
   const [isUploading, setIsUploading] = useState(false);
@@ -56,7 +58,7 @@ export function ShopItemForm({ item }: { item?: ShopItemResponse }) {
     defaultValues: {
       images: item?.image ? [item.image] : [],
       name: item?.name ?? '',
-      priceKrw: String(item?.priceKrw ?? ''),
+      priceKrw: item ? formatNumber(item.priceKrw) : '',
       linkUrl: item?.linkUrl ?? '',
       visible: item?.visible ?? true,
     },

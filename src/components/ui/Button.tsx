@@ -8,6 +8,7 @@ import {
   sizes,
   spacing,
   useIsLargeText,
+  useIsNarrowScreen,
   useTheme,
   type ColorName,
 } from '@/design';
@@ -33,6 +34,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'
   variant?: keyof typeof BUTTON_VARIANTS;
   size?: 'regular' | 'small';
   icon?: IconName;
+  /** Shows only `icon`; screen readers still announce `label`. */
+  hideLabel?: boolean;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
   /** Takes an equal share of a row or, with large text, a share that fits its label. */
@@ -45,6 +48,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  hideLabel,
   loading = false,
   disabled,
   flex,
@@ -75,9 +79,11 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={content} />
       )}
-      <Text variant={size === 'small' ? 'bodyStrong' : 'button'} color={content} align="center">
-        {label}
-      </Text>
+      {!hideLabel && (
+        <Text variant={size === 'small' ? 'bodyStrong' : 'button'} color={content} align="center">
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -91,9 +97,19 @@ export function ButtonRow({ children }: PropsWithChildren) {
   );
 }
 
-/** Pass to a screen's `floatingAction`. */
-export function FloatingActionButton(props: Pick<ButtonProps, 'label' | 'icon' | 'onPress'>) {
-  return <Button variant="accent" style={styles.floating} {...props} />;
+type FloatingActionButtonProps = Required<Pick<ButtonProps, 'label' | 'icon' | 'onPress'>>;
+
+/** Pass to `floatingAction`. Icon-only on a narrow screen, where a label covers centered buttons. */
+export function FloatingActionButton(props: FloatingActionButtonProps) {
+  const isNarrowScreen = useIsNarrowScreen();
+  return (
+    <Button
+      variant="accent"
+      hideLabel={isNarrowScreen}
+      style={[styles.floating, isNarrowScreen && styles.circle]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -120,4 +136,5 @@ const styles = StyleSheet.create({
   fitLabel: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: opacity.disabled },
   floating: { borderRadius: radius.full, boxShadow: shadows.floating },
+  circle: { width: sizes.control, paddingHorizontal: 0 },
 });

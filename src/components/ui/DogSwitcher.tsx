@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createThemedStyles, radius, shadows, sizes, spacing } from '@/design';
+import {
+  createThemedStyles,
+  MAX_COMPACT_FONT_SCALE,
+  radius,
+  shadows,
+  sizes,
+  spacing,
+} from '@/design';
 
 import { DogAvatar, type DogAvatarSource } from './Avatar';
 import { Button, type ButtonProps } from './Button';
@@ -32,7 +39,7 @@ export function DogSwitcher({ dogs, selectedId, onSelect, actions }: DogSwitcher
         style={styles.pill}
       >
         <DogAvatar dog={selectedDog} size={sizes.avatarSmall} />
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {selectedDog.name}
         </Text>
         <Icon name="chevron-down" size={sizes.iconSmall} />

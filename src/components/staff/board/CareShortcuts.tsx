@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Row, Stack, Text } from '@/components/ui';
-import { sizes, spacing, type ColorName } from '@/design';
+import { sizes, spacing, useIsLargeText, type ColorName } from '@/design';
 import { countCareLogs, getNextDoseTime } from '@/domain/staffBoard';
 import { toVenueInstant } from '@/domain/venueTime';
 import { useStaffBoard } from '@/hooks/staffBoard';
@@ -46,6 +46,7 @@ function Shortcut({ label, status, color, href }: ShortcutProps) {
 export function CareShortcuts({ today }: { today: string }) {
   const { t } = useTranslation('staff', { keyPrefix: 'board' });
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const bookings = useStaffBoard(today).data?.items;
   const doseTime = getNextDoseTime(bookings ?? []);
   const isDoseDue = doseTime !== undefined && new Date(toVenueInstant(today, doseTime)) <= now;
@@ -57,7 +58,7 @@ export function CareShortcuts({ today }: { today: string }) {
   }
 
   return (
-    <Row align="stretch" style={styles.row}>
+    <Row align="stretch" wrap={isLargeText} style={styles.row}>
       <Shortcut
         label={t('doses')}
         status={bookings && describeDoses()}
