@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+import { i18n } from '@/i18n';
+
 import { createNumberField } from './fields';
 import { amountKrwSchema } from './pricing';
+import { IDENTIFIER_SCHEMAS } from './signIn';
 
 const reasonSchema = z.string().trim().max(200);
 
@@ -17,7 +20,20 @@ export const cancellationSchema = z.object({
   returnVoucher: z.boolean(),
 });
 
-export const staffMemberSchema = z.object({ identifier: z.string().trim().min(1).max(254) });
+function isPhoneNumberOrEmail(identifier: string): boolean {
+  return Object.values(IDENTIFIER_SCHEMAS).some(
+    (schema) => schema.safeParse({ identifier }).success,
+  );
+}
+
+export const staffMemberSchema = z.object({
+  identifier: z
+    .string()
+    .trim()
+    .min(1)
+    .max(254)
+    .refine(isPhoneNumberOrEmail, { error: () => i18n.t('staff:team.invalidIdentifier') }),
+});
 
 export const customerSchema = z.object({
   displayName: z.string().trim().min(1).max(30),

@@ -77,6 +77,17 @@ test('an admin removes a teacher after confirming', async () => {
   await waitFor(() => expect(requests[0]?.body).toEqual({ role: 'guardian' }));
 });
 
+test('a name typed as the identifier of a teacher asks for a phone number or e-mail', async () => {
+  mockApi('GET /staff/members', createPage([]));
+  await renderRoute('/staff/team', { user: buildUser({ role: 'admin' }) });
+
+  await pressButton('Add a teacher');
+  fireEvent.changeText(screen.getByLabelText('Phone number or e-mail'), 'hana');
+  await pressButton('Add');
+
+  expect(await screen.findByText('Enter a phone number or an e-mail address.')).toBeOnTheScreen();
+});
+
 test('the default breed group is named in the language of the app', async () => {
   const breedGroups = [{ id: 'group-1', name: null, breeds: ['poodle'] }];
   mockApi('GET /prices', { ...buildHotelPriceList(), breedGroups });
