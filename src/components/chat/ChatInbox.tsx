@@ -78,6 +78,7 @@ export function ChatInbox() {
       query={inbox}
       data={inbox.data}
       gap="sm"
+      compact={false}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ThreadListItem thread={item} now={now} />}
       ListHeaderComponent={
