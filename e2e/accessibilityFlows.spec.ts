@@ -1,4 +1,4 @@
-/** The screens that depend on the date and time, and so cannot be reached in the demo data. */
+/** The screens that need data or a clock of their own, unlike the read-only demo data. */
 import { expectAccessible, expectAccessibleSheet, NARROW_PHONE } from './support/accessibility';
 import { createDog } from './support/factories';
 import { expect, test } from './support/fixtures';

@@ -104,9 +104,9 @@ test('a calendar day is at least 44 pt wide on a 320 pt screen', async ({
   const viewport = { width: 320, height: 640 };
   const page = await openApp(guardian, '/bookings/new?service=hotel', { viewport });
 
-  const box = await page.getByRole('checkbox', { name: 'Friday, 12 March' }).boundingBox();
+  const day = page.getByRole('checkbox', { name: 'Friday, 12 March' });
 
-  expect(box?.width).toBeGreaterThanOrEqual(44);
+  await expect.poll(async () => (await day.boundingBox())?.width).toBeGreaterThanOrEqual(44);
 });
 
 test('acceptance check 11: cancelling 12 hours before the start is refused and offers chat', async ({

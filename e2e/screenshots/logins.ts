@@ -2,12 +2,12 @@ import { getLoginIdentifier } from '../../dev/testLogins';
 import type { Session } from '../../src/stores/sessionStore';
 import { ApiClient, createSession } from '../support/ApiClient';
 import type { ListClients } from '../support/routeCatalog';
-import type { Servers } from '../support/servers';
+import { DEMO_TIME, type Servers } from '../support/servers';
 
 import type { Account } from './scenarios/definitions';
 
-/** A Tuesday. The servers' clocks stop a minute later, where each page's clock starts. */
-export const CAPTURE_TIME = '2027-03-09T11:20:00+09:00';
+/** The servers' clocks stop a minute later, where each page's clock starts. */
+export const CAPTURE_TIME = DEMO_TIME;
 
 export interface Login {
   servers: Servers;

@@ -5,7 +5,7 @@ import { STORAGE_KEYS } from '../../dev/storageKeys';
 
 import { ApiClient, createSession } from './ApiClient';
 import { seedAppStorage, type AppState } from './browser';
-import { startServers, type Servers } from './servers';
+import { DEMO_TIME, startServers, type Servers } from './servers';
 
 export { expect };
 
@@ -41,7 +41,8 @@ export const test = base.extend<TestFixtures, { hasDemoData: boolean; servers: S
 
   servers: [
     async ({ hasDemoData }, provide) => {
-      const servers = await startServers({ hasDemoData });
+      const frozenTime = hasDemoData ? DEMO_TIME : undefined;
+      const servers = await startServers({ hasDemoData, frozenTime });
       await provide(servers);
       await servers.stop();
     },
@@ -50,7 +51,7 @@ export const test = base.extend<TestFixtures, { hasDemoData: boolean; servers: S
 
   api: async ({ servers, hasDemoData }, provide) => {
     const api = new ApiClient(servers.apiUrl);
-    // The demo data is for tests that only read, and is dated relative to the real day.
+    // The demo data is for tests that only read, so it needs no reset.
     if (!hasDemoData) {
       await api.post('/dev/reset');
       await api.put('/dev/clock', { now: START_TIME });

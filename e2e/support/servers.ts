@@ -10,6 +10,9 @@ import { PREVIEW_DIRECTORY } from './previewBuild';
 
 const POLL_INTERVAL_MS = 200;
 
+/** A Tuesday during opening hours, when the demo data has dogs in care and arrivals due. */
+export const DEMO_TIME = '2027-03-09T11:20:00+09:00';
+
 export interface Servers {
   previewUrl: string;
   apiUrl: string;
