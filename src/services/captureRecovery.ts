@@ -2,12 +2,17 @@
 // and the next launch restores it together with the camera's result.
 import { z } from 'zod';
 
-import { reduceDraft, type UploadDraft } from '@/domain/uploadDraft';
+import type { UploadDraft } from '@/domain/uploadDraft';
 
 import { takePendingFiles, type PickedFile } from './mediaPicker';
 import { StoredItem, type StorageFormat } from './storedItem';
 
 type Draft = UploadDraft<PickedFile>;
+
+export interface InterruptedCapture {
+  draft: Draft;
+  capturedFiles: PickedFile[];
+}
 
 const STORAGE_FORMAT: StorageFormat = {
   version: 1,
@@ -41,12 +46,15 @@ export async function hasInterruptedCapture(userId: string): Promise<boolean> {
   return (await createStoredDraft(userId).read()) !== undefined;
 }
 
-/** Returns the draft of an interrupted capture, with the captured file added. It does so once. */
-export async function takeInterruptedDraft(userId: string): Promise<Draft | undefined> {
+/** Returns an interrupted capture and deletes it from storage. */
+export async function takeInterruptedCapture(
+  userId: string,
+): Promise<InterruptedCapture | undefined> {
   const storedDraft = createStoredDraft(userId);
   const draft = await storedDraft.read();
   if (!draft) return undefined;
-  const files = await takePendingFiles().catch(() => []);
-  await storedDraft.remove();
-  return reduceDraft(draft, { type: 'addFiles', files });
+  const capturedFiles = await takePendingFiles().catch(() => []);
+  // The picker returns its result only once, so a storage failure must not discard it.
+  await storedDraft.remove().catch(() => undefined);
+  return { draft, capturedFiles };
 }

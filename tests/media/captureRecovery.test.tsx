@@ -25,6 +25,10 @@ function launchApp(url: string) {
   return renderRoute(url, { user: buildUser({ role: 'staff' }) });
 }
 
+function storeInterruptedDraft() {
+  return AsyncStorage.setItem('uploadDraft:user-1', JSON.stringify(version1.uploadDraft));
+}
+
 async function takeFirstPhoto() {
   jest.mocked(launchCameraAsync).mockResolvedValue(buildCameraResult('file:///camera/1.jpg'));
   await pressButton('Take a photo');
@@ -52,12 +56,35 @@ test('a launch after a kill during capture restores the tagged selection and the
 });
 
 test('a draft stored in version 1 is restored when the camera left no result', async () => {
-  await AsyncStorage.setItem('uploadDraft:user-1', JSON.stringify(version1.uploadDraft));
+  await storeInterruptedDraft();
   jest.mocked(getPendingResultAsync).mockResolvedValue(null);
 
   await launchApp('/');
 
   expect(await screen.findByRole('checkbox', { name: /^Photo 1,.*Bori/ })).toBeOnTheScreen();
+});
+
+test('a recovered shot is kept when the stored draft cannot be deleted', async () => {
+  await storeInterruptedDraft();
+  jest.mocked(getPendingResultAsync).mockResolvedValue(buildCameraResult('file:///camera/2.jpg'));
+  jest.mocked(AsyncStorage.removeItem).mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await launchApp('/');
+
+  expect(await screen.findByRole('checkbox', { name: /^Photo 2,/ })).toBeOnTheScreen();
+});
+
+test('a recovered video over the length limit is refused', async () => {
+  await storeInterruptedDraft();
+  const video = { uri: 'file:///camera/2.mp4', width: 400, height: 300, duration: 90_000 };
+  jest
+    .mocked(getPendingResultAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ ...video, type: 'video' }] });
+
+  await launchApp('/');
+
+  expect(await screen.findByText('Videos can be up to 60 seconds long.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send 1' })).toBeOnTheScreen();
 });
 
 test('a completed capture leaves no stored draft', async () => {

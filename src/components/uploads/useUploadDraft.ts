@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { MediaType } from 'expo-image-picker';
-import { useEffect, useReducer } from 'react';
+import { useEffect, useEffectEvent, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { pickFilesWithPermission } from '@/components/images/pickFilesWithPermission';
@@ -9,7 +9,11 @@ import { useAdapters } from '@/device/AdapterContext';
 import { createDraft, reduceDraft } from '@/domain/uploadDraft';
 import { useCurrentUser } from '@/hooks/currentUser';
 import { useUploadTargets } from '@/hooks/media';
-import { runRecoverableCapture, takeInterruptedDraft } from '@/services/captureRecovery';
+import {
+  runRecoverableCapture,
+  takeInterruptedCapture,
+  type InterruptedCapture,
+} from '@/services/captureRecovery';
 import { MAX_VIDEO_DURATION_SEC, type PickedFile, type PickRequest } from '@/services/mediaPicker';
 import { getUploadQueue, type TaggedFile } from '@/services/uploadQueue';
 
@@ -27,9 +31,21 @@ export function useUploadDraft(initialDogId: string | undefined, onQueued: () =>
     createDraft<PickedFile>(initialDogId ? [initialDogId] : []),
   );
 
+  function addFiles(pickedFiles: PickedFile[]) {
+    if (pickedFiles.some(({ isTooLong }) => isTooLong)) {
+      showToast(t('errors.video_too_long', { maxDurationSec: MAX_VIDEO_DURATION_SEC }), 'error');
+    }
+    dispatch({ type: 'addFiles', files: pickedFiles.filter(({ isTooLong }) => !isTooLong) });
+  }
+
+  const restoreCapture = useEffectEvent((capture: InterruptedCapture) => {
+    dispatch({ type: 'restore', draft: capture.draft });
+    addFiles(capture.capturedFiles);
+  });
+
   useEffect(() => {
-    takeInterruptedDraft(userId)
-      .then((storedDraft) => storedDraft && dispatch({ type: 'restore', draft: storedDraft }))
+    takeInterruptedCapture(userId)
+      .then((capture) => capture && restoreCapture(capture))
       .catch(adapters.crashReporter.recordError);
   }, [userId, adapters]);
 
@@ -56,10 +72,7 @@ export function useUploadDraft(initialDogId: string | undefined, onQueued: () =>
     const pickedFiles = await (source === 'camera'
       ? runRecoverableCapture(userId, draft, openPicker)
       : openPicker());
-    if (pickedFiles.some(({ isTooLong }) => isTooLong)) {
-      showToast(t('errors.video_too_long', { maxDurationSec: MAX_VIDEO_DURATION_SEC }), 'error');
-    }
-    dispatch({ type: 'addFiles', files: pickedFiles.filter(({ isTooLong }) => !isTooLong) });
+    addFiles(pickedFiles);
   }
 
   function send() {
