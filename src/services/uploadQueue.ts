@@ -12,11 +12,11 @@ import { createIdempotencyHeaders } from '@/network/idempotency';
 import { sendMultipart } from '@/network/multipart';
 import { getSession } from '@/stores/sessionStore';
 
+import { BackoffTimer } from './backoffTimer';
 import { getFileName, prepareUpload, type PickedFile } from './mediaPicker';
 import { StoredItem, type StorageFormat } from './storedItem';
 
 const REFUSAL_STATUSES = [403, 404, 409, 413, 422];
-const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 export interface TaggedDog {
@@ -77,12 +77,11 @@ function toFailure(error: unknown): NonNullable<QueuedUpload['failure']> {
 /** The queue of one user, from sign-in until the session ends. */
 export class UploadQueue {
   private readonly storedUploads: StoredItem<QueuedUpload[]>;
-  private loading?: Promise<void>;
+  private loadPromise?: Promise<void>;
+  private readonly retryTimer = new BackoffTimer(MAX_RETRY_DELAY_MS);
   private isStopped = false;
   private isSending = false;
   private controller?: AbortController;
-  private retryDelayMs = MIN_RETRY_DELAY_MS;
-  private retryTimeoutId?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly userId: string,
@@ -96,26 +95,27 @@ export class UploadQueue {
   async enqueue(files: TaggedFile[]): Promise<void> {
     await this.load();
     const batchId = randomUUID();
-    const added = files.map(({ uri: _uri, ...file }) => ({ ...file, batchId }));
+    const newUploads = files.map(({ uri: _uri, ...file }) => ({ ...file, batchId }));
     try {
       for (const file of files)
         await this.adapters.uploadFileStore.save(getFileName(file), file.uri);
       if (uploadQueueStore.getState().uploads.length === 0) this.setState({ sentCount: 0 });
-      await this.updateUploads((uploads) => [...uploads, ...added]);
+      await this.updateUploads((uploads) => [...uploads, ...newUploads]);
     } catch (error) {
-      await this.remove(added);
+      await this.remove(newUploads);
       throw error;
     }
     void this.resume();
   }
 
-  /** Cancels `removed` and deletes their files. */
-  async remove(removed: Pick<QueuedUpload, 'id' | 'mimeType'>[]): Promise<void> {
-    const ids = new Set<string | undefined>(removed.map(({ id }) => id));
+  /** Cancels `removedUploads` and deletes their files. */
+  async remove(removedUploads: Pick<QueuedUpload, 'id' | 'mimeType'>[]): Promise<void> {
+    const ids = new Set<string | undefined>(removedUploads.map(({ id }) => id));
     if (ids.has(uploadQueueStore.getState().active?.id)) this.controller?.abort();
     await this.updateUploads((uploads) => uploads.filter(({ id }) => !ids.has(id)));
     if (this.isStopped) return;
-    for (const upload of removed) await this.adapters.uploadFileStore.remove(getFileName(upload));
+    for (const upload of removedUploads)
+      await this.adapters.uploadFileStore.remove(getFileName(upload));
   }
 
   /** Sends failed uploads again, each for the dogs that `selectDogs` returns. */
@@ -137,17 +137,16 @@ export class UploadQueue {
   async resume(): Promise<void> {
     if (this.isSending) return;
     this.isSending = true;
-    clearTimeout(this.retryTimeoutId);
+    this.retryTimer.cancel();
     const { sentCount } = uploadQueueStore.getState();
     try {
       await this.load();
       for (let upload = this.getNextUpload(); upload; upload = this.getNextUpload()) {
         await this.attempt(upload);
-        this.retryDelayMs = MIN_RETRY_DELAY_MS;
+        this.retryTimer.resetDelay();
       }
     } catch {
-      if (!this.isStopped) this.retryTimeoutId = setTimeout(() => this.resume(), this.retryDelayMs);
-      this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      if (!this.isStopped) this.retryTimer.schedule(() => this.resume());
     } finally {
       this.isSending = false;
       this.setState({ active: null });
@@ -160,7 +159,7 @@ export class UploadQueue {
     this.setState(uploadQueueStore.getInitialState());
     this.isStopped = true;
     this.controller?.abort();
-    clearTimeout(this.retryTimeoutId);
+    this.retryTimer.cancel();
   }
 
   async discard(): Promise<void> {
@@ -174,9 +173,11 @@ export class UploadQueue {
   }
 
   private async load(): Promise<void> {
-    this.loading ??= this.storedUploads.read().then((uploads = []) => this.setState({ uploads }));
-    await this.loading.catch((error: unknown) => {
-      this.loading = undefined;
+    this.loadPromise ??= this.storedUploads
+      .read()
+      .then((uploads = []) => this.setState({ uploads }));
+    await this.loadPromise.catch((error: unknown) => {
+      this.loadPromise = undefined;
       throw error;
     });
   }

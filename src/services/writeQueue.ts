@@ -9,10 +9,10 @@ import { ApiError, hasErrorStatus } from '@/network/apiError';
 import { createIdempotencyHeaders, type IdempotencyHeaders } from '@/network/idempotency';
 import { getSession } from '@/stores/sessionStore';
 
+import { BackoffTimer } from './backoffTimer';
 import { StoredItem, type StorageFormat } from './storedItem';
 
 const REFUSAL_STATUSES = [403, 404, 409, 422];
-const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Keeps the stored queue under Android's limit of 2 MB for an AsyncStorage entry. */
@@ -68,10 +68,9 @@ function removePendingWrite(writeId: string): void {
 /** The queue of one user, from sign-in until the session ends. */
 class WriteQueue {
   private readonly storedQueue: StoredItem<StoredQueue>;
+  private readonly retryTimer = new BackoffTimer(MAX_RETRY_DELAY_MS);
   private isStopped = false;
   private isFlushing = false;
-  private retryDelayMs = MIN_RETRY_DELAY_MS;
-  private retryTimeoutId?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly userId: string,
@@ -101,16 +100,16 @@ class WriteQueue {
   async flush(): Promise<void> {
     if (this.isFlushing) return;
     this.isFlushing = true;
-    clearTimeout(this.retryTimeoutId);
+    this.retryTimer.cancel();
     try {
       await this.load();
       for (let write = this.getNextWrite(); write; write = this.getNextWrite()) {
         await this.save();
         if (write === this.getNextWrite()) await this.send(write);
       }
-      this.retryDelayMs = MIN_RETRY_DELAY_MS;
+      this.retryTimer.resetDelay();
     } catch {
-      this.scheduleRetry();
+      if (!this.isStopped) this.retryTimer.schedule(() => this.flush());
     } finally {
       this.isFlushing = false;
     }
@@ -125,7 +124,7 @@ class WriteQueue {
   stop(): void {
     if (this.isStopped) return;
     this.isStopped = true;
-    clearTimeout(this.retryTimeoutId);
+    this.retryTimer.cancel();
     writeQueueStore.setState(writeQueueStore.getInitialState());
   }
 
@@ -170,12 +169,6 @@ class WriteQueue {
     writeQueueStore.setState(({ refusedWrites }) => ({
       refusedWrites: [...refusedWrites, { ...write, error: { code, status, details } }],
     }));
-  }
-
-  private scheduleRetry(): void {
-    if (this.isStopped) return;
-    this.retryTimeoutId = setTimeout(() => this.flush(), this.retryDelayMs);
-    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }
 }
 
