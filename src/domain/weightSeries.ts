@@ -1,7 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { DiaryEntry } from './diaryEntries';
 import { addCalendarMonths, toVenueDate } from './venueTime';
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const WEIGHT_STEPS_KG = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50];
 const MAX_WEIGHT_INTERVAL_COUNT = 4;
 const MAX_DATE_TICK_COUNT = 4;
@@ -23,7 +24,7 @@ export function buildWeightSeries(
   const points: WeightPoint[] = [];
   for (const { date, valueKg } of entries) {
     if (valueKg === null || date < firstDate || date === points.at(-1)?.date) continue;
-    points.push({ date, dayNumber: Date.parse(date) / MS_PER_DAY, weightKg: valueKg });
+    points.push({ date, dayNumber: Date.parse(date) / millisecondsInDay, weightKg: valueKg });
   }
   return points.reverse();
 }
@@ -48,6 +49,6 @@ export function calculateDateTicks(points: readonly WeightPoint[]) {
   const intervalCount = Math.min(dayCount, MAX_DATE_TICK_COUNT - 1);
   return Array.from({ length: intervalCount + 1 }, (_, index) => {
     const dayNumber = firstDayNumber + Math.round((dayCount * index) / (intervalCount || 1));
-    return { dayNumber, date: toVenueDate(new Date(dayNumber * MS_PER_DAY)) };
+    return { dayNumber, date: toVenueDate(new Date(dayNumber * millisecondsInDay)) };
   });
 }

@@ -86,19 +86,15 @@ export function useRequestBooking(isForCustomer: boolean, options?: ActionOption
   );
 }
 
-export function useConfirmBooking(options?: ActionOptions) {
-  return useBookingMutation(
-    ({ bookingId, ...body }: ForBooking<EstimateAdjustment>, headers) =>
-      confirmBooking({ path: { booking_id: bookingId }, body, headers }),
-    options,
+export function useConfirmBooking() {
+  return useBookingMutation(({ bookingId, ...body }: ForBooking<EstimateAdjustment>, headers) =>
+    confirmBooking({ path: { booking_id: bookingId }, body, headers }),
   );
 }
 
-export function useRejectBooking(options?: ActionOptions) {
-  return useBookingMutation(
-    ({ bookingId, ...body }: ForBooking<RejectionRequest>, headers) =>
-      rejectBooking({ path: { booking_id: bookingId }, body, headers }),
-    options,
+export function useRejectBooking() {
+  return useBookingMutation(({ bookingId, ...body }: ForBooking<RejectionRequest>, headers) =>
+    rejectBooking({ path: { booking_id: bookingId }, body, headers }),
   );
 }
 
@@ -150,11 +146,9 @@ export function useConfirmBookingGroup() {
   );
 }
 
-export function useRejectBookingGroup(options?: ActionOptions) {
-  return useBookingMutation(
-    ({ groupId, ...body }: ForGroup<RejectionRequest>, headers) =>
-      rejectBookingGroup({ path: { group_id: groupId }, body, headers }),
-    options,
+export function useRejectBookingGroup() {
+  return useBookingMutation(({ groupId, ...body }: ForGroup<RejectionRequest>, headers) =>
+    rejectBookingGroup({ path: { group_id: groupId }, body, headers }),
   );
 }
 

@@ -16,11 +16,11 @@ import {
   type StayMedicineFields,
 } from '@/network/generated';
 
+import { staffBoardKeys } from './staffBoard';
 import { useApiMutation } from './useApiMutation';
 
 /** Somebody else may give a dose while the list is open. */
 const DOSE_REFETCH_INTERVAL_MS = 60_000;
-const STAFF_BOARD_KEY = ['bookings', 'board'];
 
 export const careKeys = {
   all: ['care'] as const,
@@ -43,7 +43,7 @@ export function useSaveCareSheet(dogId: string) {
     mutationFn: async (body: CareSheetFields, { headers }) =>
       (await saveCareSheet({ path: { dog_id: dogId }, body, headers })).data,
     onSuccess: (careSheet) => queryClient.setQueryData(careKeys.sheet(dogId), careSheet),
-    invalidates: [careKeys.all, STAFF_BOARD_KEY],
+    invalidates: [careKeys.all, staffBoardKeys.all],
   });
 }
 
@@ -63,7 +63,7 @@ export function useReplaceStayMedicines(bookingId: string) {
       return (await replaceStayMedicines({ path, body: { items }, headers })).data;
     },
     onSuccess: (care) => queryClient.setQueryData(careKeys.booking(bookingId), care),
-    invalidates: [careKeys.venueDoses, STAFF_BOARD_KEY],
+    invalidates: [careKeys.venueDoses, staffBoardKeys.all],
     isErrorHandled: (error) => hasErrorCode(error, 'time_outside_stay'),
   });
 }
@@ -89,7 +89,7 @@ export function useDoseRecords(dogId: string, date: string) {
 export function useRefetchDoses() {
   const queryClient = useQueryClient();
   return function refetchDoses() {
-    void queryClient.invalidateQueries({ queryKey: STAFF_BOARD_KEY });
+    void queryClient.invalidateQueries({ queryKey: staffBoardKeys.all });
     return queryClient.invalidateQueries({ queryKey: careKeys.all });
   };
 }

@@ -10,6 +10,7 @@ import {
   type CareLogValues,
 } from '@/network/generated';
 
+import { staffBoardKeys } from './staffBoard';
 import { useApiMutation } from './useApiMutation';
 import { useCursorList, type CursorList } from './useCursorList';
 
@@ -19,7 +20,7 @@ export const careLogKeys = {
   roster: (date: string) => ['careLogs', 'roster', date] as const,
 };
 
-const CARE_LOG_DEPENDENT_KEYS = [careLogKeys.all, ['bookings', 'board']];
+const CARE_LOG_DEPENDENT_KEYS = [careLogKeys.all, staffBoardKeys.all];
 
 export function useCareLogList(dogId: string): CursorList<CareLog> {
   return useCursorList({

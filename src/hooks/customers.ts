@@ -20,16 +20,16 @@ import { useCursorList } from './useCursorList';
 
 export const customerKeys = {
   all: ['customers'] as const,
-  list: (search: string) => ['customers', 'list', search] as const,
+  list: (searchText: string) => ['customers', 'list', searchText] as const,
   detail: (customerId?: string | null) => ['customers', 'detail', customerId] as const,
 };
 
 const invalidates = [customerKeys.all];
 
-export function useCustomerList(search: string) {
+export function useCustomerList(searchText: string) {
   return useCursorList({
-    queryKey: customerKeys.list(search),
-    fetchPage: (cursor) => listCustomers({ query: { search, cursor } }),
+    queryKey: customerKeys.list(searchText),
+    fetchPage: (cursor) => listCustomers({ query: { search: searchText, cursor } }),
     placeholderData: keepPreviousData,
   });
 }

@@ -14,7 +14,7 @@ import {
 } from '@/network/generated';
 import { persistentQueryOptions } from '@/query/persistence';
 
-import { useApiMutation } from './useApiMutation';
+import { ALL_QUERY_KEYS, useApiMutation } from './useApiMutation';
 
 export const dogKeys = {
   all: ['dogs'] as const,
@@ -56,7 +56,7 @@ export function useDog(dogId: string) {
 }
 
 /** A dog is embedded in most other resources, so a change refetches every query. */
-const ALL_QUERY_KEYS = [[]];
+const DOG_DEPENDENT_KEYS = ALL_QUERY_KEYS;
 
 function useStoreDog() {
   const queryClient = useQueryClient();
@@ -70,7 +70,7 @@ export function useCreateDog() {
     mutationFn: async (body: DogCreate, { headers }) =>
       toRealDog((await createDog({ body, headers })).data),
     onSuccess: useStoreDog(),
-    invalidates: ALL_QUERY_KEYS,
+    invalidates: DOG_DEPENDENT_KEYS,
   });
 }
 
@@ -79,13 +79,13 @@ export function useUpdateDog(dogId: string) {
     mutationFn: async (body: DogUpdate, { headers }) =>
       toRealDog((await updateDog({ path: { dog_id: dogId }, body, headers })).data),
     onSuccess: useStoreDog(),
-    invalidates: ALL_QUERY_KEYS,
+    invalidates: DOG_DEPENDENT_KEYS,
   });
 }
 
 export function useDeleteDog(dogId: string) {
   return useApiMutation({
     mutationFn: (_: void, { headers }) => deleteDog({ path: { dog_id: dogId }, headers }),
-    invalidates: ALL_QUERY_KEYS,
+    invalidates: DOG_DEPENDENT_KEYS,
   });
 }

@@ -9,7 +9,7 @@ import {
   revokeInvite,
 } from '@/network/generated';
 
-import { useApiMutation } from './useApiMutation';
+import { ALL_QUERY_KEYS, useApiMutation } from './useApiMutation';
 
 export const familyKeys = {
   all: ['family'] as const,
@@ -17,7 +17,7 @@ export const familyKeys = {
 };
 
 /** Membership decides which dogs, bookings, diaries and reminders a user has. */
-const EVERY_QUERY_KEY = [] as const;
+const MEMBERSHIP_DEPENDENT_KEYS = ALL_QUERY_KEYS;
 
 export function useDogFamily(dogId: string) {
   return useQuery({
@@ -46,7 +46,7 @@ export function useAcceptInvite() {
     mutationFn: async (code: string, { headers }) =>
       (await acceptInvite({ body: { code }, headers })).data,
     isErrorHandled: isClientError,
-    invalidates: [EVERY_QUERY_KEY],
+    invalidates: MEMBERSHIP_DEPENDENT_KEYS,
   });
 }
 
@@ -54,6 +54,6 @@ export function useRemoveMember(dogId: string) {
   return useApiMutation({
     mutationFn: (userId: string, { headers }) =>
       removeDogMember({ path: { dog_id: dogId, user_id: userId }, headers }),
-    invalidates: [EVERY_QUERY_KEY],
+    invalidates: MEMBERSHIP_DEPENDENT_KEYS,
   });
 }

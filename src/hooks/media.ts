@@ -10,6 +10,7 @@ import {
   type MediaItem,
 } from '@/network/generated';
 
+import { bookingKeys } from './bookings';
 import { homeKeys } from './home';
 import { useApiMutation } from './useApiMutation';
 import { useCursorList, type CursorList } from './useCursorList';
@@ -23,10 +24,10 @@ export const mediaKeys = {
   list: (dogId?: string) => ['media', 'list', dogId ?? 'staff'] as const,
   tags: (mediaId: string) => ['media', 'tags', mediaId] as const,
   // Under the bookings, so that a check-in or a check-out refetches it.
-  targets: ['bookings', 'uploadTargets'] as const,
+  targets: [...bookingKeys.all, 'uploadTargets'] as const,
 };
 
-export const MEDIA_DEPENDENT_KEYS = [mediaKeys.all, ['bookings'], homeKeys.all];
+export const MEDIA_DEPENDENT_KEYS = [mediaKeys.all, bookingKeys.all, homeKeys.all];
 
 /** One dog's gallery or, without `dogId`, every upload for staff. Newest first. */
 export function useMediaList(dogId?: string): CursorList<MediaItem> {

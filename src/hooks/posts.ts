@@ -13,7 +13,7 @@ import { useCursorList } from './useCursorList';
 export const postKeys = {
   all: ['posts'] as const,
   lists: ['posts', 'list'] as const,
-  list: (board: api.Board, search: string) => ['posts', 'list', board, search] as const,
+  list: (board: api.Board, searchText: string) => ['posts', 'list', board, searchText] as const,
   detail: (postId: string) => ['posts', 'detail', postId] as const,
   comments: (postId: string) => ['posts', 'comments', postId] as const,
   like: (postId: string) => ['posts', 'like', postId] as const,
@@ -52,10 +52,10 @@ function setCachedLike(queryClient: QueryClient, postId: string, isLiked: boolea
   );
 }
 
-export function usePostList(board: api.Board, search = '') {
+export function usePostList(board: api.Board, searchText = '') {
   return useCursorList({
-    queryKey: postKeys.list(board, search),
-    fetchPage: (cursor) => api.listPosts({ query: { board, search, cursor } }),
+    queryKey: postKeys.list(board, searchText),
+    fetchPage: (cursor) => api.listPosts({ query: { board, search: searchText, cursor } }),
   });
 }
 

@@ -15,6 +15,9 @@ import { createOfflineError, isClientError } from '@/network/apiError';
 import { getErrorMessage } from '@/network/errorMessage';
 import { createIdempotencyHeaders, type IdempotencyHeaders } from '@/network/idempotency';
 
+/** A value for `invalidates`. The empty key is a prefix of every query key. */
+export const ALL_QUERY_KEYS: readonly QueryKey[] = [[]];
+
 export interface ApiMutationOptions<Data, Variables, Context> extends Omit<
   UseMutationOptions<Data, Error, Variables, Context>,
   'mutationFn'

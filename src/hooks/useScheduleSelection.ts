@@ -30,7 +30,9 @@ function includeCurrentTime(options: TimeOption[], date?: string, currentAt?: st
   if (!currentAt || toVenueDate(currentAt) !== date) return options;
   const time = toVenueTime(currentAt);
   if (options.some((option) => option.time === time)) return options;
-  return [...options, { time, isFull: false }].sort((a, b) => a.time.localeCompare(b.time));
+  return [...options, { time, isFull: false }].sort((first, second) =>
+    first.time.localeCompare(second.time),
+  );
 }
 
 /** Loads the times offered on the chosen dates, and resolves `draft` against them. */

@@ -35,12 +35,12 @@ export async function sendMultipart<Data>(
   send: (options: MultipartRequestOptions) => Promise<{ data: Data }>,
   { headers, controller = new AbortController(), onProgress }: UploadOptions = {},
 ): Promise<Data> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
   let hasTimedOut = false;
 
   function restartTimer(): void {
-    clearTimeout(timer);
-    timer = setTimeout(() => {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(() => {
       hasTimedOut = true;
       controller.abort();
     }, PROGRESS_TIMEOUT_MS);
@@ -62,6 +62,6 @@ export async function sendMultipart<Data>(
   } catch (error) {
     throw hasTimedOut ? new ApiError('timeout', null) : error;
   } finally {
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
   }
 }
