@@ -1,13 +1,8 @@
-import { focusManager, onlineManager, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { focusManager, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
-import { showToast } from '@/design/toast';
 import { insertMessage } from '@/domain/chat';
-import { createOfflineError } from '@/network/apiError';
-import { getErrorMessage } from '@/network/errorMessage';
 import {
   getChatThread,
   listChatMessages,
@@ -20,16 +15,7 @@ import {
   type ChatTopic,
 } from '@/network/generated';
 import { queryClient } from '@/query/queryClient';
-import {
-  chatOutboxStore,
-  getThreadKey,
-  removePendingMessage,
-  resendFailedMessages,
-  selectDraft,
-  sendDraft,
-  type MessageContext,
-  type OutboxListeners,
-} from '@/services/chatOutbox';
+import { getThreadKey } from '@/services/chatOutbox';
 import { emitEvent } from '@/services/socket';
 import { getSession } from '@/stores/sessionStore';
 
@@ -108,50 +94,6 @@ export function cacheMessage(message: ChatMessageResponse) {
     });
   }
   return incompleteKeys;
-}
-
-const OUTBOX_LISTENERS: OutboxListeners = {
-  onSent(message) {
-    for (const queryKey of cacheMessage(message)) {
-      // Cancelling first also restarts an initial load, which invalidation alone would keep.
-      void queryClient
-        .cancelQueries({ queryKey }, { revert: false, silent: true })
-        .then(() => queryClient.invalidateQueries({ queryKey }));
-    }
-  },
-  onError: (error) => showToast(getErrorMessage(error), 'error'),
-};
-
-function runIfOnline(action: () => void): boolean {
-  if (onlineManager.isOnline()) action();
-  else OUTBOX_LISTENERS.onError(createOfflineError());
-  return onlineManager.isOnline();
-}
-
-/** Returns false, and keeps the draft, while offline. */
-export function sendChatDraft(context: MessageContext): boolean {
-  return runIfOnline(() => sendDraft(context, OUTBOX_LISTENERS));
-}
-
-export function retryChatMessages(threadId?: string): void {
-  runIfOnline(() => resendFailedMessages(threadId, OUTBOX_LISTENERS));
-}
-
-export function useChatDraft(threadId?: string) {
-  return useStore(chatOutboxStore, (state) => selectDraft(state, threadId));
-}
-
-/** The thread's unacknowledged messages, without those that `messages` shows to have arrived. */
-export function usePendingMessages(threadId?: string, messages: ChatMessageResponse[] = []) {
-  const pendingMessages = useStore(
-    chatOutboxStore,
-    useShallow((state) => state.pendingMessages.filter((item) => item.threadId === threadId)),
-  );
-  const hasArrived = (messageId: string) => messages.some(({ id }) => id === messageId);
-  useEffect(() => {
-    for (const { id } of pendingMessages) if (hasArrived(id)) removePendingMessage(id);
-  });
-  return pendingMessages.filter(({ id }) => !hasArrived(id));
 }
 
 /** While the thread is on screen, loads any missing messages and marks those shown as read. */

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, ChipGroup, IconButton, Row, Text } from '@/components/ui';
 import { CHAT_TOPICS } from '@/domain/chat';
 import { useBooking } from '@/hooks/bookings';
-import { useChatDraft, useChatThread } from '@/hooks/chat';
+import { useChatThread } from '@/hooks/chat';
+import { useChatDraft } from '@/hooks/chatOutbox';
 import { updateDraft } from '@/services/chatOutbox';
 
 import { ChatBookingSummary } from './ChatBookingSummary';

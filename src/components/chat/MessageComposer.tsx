@@ -6,7 +6,7 @@ import { useImageUpload } from '@/components/images/useImageUpload';
 import { FieldError, IconButton, Row, TextField, useBottomInset } from '@/components/ui';
 import { createThemedStyles, shadows, sizes, spacing } from '@/design';
 import { isMessageTooLong, MAX_DRAFT_IMAGE_COUNT, MAX_MESSAGE_LENGTH } from '@/domain/chat';
-import { sendChatDraft, useChatDraft } from '@/hooks/chat';
+import { sendChatDraft, useChatDraft } from '@/hooks/chatOutbox';
 import { updateDraft, type MessageContext } from '@/services/chatOutbox';
 
 import { DraftImages } from './DraftImages';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Button, InlineNote, Row, Stack, Text, UserAvatar } from '@/components/ui';
 import { sizes, spacing } from '@/design';
-import { retryChatMessages } from '@/hooks/chat';
+import { retryChatMessages } from '@/hooks/chatOutbox';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { StoredImage } from '@/network/generated';
 import { returnMessageToDraft } from '@/services/chatOutbox';
