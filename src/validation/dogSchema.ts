@@ -5,9 +5,11 @@ import type { StoredImage } from '@/network/generated';
 
 import { pastDateField, weightField } from './diaryFields';
 
+export const dogNameSchema = z.string().trim().min(1).max(20);
+
 export const dogSchema = z.object({
   photo: z.custom<StoredImage | null>(),
-  name: z.string().trim().min(1).max(20),
+  name: dogNameSchema,
   breed: z.string().min(1),
   weightKg: weightField,
   birthDate: pastDateField.nullable(),

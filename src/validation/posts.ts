@@ -29,7 +29,9 @@ export const createPostSchema = ({ requiresDog }: { requiresDog: boolean }) =>
     })
     .transform(({ images, ...post }) => ({ ...post, imageKeys: images.map(({ key }) => key) }));
 
-export const commentSchema = z.object({ body: z.string().trim().min(1).max(MAX_COMMENT_LENGTH) });
+export const commentFormSchema = z.object({
+  body: z.string().trim().min(1).max(MAX_COMMENT_LENGTH),
+});
 
 /** Yields the reason's code or, for `other`, the reporter's own words. */
 export const reportSchema = z

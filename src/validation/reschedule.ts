@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { createNumberField } from './fields';
+import { amountKrwSchema } from './pricing';
 
 export const rescheduleSchema = z.object({
-  estimateKrw: createNumberField(z.number().int().min(0).max(10_000_000)),
+  estimateKrw: createNumberField(amountKrwSchema),
   reason: z.string().trim().max(200),
 });

@@ -7,7 +7,7 @@ export type SignInMethod = 'phone' | 'email';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-// These only catch obvious slips before a request; the server normalizes and validates in full.
+// These only reject clearly malformed input; the server normalizes and validates in full.
 export const IDENTIFIER_SCHEMAS = {
   phone: z.object({
     identifier: z

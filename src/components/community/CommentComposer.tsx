@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { FormTextField, IconButton, Row, useDiscardGuard } from '@/components/ui';
 import { sizes } from '@/design';
 import { useCreateComment } from '@/hooks/comments';
-import { commentSchema } from '@/validation/posts';
+import { commentFormSchema } from '@/validation/posts';
 
 import { SuspensionNotice } from './SuspensionNotice';
 
@@ -20,7 +20,7 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps) {
   const { t } = useTranslation('community');
   const createComment = useCreateComment(postId);
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(commentSchema),
+    resolver: zodResolver(commentFormSchema),
     defaultValues: { body: '' },
   });
   const hasDraft = useWatch({ control, name: 'body' }).trim() !== '';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormTextField, Sheet } from '@/components/ui';
 import { useUpdateComment } from '@/hooks/comments';
 import type { CommentResponse } from '@/network/generated';
-import { commentSchema } from '@/validation/posts';
+import { commentFormSchema } from '@/validation/posts';
 
 interface CommentEditSheetProps {
   comment: CommentResponse;
@@ -16,7 +16,7 @@ export function CommentEditSheet({ comment, onClose }: CommentEditSheetProps) {
   const { t } = useTranslation(['community', 'common']);
   const updateComment = useUpdateComment(comment.postId, comment.id);
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(commentSchema),
+    resolver: zodResolver(commentFormSchema),
     defaultValues: { body: comment.body },
   });
   return (

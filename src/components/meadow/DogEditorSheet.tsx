@@ -9,7 +9,7 @@ import { DEFAULT_APPEARANCE } from '@/components/illustrations';
 import { Button, FormTextField, Sheet } from '@/components/ui';
 import { getServerTime, submitMeadowWrite, type MeadowState } from '@/hooks/meadow';
 import type { MeadowDog } from '@/network/generated';
-import { virtualDogNameSchema } from '@/validation/meadow';
+import { dogNameSchema } from '@/validation/dogSchema';
 
 import { AppearancePicker } from './AppearancePicker';
 import { DeleteVirtualDogButton } from './DeleteVirtualDogButton';
@@ -27,7 +27,7 @@ export function DogEditorSheet({ meadow, dog, onClose, onSaved }: DogEditorSheet
   const [appearance, setAppearance] = useState(dog?.appearance ?? DEFAULT_APPEARANCE);
   const hasName = !dog || dog.isVirtual;
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ name: virtualDogNameSchema.optional() })),
+    resolver: zodResolver(z.object({ name: dogNameSchema.optional() })),
     defaultValues: { name: hasName ? (dog?.name ?? '') : undefined },
   });
 
