@@ -2,6 +2,7 @@ import { differenceInMinutes } from 'date-fns';
 
 import type { BoardBooking, BookingStatus, PendingRequest, StaffBoard } from '@/network/generated';
 
+import { isStayService } from './bookingSchedule';
 import { countCalendarDays, toVenueDate } from './venueTime';
 
 export const BOARD_FILTERS = ['all', 'requests', 'arriving', 'inCare', 'done'] as const;
@@ -23,12 +24,10 @@ const LATE_ARRIVAL_MIN = 15;
 
 const STATUS_ORDER: BookingStatus[] = ['requested', 'confirmed', 'checked_in', 'completed'];
 
-export function isStay({ service }: Pick<BoardBooking, 'service'>): boolean {
-  return service === 'daycare' || service === 'hotel';
-}
-
 export function isCheckOutDue(booking: BoardBooking, now: Date): boolean {
-  return !isStay(booking) || differenceInMinutes(booking.endAt, now) <= CHECK_OUT_LEAD_MIN;
+  return (
+    !isStayService(booking.service) || differenceInMinutes(booking.endAt, now) <= CHECK_OUT_LEAD_MIN
+  );
 }
 
 export function isArrivalLate({ status, startAt }: BoardBooking, now: Date): boolean {

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, confirmDeletion } from '@/components/ui';
@@ -6,23 +5,28 @@ import { showToast } from '@/design';
 import { useDeleteDog } from '@/hooks/dogs';
 import type { DogResponse } from '@/network/generated';
 
-export function DeleteDogButton({ dog, onDeleted }: { dog: DogResponse; onDeleted: () => void }) {
+interface DeleteDogButtonProps {
+  dog: Pick<DogResponse, 'id' | 'name'>;
+  /** The confirmation's text, which says what is deleted with the dog. */
+  message: string;
+  onDeleted: () => void;
+}
+
+export function DeleteDogButton({ dog, message, onDeleted }: DeleteDogButtonProps) {
   const { t } = useTranslation('dogs');
-  const router = useRouter();
   const deletion = useDeleteDog(dog.id);
 
-  function leaveDeletedDog() {
+  function finishDeletion() {
     showToast(t('deletion.done', { name: dog.name }));
     onDeleted();
-    router.dismissTo(dog.role ? '/dogs' : '/staff');
   }
 
   async function requestDeletion() {
     const isConfirmed = await confirmDeletion({
       title: t('deletion.title', { name: dog.name }),
-      message: t('deletion.message'),
+      message,
     });
-    if (isConfirmed) deletion.mutate(undefined, { onSuccess: leaveDeletedDog });
+    if (isConfirmed) deletion.mutate(undefined, { onSuccess: finishDeletion });
   }
 
   return (

@@ -1,21 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRouter } from 'expo-router';
 import { useForm, useWatch, type DefaultValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DEFAULT_APPEARANCE } from '@/components/illustrations';
 import { useImageUpload } from '@/components/images/useImageUpload';
 import { NavigationHeader } from '@/components/navigation';
 import { Button, FormScreen, useDiscardGuard } from '@/components/ui';
 import { showToast } from '@/design';
 import { useBreedList } from '@/hooks/breeds';
-import type { DogAppearance, DogCreate, DogResponse } from '@/network/generated';
+import type { DogCreate, DogResponse } from '@/network/generated';
 import { dogSchema, type DogFormInput, type DogFormOutput } from '@/validation/dogSchema';
 import { applyFieldErrors } from '@/validation/fieldErrors';
 
 import { DeleteDogButton } from './DeleteDogButton';
 import { DogFields } from './DogFields';
 import { DogPhotoInput } from './DogPhotoInput';
-
-const DEFAULT_APPEARANCE: DogAppearance = { coat: 'apricot', ears: 'drop' };
 
 function buildDefaultValues(dog?: DogResponse): DefaultValues<DogFormInput> {
   return {
@@ -39,7 +39,8 @@ interface DogFormProps {
 }
 
 export function DogForm({ title, dog, onSubmit, onSaved }: DogFormProps) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'dogs']);
+  const router = useRouter();
   const form = useForm<DogFormInput, unknown, DogFormOutput>({
     resolver: zodResolver(dogSchema),
     defaultValues: buildDefaultValues(dog),
@@ -63,6 +64,11 @@ export function DogForm({ title, dog, onSubmit, onSaved }: DogFormProps) {
     }
   }
 
+  function leaveDeletedDog() {
+    releaseGuard();
+    router.dismissTo(dog?.role ? '/dogs' : '/staff');
+  }
+
   return (
     <FormScreen
       header={<NavigationHeader title={title} />}
@@ -84,7 +90,13 @@ export function DogForm({ title, dog, onSubmit, onSaved }: DogFormProps) {
         upload={upload}
       />
       <DogFields control={control} />
-      {dog && <DeleteDogButton dog={dog} onDeleted={releaseGuard} />}
+      {dog && (
+        <DeleteDogButton
+          dog={dog}
+          message={t('dogs:deletion.message')}
+          onDeleted={leaveDeletedDog}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { DeleteDogButton } from '@/components/dogs/DeleteDogButton';
 import { DEFAULT_APPEARANCE } from '@/components/illustrations';
 import { Button, FormTextField, Sheet } from '@/components/ui';
 import { getServerTime, submitMeadowWrite, type MeadowState } from '@/hooks/meadow';
@@ -12,7 +13,6 @@ import type { MeadowDog } from '@/network/generated';
 import { dogNameSchema } from '@/validation/dogSchema';
 
 import { AppearancePicker } from './AppearancePicker';
-import { DeleteVirtualDogButton } from './DeleteVirtualDogButton';
 
 interface DogEditorSheetProps {
   meadow: MeadowState;
@@ -67,7 +67,9 @@ export function DogEditorSheet({ meadow, dog, onClose, onSaved }: DogEditorSheet
           onSubmitEditing={() => save()}
         />
       )}
-      {dog?.isVirtual && <DeleteVirtualDogButton dog={dog} onDeleted={onClose} />}
+      {dog?.isVirtual && (
+        <DeleteDogButton dog={dog} message={t('editor.deletionMessage')} onDeleted={onClose} />
+      )}
     </Sheet>
   );
 }

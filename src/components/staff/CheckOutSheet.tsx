@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Notice, playHaptic, Row, Sheet, showToast, Text } from '@/components/ui';
-import { isStay } from '@/domain/staffBoard';
+import { isStayService } from '@/domain/bookingSchedule';
 import { toVenueDate } from '@/domain/venueTime';
 import { useCheckOutBooking } from '@/hooks/bookingActions';
 import { useStaffBoard } from '@/hooks/staffBoard';
@@ -28,7 +28,7 @@ export function CheckOutSheet({ booking, onClose }: CheckOutSheetProps) {
   const pendingUploadCount = usePendingUploadCount(dogId);
   const boardBooking = useStaffBoard(today).data?.items.find(({ id }) => id === booking.id);
   const nextDoseTime = boardBooking?.nextDoseTime;
-  const lacksCareLog = isStay(booking) && boardBooking?.hasCareLog === false;
+  const lacksCareLog = isStayService(booking.service) && boardBooking?.hasCareLog === false;
 
   function handleCheckedOut() {
     onClose();

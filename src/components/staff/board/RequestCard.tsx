@@ -16,7 +16,7 @@ import {
   Touchable,
 } from '@/components/ui';
 import { useIsLargeText } from '@/design';
-import { isStay } from '@/domain/staffBoard';
+import { isStayService } from '@/domain/bookingSchedule';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { BoardBooking } from '@/network/generated';
 
@@ -47,7 +47,7 @@ export function RequestCard({ booking, bookings, onReject }: RequestCardProps) {
     : t('actions.confirm');
   const details = [
     t(`common:services.${booking.service}`),
-    isGroup || isStay(booking)
+    isGroup || isStayService(booking.service)
       ? formatDateRange(booking.startAt, (bookings.at(-1) ?? booking).endAt)
       : formatDateTime(booking.startAt),
     formatKrw(bookings.reduce((totalKrw, { estimateKrw }) => totalKrw + estimateKrw, 0)),

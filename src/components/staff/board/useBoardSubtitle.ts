@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useBookingFormatters } from '@/components/bookings/useBookingFormatters';
-import { getStayPosition, isArrivalLate, isStay } from '@/domain/staffBoard';
+import { isStayService } from '@/domain/bookingSchedule';
+import { getStayPosition, isArrivalLate } from '@/domain/staffBoard';
 import { toVenueDate } from '@/domain/venueTime';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { BoardBooking } from '@/network/generated';
@@ -45,7 +46,7 @@ export function useBoardSubtitle(booking: BoardBooking, date: string, now: Date)
     describeSchedule(),
     isToday && nextDoseTime && t('board.medicine', { time: nextDoseTime }),
     isInCare && hasAllergies && t('board.allergies'),
-    isInCare && isStay(booking) && !booking.hasMedia && t('board.noPhoto'),
+    isInCare && isStayService(booking.service) && !booking.hasMedia && t('board.noPhoto'),
   ]
     .filter(Boolean)
     .join(' · ');
