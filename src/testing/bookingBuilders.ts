@@ -1,24 +1,16 @@
 import type {
   BookingDetail,
   BookingEstimate,
-  DogSummary,
   Estimate,
   MonthAvailability,
   SlotList,
 } from '@/network/generated';
 
+import { buildDogSummary } from './builders';
+
 const HALF_HOUR_MS = 30 * 60 * 1000;
 
-export const BOOKED_DOG: DogSummary = {
-  id: 'dog-1',
-  name: 'Bori',
-  breed: 'mixed',
-  weightKg: 8.2,
-  sizeClass: 'M',
-  photoUrl: null,
-  appearance: { coat: 'apricot', ears: 'drop' },
-  isVirtual: false,
-};
+export const BOOKED_DOG = buildDogSummary();
 
 /** Two days of daycare at 30,000 KRW. */
 export const DAYCARE_ESTIMATE: Estimate = {

@@ -1,4 +1,4 @@
-import type { UserResponse } from '@/network/generated';
+import type { DogSummary, UserResponse } from '@/network/generated';
 
 export function buildUser(overrides: Partial<UserResponse> = {}): UserResponse {
   return {
@@ -21,4 +21,18 @@ export function buildUser(overrides: Partial<UserResponse> = {}): UserResponse {
 
 export function buildSession(userId = 'user-1') {
   return { userId, accessToken: 'access-token', refreshToken: 'refresh-token' };
+}
+
+export function buildDogSummary(overrides: Partial<DogSummary> = {}): DogSummary {
+  return {
+    id: 'dog-1',
+    name: 'Bori',
+    breed: 'mixed',
+    weightKg: 8.2,
+    sizeClass: 'M',
+    photoUrl: null,
+    appearance: { coat: 'apricot', ears: 'drop' },
+    isVirtual: false,
+    ...overrides,
+  };
 }

@@ -1,16 +1,9 @@
 import type { CareLog, DogSummary, MediaItem, UploadTarget } from '@/network/generated';
 
+import { buildDogSummary } from './builders';
+
 export function buildMediaDog(name = 'Bori'): DogSummary {
-  return {
-    id: name.toLowerCase(),
-    name,
-    breed: 'mixed',
-    weightKg: 8.2,
-    sizeClass: 'M',
-    photoUrl: null,
-    appearance: { coat: 'apricot', ears: 'drop' },
-    isVirtual: false,
-  };
+  return buildDogSummary({ id: name.toLowerCase(), name });
 }
 
 export function buildUploadTarget(name = 'Bori', isCheckedIn = true): UploadTarget {

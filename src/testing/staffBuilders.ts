@@ -1,22 +1,12 @@
 import type {
   BoardBooking,
   CustomerDetail,
-  DogSummary,
   PriceList,
   StaffBoard,
   VenueResponse,
 } from '@/network/generated';
 
-const BORI: DogSummary = {
-  id: 'dog-1',
-  name: 'Bori',
-  breed: 'mixed',
-  weightKg: 8.2,
-  sizeClass: 'M',
-  photoUrl: null,
-  appearance: { coat: 'apricot', ears: 'drop' },
-  isVirtual: false,
-};
+import { buildDogSummary } from './builders';
 
 /** Bori's confirmed daycare on Monday 1 March 2027. */
 export function buildBoardBooking(overrides: Partial<BoardBooking> = {}): BoardBooking {
@@ -24,7 +14,7 @@ export function buildBoardBooking(overrides: Partial<BoardBooking> = {}): BoardB
     id: 'booking-1',
     groupId: null,
     userId: 'customer-1',
-    dog: BORI,
+    dog: buildDogSummary(),
     service: 'daycare',
     status: 'confirmed',
     startAt: '2027-03-01T09:00:00+09:00',
@@ -60,7 +50,7 @@ export function buildCustomer(overrides: Partial<CustomerDetail> = {}): Customer
     email: null,
     hasLogin: false,
     createdAt: '2027-01-01T00:00:00Z',
-    dogs: [BORI],
+    dogs: [buildDogSummary()],
     sharedDogs: [],
     upcomingBookings: [],
     notes: [],

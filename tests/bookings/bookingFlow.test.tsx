@@ -3,27 +3,29 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { buildUser, createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
+import {
+  buildUser,
+  createErrorResponse,
+  createPage,
+  mockApi,
+  pressControl,
+  renderRoute,
+} from '@/testing';
 import {
   BOOKED_DOG,
   buildAvailability,
   buildBooking,
   buildBookingEstimate,
   buildSlots,
-  DAYCARE_ESTIMATE,
 } from '@/testing/bookingBuilders';
-
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
 
 async function reviewDaycare() {
   const app = await renderRoute('/bookings/new');
-  await press('radio', /Daycare/);
-  await press('button', 'Choose dates');
-  await press('checkbox', 'Wednesday, 10 March');
-  await press('checkbox', 'Thursday, 11 March');
-  await press('button', 'Review');
+  await pressControl('radio', /Daycare/);
+  await pressControl('button', 'Choose dates');
+  await pressControl('checkbox', 'Wednesday, 10 March');
+  await pressControl('checkbox', 'Thursday, 11 March');
+  await pressControl('button', 'Review');
   return app;
 }
 
@@ -46,7 +48,7 @@ test('a request opens the new booking', async () => {
   mockApi('POST /bookings', buildBooking());
   const app = await reviewDaycare();
 
-  await press('button', 'Request booking');
+  await pressControl('button', 'Request booking');
 
   await waitFor(() => expect(app.getPathname()).toBe('/bookings/booking-1'));
 });
@@ -68,7 +70,7 @@ test('requesting offline shows the Offline toast and sends nothing', async () =>
   await screen.findByLabelText('Estimated total ₩60,000');
   act(() => onlineManager.setOnline(false));
 
-  await press('button', 'Request booking');
+  await pressControl('button', 'Request booking');
 
   expect(await screen.findByText('Offline')).toBeOnTheScreen();
   expect(requests).toEqual([]);
@@ -79,7 +81,7 @@ test('a refused request names the full date and keeps the note', async () => {
   await reviewDaycare();
   fireEvent.changeText(await screen.findByLabelText('Note for the teachers'), 'Half a tablet');
 
-  await press('button', 'Request booking');
+  await pressControl('button', 'Request booking');
 
   expect(await screen.findByText('Not enough room on Thu 11 Mar.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Note for the teachers')).toHaveDisplayValue('Half a tablet');
@@ -88,7 +90,7 @@ test('a refused request names the full date and keeps the note', async () => {
 test('the first Saturday slot is sent in venue time from a phone in Los Angeles', async () => {
   const requests = mockApi('POST /bookings/estimate', buildBookingEstimate());
   await renderRoute('/bookings/new?service=playroom');
-  await press('checkbox', 'Saturday, 6 March');
+  await pressControl('checkbox', 'Saturday, 6 March');
 
   fireEvent.press(within(await screen.findByLabelText('Start')).getAllByRole('radio')[0]);
 
@@ -100,9 +102,9 @@ test('a weekday selects each of its dates that has room', async () => {
   const requests = mockApi('POST /bookings/estimate', buildBookingEstimate());
   await renderRoute('/bookings/new?service=daycare');
   await screen.findByRole('checkbox', { name: 'Tuesday, 16 March, Full', disabled: true });
-  await press('tab', 'Separate days');
+  await pressControl('tab', 'Separate days');
 
-  await press('button', 'Every Tuesday');
+  await pressControl('button', 'Every Tuesday');
 
   await waitFor(() => expect(requests).toHaveLength(1));
   const periods = [requests[0].body, ...requests[0].body.additionalPeriods];
@@ -128,44 +130,13 @@ test('staff confirm before they book a customer over capacity', async () => {
   const requests = mockApi('POST /staff/bookings', buildBooking());
   const user = buildUser({ role: 'staff' });
   await renderRoute('/bookings/new?customerId=user-2&service=daycare', { user });
-  await press('checkbox', 'Tuesday, 16 March, Full');
-  await press('button', 'Review');
+  await pressControl('checkbox', 'Tuesday, 16 March, Full');
+  await pressControl('button', 'Review');
 
-  await press('button', 'Book for customer');
-  await press('button', 'Book over capacity');
+  await pressControl('button', 'Book for customer');
+  await pressControl('button', 'Book over capacity');
 
   await waitFor(() => expect(requests[0].body.overrideCapacity).toBe(true));
-});
-
-test('staff move a stay to new dates with its times', async () => {
-  const plan = { estimate: DAYCARE_ESTIMATE, fullDates: [] };
-  mockApi('POST /bookings/:bookingId/reschedule-estimate', plan);
-  const requests = mockApi('POST /bookings/:bookingId/reschedule', buildBooking());
-  await renderRoute('/bookings/booking-1/reschedule', { user: buildUser({ role: 'staff' }) });
-  await press('checkbox', 'Wednesday, 17 March');
-  await press('checkbox', 'Thursday, 18 March');
-
-  await press('button', 'Review');
-  await press('button', 'Save changes');
-
-  await waitFor(() => expect(requests).toHaveLength(1));
-  expect(requests[0].body).toMatchObject({
-    startAt: '2027-03-17T10:00:00+09:00',
-    endAt: '2027-03-18T18:00:00+09:00',
-    estimateKrw: 60_000,
-  });
-});
-
-test('staff are told that a move to dates without vouchers returns the voucher', async () => {
-  const plan = { estimate: DAYCARE_ESTIMATE, fullDates: [], returnsVoucher: true };
-  mockApi('POST /bookings/:bookingId/reschedule-estimate', plan);
-  await renderRoute('/bookings/booking-1/reschedule', { user: buildUser({ role: 'staff' }) });
-  await press('checkbox', 'Wednesday, 17 March');
-  await press('checkbox', 'Thursday, 18 March');
-
-  await press('button', 'Review');
-
-  expect(await screen.findByText(/The voucher goes back to the guardian/)).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

@@ -33,7 +33,7 @@ function typeText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
 }
 
-function pressButton(name: string) {
+function pressButtonSync(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
@@ -47,8 +47,8 @@ test('sending during IME composition emits one message and empties the field', a
   act(() => socket.accept());
 
   ['ㅊ', '초', '촠', '초코'].forEach(typeText);
-  pressButton('Send');
-  pressButton('Send');
+  pressButtonSync('Send');
+  pressButtonSync('Send');
 
   await waitFor(() => expect(socket.emittedEvents).toHaveLength(1));
   expect(socket.emittedEvents[0].payload).toMatchObject({ text: '초코', topic: 'grooming' });
@@ -75,10 +75,10 @@ test('a failed message is retried with the same id', async () => {
   const requests = mockApi('POST /chat/messages', createErrorResponse(503, 'service_unavailable'));
   await openChat();
   typeText('Hello');
-  pressButton('Send');
+  pressButtonSync('Send');
   await screen.findByText('Not sent');
 
-  pressButton('Retry');
+  pressButtonSync('Retry');
 
   await waitFor(() => expect(requests).toHaveLength(2));
   expect(requests[1].body).toEqual(requests[0].body);
@@ -89,10 +89,10 @@ test('editing a failed message returns its text to the field', async () => {
   mockApi('POST /chat/messages', createErrorResponse(429, 'rate_limited'));
   await openChat();
   typeText('Hello');
-  pressButton('Send');
+  pressButtonSync('Send');
   await screen.findByText('Not sent');
 
-  pressButton('Edit');
+  pressButtonSync('Edit');
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
 });
@@ -102,11 +102,11 @@ test('editing a failed message keeps its booking attached', async () => {
   const requests = mockApi('POST /chat/messages', createErrorResponse(429, 'rate_limited'));
   await openChat('/chat?bookingId=booking-1');
   typeText('Hello');
-  pressButton('Send');
+  pressButtonSync('Send');
   await screen.findByText('Not sent');
 
-  pressButton('Edit');
-  pressButton('Send');
+  pressButtonSync('Edit');
+  pressButtonSync('Send');
 
   await waitFor(() => expect(requests[1].body).toMatchObject({ bookingId: 'booking-1' }));
 });
@@ -128,7 +128,7 @@ test('sending while offline shows the toast and keeps the draft', async () => {
   typeText('Hello');
 
   act(() => onlineManager.setOnline(false));
-  pressButton('Send');
+  pressButtonSync('Send');
 
   expect(screen.getByText('Offline')).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
@@ -189,7 +189,7 @@ describe('as staff', () => {
     await screen.findByText('Is Friday free?');
 
     typeText('Yes');
-    pressButton('Send');
+    pressButtonSync('Send');
 
     await waitFor(() => expect(requests[0].body).toMatchObject({ threadId: 'thread-1' }));
   });

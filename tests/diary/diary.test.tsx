@@ -10,13 +10,14 @@ import {
   createPage,
   mockApi,
   mockUnreachableServer,
+  pickValue,
   pressButton,
   renderRoute,
 } from '@/testing';
 import { buildDiaryEntry, buildDog, buildFiveYearsOfWeights } from '@/testing/diaryBuilders';
 
 import { FakeDiaryServer } from './FakeDiaryServer';
-import { confirmDeletion, pickValue } from './interactions';
+import { confirmDeletion } from './interactions';
 
 async function openDiary(section: string, entries: DiaryEntryResponse[] = [], dog = buildDog()) {
   mockApi('GET /dogs', createPage([dog]));

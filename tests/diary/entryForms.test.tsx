@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { DiaryEntryResponse } from '@/network/generated';
-import { createPage, mockApi, pressButton, renderRoute } from '@/testing';
+import { createPage, mockApi, pickValue, pressButton, renderRoute } from '@/testing';
 import { buildDiaryEntry, buildDog } from '@/testing/diaryBuilders';
 
 import { FakeDiaryServer } from './FakeDiaryServer';
-import { confirmDeletion, pickValue } from './interactions';
+import { confirmDeletion } from './interactions';
 
 const DDAY = buildDiaryEntry({ type: 'dday', title: 'Trip', date: '2027-03-04' });
 const VET_VISIT = buildDiaryEntry({ type: 'vet', title: 'Checkup' });

@@ -10,12 +10,13 @@ import {
   createPage,
   mockApi,
   mockUnreachableServer,
+  pickValue,
   pressButton,
   renderRoute,
 } from '@/testing';
 import { buildDog, buildDoseRecord, buildReminder } from '@/testing/diaryBuilders';
 
-import { confirmDeletion, pickValue } from './interactions';
+import { confirmDeletion } from './interactions';
 
 const mockPendingRequests = new Map<string, Notifications.NotificationRequestInput>();
 

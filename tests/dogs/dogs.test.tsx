@@ -1,9 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, createPage, mockApi, pressButton, renderRoute } from '@/testing';
+import {
+  createErrorResponse,
+  createPage,
+  mockApi,
+  pickValue,
+  pressButton,
+  renderRoute,
+} from '@/testing';
 import { buildBreed, buildDog } from '@/testing/diaryBuilders';
-
-import { pickValue } from '../diary/interactions';
 
 async function fillDogForm(breedText = '몰티즈', breedOption = 'Maltese') {
   fireEvent.changeText(await screen.findByLabelText('Name'), ' Bori ');

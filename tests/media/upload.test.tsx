@@ -1,9 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
 import { ImageInput } from '@/components/images/ImageInput';
-import { buildUser, createPage, mockApi, renderRoute, renderWithProviders } from '@/testing';
+import {
+  buildUser,
+  createPage,
+  mockApi,
+  pressControl,
+  renderRoute,
+  renderWithProviders,
+} from '@/testing';
 import { buildUploadTarget } from '@/testing/mediaBuilders';
 import { createUploadError, mockUploads } from '@/testing/mockUploads';
 
@@ -19,13 +26,9 @@ jest.mock('expo-image-manipulator', () => ({
 
 const PHOTO = { uri: 'file:///picker/1.jpg', type: 'image', width: 400, height: 300 } as const;
 
-async function press(role: 'button' | 'checkbox', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function chooseFromLibrary(...assets: object[]) {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets } as never);
-  await press('button', 'Choose from library');
+  await pressControl('button', 'Choose from library');
 }
 
 function renderUploadRoute() {
@@ -43,10 +46,10 @@ test('photos are sent with the dogs of the whole selection and their own', async
   await renderUploadRoute();
   await chooseFromLibrary(PHOTO, PHOTO);
 
-  await press('checkbox', /^Bori,/);
-  await press('checkbox', /^Photo 2,/);
-  await press('checkbox', /^Kong,/);
-  await press('button', 'Send 2');
+  await pressControl('checkbox', /^Bori,/);
+  await pressControl('checkbox', /^Photo 2,/);
+  await pressControl('checkbox', /^Kong,/);
+  await pressControl('button', 'Send 2');
 
   await screen.findByText(/All 2 sent/);
   expect(uploads.map(listDogIds)).toEqual([['bori'], ['bori', 'kong']]);
@@ -67,7 +70,7 @@ test('an untagged photo stops the send', async () => {
   await renderUploadRoute();
   await chooseFromLibrary(PHOTO);
 
-  await press('button', 'Send 1');
+  await pressControl('button', 'Send 1');
 
   await screen.findByText('Tag a dog in 1 more photo.');
   expect(uploads).toEqual([]);
@@ -77,14 +80,14 @@ test('a refused photo can be sent for another dog', async () => {
   const uploads = mockUploads(createUploadError(409, 'dog_not_checked_in'));
   await renderUploadRoute();
   await chooseFromLibrary(PHOTO);
-  await press('checkbox', /^Bori,/);
-  await press('button', 'Send 1');
+  await pressControl('checkbox', /^Bori,/);
+  await pressControl('button', 'Send 1');
   await screen.findByText('Dog not checked in');
 
-  await press('button', 'Change dogs');
-  await press('checkbox', /^Bori,/);
-  await press('checkbox', /^Kong,/);
-  await press('button', 'Save');
+  await pressControl('button', 'Change dogs');
+  await pressControl('checkbox', /^Bori,/);
+  await pressControl('checkbox', /^Kong,/);
+  await pressControl('button', 'Save');
 
   await waitFor(() => expect(uploads.map(listDogIds)).toEqual([['bori'], ['kong']]));
 });
@@ -93,11 +96,11 @@ test('photos refused for a checked-out dog can be sent for the remaining dogs', 
   const uploads = mockUploads(createUploadError(409, 'dog_not_checked_in', { dogIds: ['bori'] }));
   await renderUploadRoute();
   await chooseFromLibrary(PHOTO);
-  await press('checkbox', /^Bori,/);
-  await press('checkbox', /^Kong,/);
-  await press('button', 'Send 1');
+  await pressControl('checkbox', /^Bori,/);
+  await pressControl('checkbox', /^Kong,/);
+  await pressControl('button', 'Send 1');
 
-  await press('button', 'Send 1 without the dogs that left');
+  await pressControl('button', 'Send 1 without the dogs that left');
 
   await waitFor(() => expect(uploads.map(listDogIds)).toEqual([['bori', 'kong'], ['kong']]));
 });
@@ -114,8 +117,8 @@ test('a denied camera permission offers the Settings', async () => {
   jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: false } as never);
   const app = await renderUploadRoute();
 
-  await press('button', 'Take a photo');
-  await press('button', 'Open Settings');
+  await pressControl('button', 'Take a photo');
+  await pressControl('button', 'Open Settings');
 
   await waitFor(() => expect(app.adapters.systemSettings.open).toHaveBeenCalled());
 });
@@ -130,7 +133,7 @@ test('ImageInput uploads a large photo downscaled along its upright long edge', 
   const onChange = jest.fn();
   renderWithProviders(<ImageInput label="Photo" value={[]} onChange={onChange} />);
 
-  await press('button', 'Add photo');
+  await pressControl('button', 'Add photo');
   await chooseFromLibrary({ ...PHOTO, width: 4032, height: 3024, mimeType: 'image/heic' });
 
   await waitFor(() => expect(onChange).toHaveBeenCalledWith([storedImage]));

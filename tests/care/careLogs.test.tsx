@@ -1,6 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildUser, createErrorResponse, createPage, mockApi, renderRoute } from '@/testing';
+import {
+  buildUser,
+  createErrorResponse,
+  createPage,
+  mockApi,
+  pressControl,
+  renderRoute,
+} from '@/testing';
 import { buildCareLog, buildMediaDog } from '@/testing/mediaBuilders';
 
 function renderRoster(search = '') {
@@ -13,17 +20,13 @@ function renderRoster(search = '') {
   return renderRoute(`/staff/care-logs${search}`, { user: buildUser({ role: 'staff' }) });
 }
 
-async function press(role: 'button' | 'checkbox' | 'radio', name: string) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 test('filling many covers the selected dogs that have no report card', async () => {
   const requests = mockApi('POST /care-logs');
   await renderRoster();
 
-  await press('checkbox', 'Mochi');
-  await press('button', 'Fill in for 1 dog');
-  await press('button', 'Send to the family');
+  await pressControl('checkbox', 'Mochi');
+  await pressControl('button', 'Fill in for 1 dog');
+  await pressControl('button', 'Send to the family');
 
   await waitFor(() =>
     expect(requests[0]?.body).toMatchObject({ date: '2027-03-01', dogIds: ['kong'], meal: 'all' }),
@@ -34,9 +37,9 @@ test("adjusting a dog's report card keeps its other values", async () => {
   const requests = mockApi('PUT /care-logs/log-1');
   await renderRoster();
 
-  await press('button', "Edit Bori's report card");
-  await press('radio', 'Half');
-  await press('button', 'Save');
+  await pressControl('button', "Edit Bori's report card");
+  await pressControl('radio', 'Half');
+  await pressControl('button', 'Save');
 
   await waitFor(() =>
     expect(requests[0]?.body).toMatchObject({ meal: 'half', note: 'Played fetch.' }),
@@ -48,7 +51,7 @@ test('a failed save keeps the typed note', async () => {
   await renderRoster('?dogId=kong');
 
   fireEvent.changeText(await screen.findByLabelText('Note'), 'Made a friend.');
-  await press('button', 'Send to the family');
+  await pressControl('button', 'Send to the family');
 
   await screen.findByText(/Another teacher just wrote/);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Made a friend.');
