@@ -42,7 +42,7 @@ export function Skeleton({ width = '100%', height = spacing.lg, shape = 'chip' }
 /** Announces the skeletons inside it as one loading indicator. */
 export function SkeletonGroup(props: ComponentProps<typeof Stack>) {
   const { t } = useTranslation('ui');
-  return <Stack role="progressbar" aria-label={t('loading')} {...props} />;
+  return <Stack accessible role="progressbar" aria-label={t('loading')} {...props} />;
 }
 
 interface SkeletonListProps {

@@ -11,6 +11,12 @@ function renderQueryView(state: { data?: string; error?: ApiError }) {
   return query;
 }
 
+test('QueryView exposes its skeleton to screen readers as a progress bar', () => {
+  renderQueryView({});
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
 test('QueryView keeps cached data when a refetch fails offline', () => {
   renderQueryView({ data: 'Bori', error: new ApiError('offline', null) });
 
