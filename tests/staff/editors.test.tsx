@@ -4,6 +4,15 @@ import { buildUser, createPage, mockApi, pressButton, renderRoute } from '@/test
 import { buildHotelPriceList, buildVenue } from '@/testing/staffBuilders';
 
 const user = buildUser({ role: 'staff' });
+const specialDate = {
+  date: '2027-03-06',
+  name: '',
+  hours: null,
+  closedServices: [],
+  peakSurchargeKrw: 10000,
+  peakServices: ['hotel' as const],
+  acceptsVouchers: true,
+};
 
 test('the menu hides the team editor from staff who are not admins', async () => {
   await renderRoute('/staff/menu', { user });
@@ -36,16 +45,15 @@ test('the venue editor saves a chosen closing time', async () => {
   await waitFor(() => expect(requests[0]?.body.hours.weekday.closesAt).toBe('22:30'));
 });
 
+test('the saved peak surcharge is shown with a thousands separator', async () => {
+  mockApi('GET /venue', buildVenue({ specialDates: [specialDate] }));
+
+  await renderRoute('/staff/special-dates/edit?date=2027-03-06', { user });
+
+  expect(await screen.findByLabelText('Amount per dog')).toHaveDisplayValue('10,000');
+});
+
 test('turning off the peak surcharge saves an amount of 0', async () => {
-  const specialDate = {
-    date: '2027-03-06',
-    name: '',
-    hours: null,
-    closedServices: [],
-    peakSurchargeKrw: 10000,
-    peakServices: ['hotel' as const],
-    acceptsVouchers: true,
-  };
   mockApi('GET /venue', buildVenue({ specialDates: [specialDate] }));
   const requests = mockApi('PUT /venue/special-dates');
   await renderRoute('/staff/special-dates/edit?date=2027-03-06', { user });
