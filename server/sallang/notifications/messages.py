@@ -75,7 +75,7 @@ TEMPLATES: Mapping[NotificationType, Mapping[Locale, tuple[str, str]]] = {
         Locale.ZH: ("{actor}老师", "{text}"),
     },
     NotificationType.COMMENT_ADDED: {
-        Locale.KO: ("새 댓글이 달렸어요", "{actor}님이 내 글에 댓글을 남겼어요."),
+        Locale.KO: ("새 댓글이 달렸어요", "{actor} 님이 내 글에 댓글을 남겼어요."),
         Locale.EN: ("New comment", "{actor} commented on your post."),
         Locale.JA: ("新しいコメント", "{actor}さんがあなたの投稿にコメントしました。"),
         Locale.ZH: ("新评论", "{actor}评论了你的帖子。"),
@@ -99,7 +99,7 @@ TEMPLATES: Mapping[NotificationType, Mapping[Locale, tuple[str, str]]] = {
         Locale.ZH: ("Sallang 公告", "{text}"),
     },
     NotificationType.FAMILY_JOINED: {
-        Locale.KO: ("{dog} 가족이 늘었어요", "{actor}님이 가족으로 참여했어요."),
+        Locale.KO: ("{dog} 가족이 늘었어요", "{actor} 님이 가족으로 참여했어요."),
         Locale.EN: ("{dog}'s family has grown", "{actor} joined with an invite."),
         Locale.JA: ("{dog}の家族が増えました", "{actor}さんが家族に加わりました。"),
         Locale.ZH: ("{dog}多了一位家人", "{actor}已通过邀请加入。"),
@@ -123,7 +123,7 @@ TEMPLATES: Mapping[NotificationType, Mapping[Locale, tuple[str, str]]] = {
         Locale.ZH: ("预约取消 · 狗狗资料已删除", BOOKING_BODY),
     },
     NotificationType.STAFF_CHAT_MESSAGE: {
-        Locale.KO: ("{actor}님의 문의", "{text}"),
+        Locale.KO: ("{actor} 님의 문의", "{text}"),
         Locale.EN: ("Message from {actor}", "{text}"),
         Locale.JA: ("{actor}さんからのメッセージ", "{text}"),
         Locale.ZH: ("{actor}发来消息", "{text}"),
