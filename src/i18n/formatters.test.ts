@@ -41,8 +41,8 @@ test.each([
   ['2027-03-10T00:00:00Z', '3 h ago'],
   ['2027-03-08T03:00:00Z', '2 d ago'],
   ['2026-12-01T03:00:00Z', '1 Dec 2026'],
-])('formatRelativeTime of %s is %s', (instant, expectedText) => {
-  expect(english.formatRelativeTime(instant, new Date('2027-03-10T03:00:00Z'))).toBe(expectedText);
+])('formatElapsedTime of %s is %s', (instant, expectedText) => {
+  expect(english.formatElapsedTime(instant, new Date('2027-03-10T03:00:00Z'))).toBe(expectedText);
 });
 
 test.each([

@@ -102,7 +102,7 @@ export function createFormatters(language: Language) {
   }
 
   /** 5 min ago; the date after a week. */
-  function formatRelativeTime(value: DateValue, now: Date): string {
+  function formatElapsedTime(value: DateValue, now: Date): string {
     const minuteCount = differenceInMinutes(now, toTimestampMs(value));
     if (minuteCount < 1) return t('relativeTime.now');
     if (minuteCount < MINUTES_PER_HOUR) return t('relativeTime.minutes', { value: minuteCount });
@@ -126,7 +126,7 @@ export function createFormatters(language: Language) {
     formatDateRange,
     formatWeekday,
     formatDayHeading,
-    formatRelativeTime,
+    formatElapsedTime,
   };
 }
 

@@ -26,13 +26,13 @@ import { TOPIC_STYLES, useTopicOptions } from './topicStyles';
 function ThreadListItem({ thread, now }: { thread: ChatThreadResponse; now: Date }) {
   const { t } = useTranslation('chat');
   const router = useRouter();
-  const { formatList, formatRelativeTime } = useFormatters();
+  const { formatList, formatElapsedTime } = useFormatters();
   const isLargeText = useIsLargeText();
   const { customerName, unreadStaff } = thread;
   const dogNames = formatList(thread.dogNames);
   const topic = t(`topics.${thread.topic}`);
   const preview = thread.lastMessagePreview ?? t('photo');
-  const time = formatRelativeTime(thread.lastMessageAt, now);
+  const time = formatElapsedTime(thread.lastMessageAt, now);
   const unreadLabel = unreadStaff > 0 && t('inbox.unread', { value: unreadStaff });
   return (
     <Card

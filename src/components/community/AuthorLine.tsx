@@ -18,7 +18,7 @@ interface DatedContent {
 /** Returns text such as "5 min ago · edited". */
 export function useContentAge({ createdAt, editedAt }: DatedContent): string {
   const { t } = useTranslation('community');
-  const age = useFormatters().formatRelativeTime(createdAt, useNow());
+  const age = useFormatters().formatElapsedTime(createdAt, useNow());
   return editedAt ? t('editedAge', { age }) : age;
 }
 

@@ -39,7 +39,7 @@ function NoMediaCard({ hasDog }: { hasDog: boolean }) {
 /** Which dogs are in care now, and the latest media of all the user's dogs. */
 export function HomeMediaSection({ media: { dogs, items } }: { media: HomeMedia }) {
   const { t } = useTranslation('media');
-  const { formatRelativeTime, formatList } = useFormatters();
+  const { formatElapsedTime, formatList } = useFormatters();
   const router = useRouter();
   const now = useNow();
   const dogsInCare = dogs.filter(({ careService }) => careService);
@@ -73,7 +73,7 @@ export function HomeMediaSection({ media: { dogs, items } }: { media: HomeMedia 
               key={item.id}
               item={item}
               dogId={item.dogId}
-              caption={index === 0 ? formatRelativeTime(item.createdAt, now) : undefined}
+              caption={index === 0 ? formatElapsedTime(item.createdAt, now) : undefined}
               style={index === 0 ? styles.firstTile : styles.tile}
             />
           ))}
