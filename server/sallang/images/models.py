@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, PrimaryKeyConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sallang.core.database import CreationTime, Model
@@ -10,8 +10,12 @@ class StoredFile(Model):
     """An upload on disk. It is kept for as long as any foreign key refers to `key`."""
 
     __tablename__ = "stored_files"
+    # Lists read these columns for every image.
+    __table_args__ = (
+        PrimaryKeyConstraint("key", postgresql_include=["thumbhash", "width", "height"]),
+    )
 
-    key: Mapped[str] = mapped_column(primary_key=True)
+    key: Mapped[str]
     uploader_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )

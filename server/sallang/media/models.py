@@ -25,7 +25,21 @@ class Media(Model):
     __tablename__ = "media"
     __table_args__ = (
         UniqueConstraint("storage_key", "dog_id"),
-        Index("ix_media_dog_id_created_at", "dog_id", "created_at", "id"),
+        # A dog's rows are scattered over the table, so its gallery is read from the index alone.
+        Index(
+            "ix_media_dog_id_created_at",
+            "dog_id",
+            "created_at",
+            "id",
+            postgresql_include=[
+                "kind",
+                "status",
+                "storage_key",
+                "booking_id",
+                "uploader_id",
+                "duration_sec",
+            ],
+        ),
         Index("ix_media_created_at", "created_at", "id"),
     )
 

@@ -45,7 +45,8 @@ class BoneTransaction(Model):
     __tablename__ = "bone_transactions"
     __table_args__ = (
         UniqueConstraint("user_id", "reason", "source_id"),
-        Index(None, "user_id", "id"),
+        # A user's rows are scattered over the table, so the history is read from the index alone.
+        Index(None, "user_id", "id", postgresql_include=["amount", "reason", "created_at"]),
         CheckConstraint("amount <> 0", name="amount_not_zero"),
     )
 

@@ -24,7 +24,9 @@ def upgrade() -> None:
             name=op.f("fk_stored_files_uploader_id"),
             ondelete="SET NULL",
         ),
-        sa.PrimaryKeyConstraint("key", name=op.f("pk_stored_files")),
+        sa.PrimaryKeyConstraint(
+            "key", name=op.f("pk_stored_files"), postgresql_include=["thumbhash", "width", "height"]
+        ),
     )
     op.create_index(
         op.f("ix_stored_files_uploader_id"), "stored_files", ["uploader_id"], unique=False

@@ -32,7 +32,7 @@ def upgrade() -> None:
         op.f("ix_bone_transactions_user_id_id"),
         "bone_transactions",
         ["user_id", "id"],
-        unique=False,
+        postgresql_include=["amount", "reason", "created_at"],
     )
     op.create_table(
         "stamps",

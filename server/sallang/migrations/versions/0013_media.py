@@ -48,6 +48,16 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_booking_id"), "media", ["booking_id"], unique=False)
     op.create_index("ix_media_created_at", "media", ["created_at", "id"], unique=False)
     op.create_index(
-        "ix_media_dog_id_created_at", "media", ["dog_id", "created_at", "id"], unique=False
+        "ix_media_dog_id_created_at",
+        "media",
+        ["dog_id", "created_at", "id"],
+        postgresql_include=[
+            "kind",
+            "status",
+            "storage_key",
+            "booking_id",
+            "uploader_id",
+            "duration_sec",
+        ],
     )
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
