@@ -1,6 +1,6 @@
 """Phone numbers, which are stored in E.164 form and displayed in the local one."""
 
-from functools import lru_cache
+import re
 from typing import Annotated
 
 import phonenumbers
@@ -9,6 +9,8 @@ from pydantic import AfterValidator, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from sallang.core.schemas import ResponseSchema, normalize_typed_text
+
+KOREAN_MOBILE_PATTERN = re.compile(r"\+8210([0-9]{4})([0-9]{4})")
 
 
 class PhoneContact(ResponseSchema):
@@ -30,28 +32,23 @@ def normalize_phone_number(text: str) -> str:
     return phonenumbers.format_number(phone_number, PhoneNumberFormat.E164)
 
 
-def parse_e164_number(number: str) -> phonenumbers.PhoneNumber:
-    """Skip the general parser for a Korean mobile number: it costs as much as the formatting."""
-    if number.startswith("+8210"):
-        return phonenumbers.PhoneNumber(82, int(number.removeprefix("+82")))
-    return phonenumbers.parse(number)
+def format_phone_number(number: str | None) -> str:
+    """Return an empty string for `None`."""
+    if number is None:
+        return ""
+    # Nearly every number has this form, and the library's general formatter dominates a list.
+    if match := KOREAN_MOBILE_PATTERN.fullmatch(number):
+        return f"010-{match[1]}-{match[2]}"
+    parsed_number = phonenumbers.parse(number)
+    is_korean = parsed_number.country_code == phonenumbers.country_code_for_region("KR")
+    number_format = PhoneNumberFormat.NATIONAL if is_korean else PhoneNumberFormat.INTERNATIONAL
+    return phonenumbers.format_number(parsed_number, number_format)
 
 
-@lru_cache(maxsize=4096)
 def build_phone_contact(number: str | None) -> PhoneContact | None:
     if number is None:
         return None
-    parsed_number = parse_e164_number(number)
-    is_korean = parsed_number.country_code == phonenumbers.country_code_for_region("KR")
-    number_format = PhoneNumberFormat.NATIONAL if is_korean else PhoneNumberFormat.INTERNATIONAL
-    display_number = phonenumbers.format_number(parsed_number, number_format)
-    return PhoneContact(number=number, display_number=display_number)
-
-
-def format_phone_number(number: str | None) -> str:
-    """Return an empty string for `None`."""
-    contact = build_phone_contact(number)
-    return contact.display_number if contact else ""
+    return PhoneContact(number=number, display_number=format_phone_number(number))
 
 
 PhoneNumber = Annotated[
