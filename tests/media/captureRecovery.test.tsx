@@ -87,6 +87,19 @@ test('a recovered video over the length limit is refused', async () => {
   expect(screen.getByRole('button', { name: 'Send 1' })).toBeOnTheScreen();
 });
 
+test("a failed recovery is reported without the error's message", async () => {
+  await AsyncStorage.setItem('uploadDraft:user-1', JSON.stringify({ version: 99, data: 'Bori' }));
+  const consents = ['terms', 'privacy', 'age', 'crash_reports'] as const;
+
+  const app = await renderRoute('/', {
+    user: buildUser({ role: 'staff', consents: [...consents] }),
+  });
+
+  const recordError = jest.mocked(app.adapters.crashReporter.recordError);
+  await waitFor(() => expect(recordError).toHaveBeenCalled());
+  expect(recordError.mock.calls[0][0].message).toBe('ApiError');
+});
+
 test('a completed capture leaves no stored draft', async () => {
   await launchApp('/staff/upload');
 

@@ -3,7 +3,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ScrollScreen } from '@/components/ui';
-import { useCrashReporting } from '@/hooks/useCrashReporting';
+import { useCrashCollection, useReportError } from '@/hooks/crashReports';
 
 function CrashFallback({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
@@ -20,7 +20,8 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps) {
 }
 
 export function RootErrorBoundary({ children }: PropsWithChildren) {
-  const reportError = useCrashReporting();
+  useCrashCollection();
+  const reportError = useReportError();
   return (
     <ErrorBoundary FallbackComponent={CrashFallback} onError={reportError}>
       {children}

@@ -7,6 +7,7 @@ import { pickFilesWithPermission } from '@/components/images/pickFilesWithPermis
 import { playHaptic, showToast } from '@/design';
 import { useAdapters } from '@/device/AdapterContext';
 import { createDraft, reduceDraft } from '@/domain/uploadDraft';
+import { useReportError } from '@/hooks/crashReports';
 import { useCurrentUser } from '@/hooks/currentUser';
 import { useUploadTargets } from '@/hooks/media';
 import {
@@ -24,6 +25,7 @@ const MAX_SELECTION_COUNT = 100;
 export function useUploadDraft(initialDogId: string | undefined, onQueued: () => void) {
   const { t } = useTranslation('media');
   const adapters = useAdapters();
+  const reportError = useReportError();
   const { id: userId } = useCurrentUser();
   const targets = useUploadTargets();
   const [draft, dispatch] = useReducer(
@@ -46,8 +48,8 @@ export function useUploadDraft(initialDogId: string | undefined, onQueued: () =>
   useEffect(() => {
     takeInterruptedCapture(userId)
       .then((capture) => capture && restoreCapture(capture))
-      .catch(adapters.crashReporter.recordError);
-  }, [userId, adapters]);
+      .catch(reportError);
+  }, [userId, reportError]);
 
   const checkedInDogs = (targets.data ?? []).flatMap((item) => (item.isCheckedIn ? item.dog : []));
   // A dog that is checked out while the teacher is tagging loses its tags.

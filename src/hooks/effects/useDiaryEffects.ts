@@ -9,6 +9,7 @@ import { discardWriteQueue, startWriteQueue, writeQueueStore } from '@/services/
 import { useSessionStore } from '@/stores/sessionStore';
 
 import { useBreedList } from '../breeds';
+import { useReportError } from '../crashReports';
 import { diaryEntryWrite, useDiaryPrefetch } from '../diaryEntries';
 import { useDogList } from '../dogs';
 import { meadowWrite } from '../meadow';
@@ -25,7 +26,8 @@ function useWriteQueueReplay(): void {
 
 /** Reconciles the local notifications at launch, in the foreground and after every change. */
 function useReminderScheduling(): void {
-  const { localNotifications, crashReporter } = useAdapters();
+  const { localNotifications } = useAdapters();
+  const reportError = useReportError();
   const { query, reminders } = useReminders();
   const { data: dogs } = useDogList();
   const { status: permissionStatus } = useNotificationAuthorization();
@@ -40,9 +42,7 @@ function useReminderScheduling(): void {
         permissionStatus === 'granted'
           ? buildReminderNotifications(reminders, dogs, new Date())
           : [];
-      reconcileReminders(localNotifications, notifications, { isPartial }).catch(
-        crashReporter.recordError,
-      );
+      reconcileReminders(localNotifications, notifications, { isPartial }).catch(reportError);
     }
     if (permissionStatus === undefined) return;
     reconcile();
@@ -55,7 +55,7 @@ function useReminderScheduling(): void {
     isPartial,
     language,
     localNotifications,
-    crashReporter,
+    reportError,
   ]);
 }
 

@@ -10,6 +10,7 @@ import { registerSignOutHandler } from '@/services/signOutHandlers';
 import { startUploadQueue, UploadQueue, uploadQueueStore } from '@/services/uploadQueue';
 import { setPendingHref } from '@/stores/sessionStore';
 
+import { useReportError } from '../crashReports';
 import { useCurrentUser, useIsStaff } from '../currentUser';
 import { MEDIA_DEPENDENT_KEYS } from '../media';
 
@@ -23,14 +24,14 @@ async function clearImageCache(): Promise<void> {
 
 /** Returns a teacher to the upload screen if the app was killed while the camera was open. */
 function useCaptureRecovery(userId: string): void {
-  const { crashReporter } = useAdapters();
+  const reportError = useReportError();
   const isStaff = useIsStaff();
   useEffect(() => {
     if (!isStaff) return;
     hasInterruptedCapture(userId)
       .then((isInterrupted) => isInterrupted && setPendingHref('/staff/upload'))
-      .catch(crashReporter.recordError);
-  }, [userId, isStaff, crashReporter]);
+      .catch(reportError);
+  }, [userId, isStaff, reportError]);
 }
 
 /** Runs the upload queue while a user is signed in, and removes their photos at sign-out. */
