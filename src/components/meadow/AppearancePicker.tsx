@@ -9,7 +9,7 @@ import {
   type DogAppearance,
 } from '@/components/illustrations';
 import { Field, Row, SegmentedControl, Stack, Touchable } from '@/components/ui';
-import { createThemedStyles, radius, sizes, spacing } from '@/design';
+import { createThemedStyles, radius, sizes, spacing, useIsNarrowScreen } from '@/design';
 
 interface AppearancePickerProps {
   value: DogAppearance;
@@ -19,6 +19,7 @@ interface AppearancePickerProps {
 export function AppearancePicker({ value, onChange }: AppearancePickerProps) {
   const { t } = useTranslation('meadow');
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Stack>
       <View style={[styles.preview, { backgroundColor: COAT_COLORS[value.coat].backdrop }]}>
@@ -30,7 +31,7 @@ export function AppearancePicker({ value, onChange }: AppearancePickerProps) {
           aria-label={t('editor.coat')}
           gap="none"
           justify="space-between"
-          wrap
+          style={isNarrowScreen && styles.narrowSwatches}
         >
           {DOG_COATS.map((coat) => (
             <Touchable
@@ -60,6 +61,8 @@ export function AppearancePicker({ value, onChange }: AppearancePickerProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   preview: { alignItems: 'center', paddingBottom: spacing.sm, borderRadius: radius.card },
+  // Seven touch targets are wider than a 320 pt screen between its gutters.
+  narrowSwatches: { marginHorizontal: -spacing.md },
   swatchTarget: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -31,7 +31,7 @@ export function StaffMemberList({ members }: { members: StaffMemberResponse[] })
 
   async function changeRole(member: StaffMemberResponse, role: UserRole) {
     const isConfirmed = await confirmAction({
-      title: t(`team.change.${role}`),
+      title: t(`team.question.${role}`, { name: getMemberName(member) }),
       message: t(`team.effect.${role}`, { name: getMemberName(member) }),
       confirmLabel: t(`team.change.${role}`),
       isDestructive: role === 'guardian',

@@ -15,7 +15,7 @@ export default function ChatThreadRoute() {
   const { t } = useTranslation('chat');
   const { threadId } = useLocalSearchParams<{ threadId: string }>();
   const { data: thread, error } = useChatThread(threadId);
-  const title = thread?.customerName ?? t('inbox.title');
+  const title = thread?.customerName ?? t('inbox.threadTitle');
   return (
     <ChatScreen header={<NavigationHeader title={title} fallbackHref="/staff/chats" />}>
       {isUnavailableError(error) ? (
