@@ -27,12 +27,12 @@ const DARK_320: Appearance = { ...LIGHT_320, name: 'dark-320', theme: 'dark', sh
 const DARK_390: Appearance = { ...LIGHT_390, name: 'dark-390', theme: 'dark', sheetScale: 0.44 };
 const LARGE_TEXT: Appearance = { ...LIGHT_320, name: 'text200-320', sheetScale: 0.48 };
 
-/** Returns one group per theme. */
+/** Returns one group per theme. Widths alternate: a sheet can miss a change of height alone. */
 export function listAppearanceGroups(state: ScreenState): Appearance[][] {
   if (state === 'large-text') return [[LARGE_TEXT]];
   return [
     [LIGHT_390, LIGHT_320],
-    [DARK_320, DARK_390],
+    [DARK_390, DARK_320],
   ];
 }
 

@@ -122,7 +122,6 @@ async function captureLaunch(phone: Phone, job: Job, languages: Language[]): Pro
       for (const appearance of appearances) {
         captures.push(await captureAppearance(phone, job, language, appearance));
       }
-      appearances.reverse();
     }
     languageOrder.reverse();
   }
