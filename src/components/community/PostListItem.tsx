@@ -40,7 +40,7 @@ export const PostListItem = memo(function PostListItem({ post }: { post: PostRes
       {hasCarousel && <ImageCarousel key={post.images[0]?.key} images={post.images} />}
       {post.body !== '' && (
         <Touchable accessibilityHint={t('openPost')} onPress={openPost} style={styles.preview}>
-          <Text flex numberOfLines={PREVIEW_LINE_COUNT}>
+          <Text flex numberOfLines={PREVIEW_LINE_COUNT} style={styles.body}>
             {post.body}
           </Text>
           {!hasCarousel && <ImagePreview images={post.images} />}
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     marginVertical: -spacing.md,
   },
+  body: { minWidth: 0 },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.chip },
   imageCount: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 });

@@ -41,4 +41,4 @@ export function CustomerContactButtons({ customer }: { customer: CustomerSummary
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
