@@ -24,15 +24,18 @@ NATIONAL_NUMBER_PATTERN = re.compile(r"0[0-9]{8,}")
 
 SEARCH_TEXT = bindparam("search_text", type_=Text)
 REVERSED_DIGITS = bindparam("reversed_digits", type_=Text)
+IS_SINGLE_NGRAM = select(
+    func.length(build_search_key(SEARCH_TEXT)) <= inline_constant(2)
+).scalar_subquery()
 IS_OWNER = DogMember.role == inline_constant(DogMemberRole.OWNER)
 
 
 def contains_search_text(name: Any) -> ColumnElement[bool]:
-    """The first condition finds candidates through the index, and the second checks the order."""
+    """The index finds the names with every pair of characters. Several pairs must be in order."""
     search_key = select(build_search_key(SEARCH_TEXT)).scalar_subquery()
     return and_(
         list_ngrams(name).contains(split_into_pairs(search_key)),
-        func.strpos(build_search_key(name), search_key) > 0,
+        or_(IS_SINGLE_NGRAM, func.strpos(build_search_key(name), search_key) > 0),
     )
 
 
