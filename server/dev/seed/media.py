@@ -39,6 +39,9 @@ def insert_photos(staff: User, dog: Dog, stay: Booking, scene_indexes: range) ->
                 uploader_id=staff.id,
                 kind=MediaKind.PHOTO,
                 storage_key=stored_file.key,
+                thumbhash=stored_file.thumbhash,
+                width=stored_file.width,
+                height=stored_file.height,
                 created_at=end_at - (end_at - start_at) * (index + 0.1) / len(scene_indexes),
             )
         )

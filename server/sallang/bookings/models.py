@@ -76,7 +76,6 @@ class Booking(Model):
         define_overlap_constraint(
             SESSION_OVERLAP_CONSTRAINT, "service IN ('grooming', 'playroom')"
         ),
-        Index("ix_bookings_period", PERIOD_EXPRESSION, postgresql_using="gist"),
         Index(
             "ix_bookings_active_period",
             "service",
@@ -87,6 +86,14 @@ class Booking(Model):
         Index("ix_bookings_dog_id_start_at", "dog_id", "start_at", "id"),
         Index("ix_bookings_user_id_start_at", "user_id", "start_at", "id"),
         Index("ix_bookings_status_start_at", "status", "start_at", "id"),
+        # The staff board counts the pending requests and finds the first from this index alone.
+        Index(
+            "ix_bookings_requests",
+            "start_at",
+            func.coalesce(column("group_id"), column("id")),
+            postgresql_include=["group_id", "id"],
+            postgresql_where=text("status = 'requested'"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -124,7 +131,7 @@ def has_status(*statuses: BookingStatus) -> ColumnElement[bool]:
 
 
 def overlaps_period(start_at: object, end_at: object) -> ColumnElement[bool]:
-    """Match bookings that overlap [start_at, end_at), through a GiST index."""
+    """Match bookings that overlap [start_at, end_at). Only active bookings are indexed for it."""
     period = func.tstzrange(Booking.start_at, Booking.end_at)
     return period.bool_op("&&")(func.tstzrange(start_at, end_at))
 

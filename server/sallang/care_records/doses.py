@@ -4,10 +4,16 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import DateTime, and_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
-from sallang.bookings.models import Booking, BookingStatus, has_status, overlaps_period
+from sallang.bookings.models import (
+    Booking,
+    BookingStatus,
+    has_status,
+    is_checked_out_since,
+    overlaps_period,
+)
 from sallang.care_records.models import DoseRecord, StayMedicine
 from sallang.care_records.rules import is_scheduled_on, list_due_times
 from sallang.care_records.schemas import DoseCreate, DoseRecordResponse, StayDose
@@ -56,13 +62,13 @@ SELECT_MEDICINES = (
 SELECT_BOOKING_MEDICINES = SELECT_MEDICINES.where(Booking.id == bindparam("booking_id")).order_by(
     StayMedicine.times, StayMedicine.label
 )
+DAY_START_AT = bindparam("day_start_at", type_=DateTime(timezone=True))
+DAY_END_AT = bindparam("day_end_at", type_=DateTime(timezone=True))
 SELECT_DAY_MEDICINES = SELECT_MEDICINES.where(
     or_(
         has_status(BookingStatus.CHECKED_IN),
-        and_(
-            has_status(BookingStatus.CONFIRMED, BookingStatus.COMPLETED),
-            overlaps_period(bindparam("day_start_at"), bindparam("day_end_at")),
-        ),
+        and_(has_status(BookingStatus.CONFIRMED), overlaps_period(DAY_START_AT, DAY_END_AT)),
+        is_checked_out_since(DAY_START_AT),
     )
 )
 

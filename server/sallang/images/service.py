@@ -40,15 +40,11 @@ def write_photo(stream: IO[bytes], directory: Path) -> ProcessedImage:
     return image
 
 
-def insert_stored_file(
-    storage_key: str, uploader_id: UUID, image: ProcessedImage, *, is_gallery_file: bool = False
-) -> StoredFile:
-    """Return an object that is not in the session. A gallery file is tagged before the commit."""
+def insert_stored_file(storage_key: str, uploader_id: UUID, image: ProcessedImage) -> StoredFile:
+    """Return an object that is not in the session."""
     columns = {
         "key": storage_key,
         "uploader_id": uploader_id,
-        "is_gallery_file": is_gallery_file,
-        "was_attached": is_gallery_file,
         "width": image.width,
         "height": image.height,
         "thumbhash": image.thumbhash,
@@ -57,14 +53,18 @@ def insert_stored_file(
     return StoredFile(**columns)
 
 
-def store_photo(
-    uploader_id: UUID, stream: IO[bytes], *, is_gallery_file: bool = False
-) -> StoredFile:
+def store_photo_files(stream: IO[bytes]) -> tuple[str, ProcessedImage]:
+    """Return the new storage key and the image. The caller inserts the `StoredFile`."""
     storage_key = reserve_storage_key()
     with open_file_directory(storage_key) as directory:
         image = get_adapters().image_executor.submit(write_photo, stream, directory).result()
         flush_before_commit(directory)
-    return insert_stored_file(storage_key, uploader_id, image, is_gallery_file=is_gallery_file)
+    return storage_key, image
+
+
+def store_photo(uploader_id: UUID, stream: IO[bytes]) -> StoredFile:
+    storage_key, image = store_photo_files(stream)
+    return insert_stored_file(storage_key, uploader_id, image)
 
 
 def attach_images(

@@ -38,6 +38,9 @@ class Media(Model):
                 "booking_id",
                 "uploader_id",
                 "duration_sec",
+                "thumbhash",
+                "width",
+                "height",
             ],
         ),
         Index("ix_media_created_at", "created_at", "id"),
@@ -56,6 +59,10 @@ class Media(Model):
     storage_key: Mapped[str] = mapped_column(ForeignKey("stored_files.key"))
     batch_id: Mapped[str | None]
     duration_sec: Mapped[int | None]
+    # Copies of the stored file's columns, which never change.
+    thumbhash: Mapped[str]
+    width: Mapped[int]
+    height: Mapped[int]
     created_at: Mapped[CreationTime]
 
 

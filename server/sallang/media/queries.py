@@ -15,7 +15,6 @@ from sallang.core.pagination import PageQuery, Paginator
 from sallang.core.storage import FileVariant
 from sallang.dogs.models import Dog, DogMember
 from sallang.dogs.schemas import DOG_SUMMARY_COLUMNS, build_dog_summary
-from sallang.images.models import StoredFile
 from sallang.media.models import Media, MediaKind, MediaStatus
 from sallang.media.schemas import (
     HomeMedia,
@@ -38,9 +37,8 @@ def select_items(media: type[Media]) -> Any:
         select(media.id, media.dog_id, media.kind, media.status, media.storage_key)
         .add_columns(media.booking_id, media.uploader_id)
         .add_columns(media.duration_sec, media.created_at, Booking.service)
-        .add_columns(StoredFile.thumbhash, StoredFile.width, StoredFile.height)
-        .join_from(media, StoredFile, StoredFile.key == media.storage_key)
-        .outerjoin(Booking, Booking.id == media.booking_id)
+        .add_columns(media.thumbhash, media.width, media.height)
+        .outerjoin_from(media, Booking, Booking.id == media.booking_id)
     )
 
 

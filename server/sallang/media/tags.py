@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, delete, func, insert, select
+from sqlalchemy import Executable, Uuid, any_, bindparam, delete, func, insert, select, true
 from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
 from sqlalchemy.orm import aliased
 
@@ -19,15 +19,15 @@ from sallang.notifications.recipients import DOG_MEMBERS
 from sallang.notifications.service import notify_users
 from sallang.notifications.types import NotificationType
 
-SHARED_COLUMNS = [
-    column
+# By column name, the values that all tags of one upload share.
+SHARED_VALUES = {
+    column.name: bindparam(f"new_{column.name}", type_=column.type)
     for column in Media.__table__.columns
     if column.name not in ("id", "dog_id", "booking_id")
-]
+}
 # A dog that is groomed during a stay has two bookings, of which the stay starts first.
 SELECT_NEW_TAGS = (
-    select(func.gen_random_uuid(), Booking.dog_id, Booking.id)
-    .add_columns(*(bindparam(f"new_{column.name}", type_=column.type) for column in SHARED_COLUMNS))
+    select(func.gen_random_uuid(), Booking.dog_id, Booking.id, *SHARED_VALUES.values())
     .where(has_status(BookingStatus.CHECKED_IN))
     .where(Booking.dog_id == any_(bindparam("dog_ids", type_=ARRAY(Uuid))))
     .ext(distinct_on(Booking.dog_id))
@@ -36,11 +36,18 @@ SELECT_NEW_TAGS = (
 NewTag = aliased(
     Media,
     insert(Media)
-    .from_select(["id", "dog_id", "booking_id", *SHARED_COLUMNS], SELECT_NEW_TAGS)
+    .from_select(["id", "dog_id", "booking_id", *SHARED_VALUES], SELECT_NEW_TAGS)
     .returning(Media)
     .cte("new_tags"),
 )
 INSERT_TAGS = select_items(NewTag).add_columns(NewTag.batch_id)
+FILE_COLUMN_NAMES = ("uploader_id", "thumbhash", "width", "height", "created_at")
+INSERT_FILE_AND_TAGS = INSERT_TAGS.add_cte(
+    insert(StoredFile)
+    .values(key=SHARED_VALUES["storage_key"], is_gallery_file=true(), was_attached=true())
+    .values({name: SHARED_VALUES[name] for name in FILE_COLUMN_NAMES})
+    .cte("new_file")
+)
 
 
 def notify_members(media_rows: Sequence[Media]) -> None:
@@ -55,15 +62,22 @@ def notify_members(media_rows: Sequence[Media]) -> None:
             )
 
 
-def add_tags(template: Media, dog_ids: Collection[UUID]) -> list[MediaItem]:
+def insert_tags(
+    statement: Executable, template: Media, dog_ids: Collection[UUID]
+) -> list[MediaItem]:
     """Insert a copy of `template` for each of `dog_ids`, or refuse if any is not checked in."""
-    values = {f"new_{column.name}": getattr(template, column.name) for column in SHARED_COLUMNS}
-    media_rows = fetch_rows(INSERT_TAGS, {**values, "dog_ids": list(dog_ids)})
+    values = {parameter.key: getattr(template, name) for name, parameter in SHARED_VALUES.items()}
+    media_rows = fetch_rows(statement, {**values, "dog_ids": list(dog_ids)})
     tagged_ids = {media.dog_id for media in media_rows}
     if absent_ids := [str(dog_id) for dog_id in dog_ids if dog_id not in tagged_ids]:
         raise ConflictError("dog_not_checked_in", "Dog not checked in", {"dogIds": absent_ids})
     notify_members(media_rows)
     return [build_media_item(row) for row in media_rows]
+
+
+def insert_upload(template: Media, dog_ids: Collection[UUID]) -> list[MediaItem]:
+    """Insert the `StoredFile` that `template` describes, and its tags."""
+    return insert_tags(INSERT_FILE_AND_TAGS, template, dog_ids)
 
 
 def lock_upload(storage_key: str) -> Sequence[Media]:
@@ -85,7 +99,7 @@ def replace_tags(storage_key: str, dog_ids: Collection[UUID]) -> None:
     if not media_rows:
         raise NotFoundError("upload", storage_key)
     if new_dog_ids := set(dog_ids) - {media.dog_id for media in media_rows}:
-        add_tags(media_rows[0], new_dog_ids)
+        insert_tags(INSERT_TAGS, media_rows[0], new_dog_ids)
     db.session.execute(
         delete(Media).where(Media.storage_key == storage_key, Media.dog_id.not_in(dog_ids))
     )

@@ -16,7 +16,6 @@ from sqlalchemy import (
     case,
     exists,
     func,
-    or_,
     select,
     union_all,
 )
@@ -104,10 +103,7 @@ FIRST_REQUEST = (
     .limit(inline_constant(1))
     .cte("first_request")
 )
-FIRST_REQUEST_ID = select(FIRST_REQUEST.c.id).scalar_subquery()
-IS_IN_FIRST_REQUEST = and_(
-    IS_REQUESTED, or_(Booking.id == FIRST_REQUEST_ID, Booking.group_id == FIRST_REQUEST_ID)
-)
+IS_IN_FIRST_REQUEST = and_(IS_REQUESTED, select(FIRST_REQUEST.c.id).scalar_subquery() == REQUEST_ID)
 REQUEST_COUNT = select(func.count(REQUEST_ID.distinct())).where(IS_REQUESTED).correlate(None)
 IS_BOOKED_FOR_DAY = and_(has_status(*ACTIVE_STATUSES), overlaps_period(DAY_START_AT, DAY_END_AT))
 WAS_PRESENT_ON_DAY = and_(Booking.checked_in_at < DAY_END_AT, is_checked_out_since(DAY_START_AT))

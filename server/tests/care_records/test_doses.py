@@ -70,6 +70,26 @@ def test_list_venue_doses_skips_unscheduled_weekday(owner, staff, stay):
     assert list_due_times(staff) == []
 
 
+def test_list_venue_doses_keeps_recorded_dose_after_check_out(staff, stay, clock):
+    clock.freeze_time("2027-03-01T13:04:00+09:00")
+    post_venue_dose(staff, stay)
+
+    staff.post(f"/bookings/{stay.id}/check-out")
+
+    assert list_due_times(staff) == ["13:00"]
+
+
+def test_list_venue_doses_omits_home_dose_on_day_after_early_check_out(
+    owner, staff, dog, stay, clock
+):
+    staff.post(f"/bookings/{stay.id}/check-out")
+    post_reminder(owner, dog, id=SCHEDULE_ID, days=[2])
+    clock.freeze_time("2027-03-02T13:04:00+09:00")
+
+    assert post_home_dose(owner, dog, date="2027-03-02").status_code == 201
+    assert list_due_times(staff) == []
+
+
 def test_list_venue_doses_runs_three_statements(
     owner, staff, create_dog, commit, record_statements
 ):
