@@ -117,7 +117,7 @@ def reschedule_booking(record: BookingWithDog, actor_id: UUID, request: Reschedu
         booking.estimate_krw = plan.estimate.estimate_krw
         booking.adjustment_reason = ""
         adjust_estimate(booking, request)
-        apply_transition(booking, BookingEventType.RESCHEDULED, actor_id, request.reason)
+        apply_transition([record], BookingEventType.RESCHEDULED, actor_id, request.reason)
     notify_members([record], BookingEventType.RESCHEDULED)
 
 
@@ -135,6 +135,6 @@ def undo_check_out(record: BookingWithDog, actor_id: UUID, *, override_capacity:
         occupancy = load_occupancy(booking.service, first_date, last_date)
         require_capacity(occupancy.list_full_dates(count_dogs_per_unit(booking.service, [period])))
     with translate_overlap(record, booking.start_at):
-        apply_transition(booking, BookingEventType.CHECK_OUT_UNDONE, actor_id)
+        apply_transition([record], BookingEventType.CHECK_OUT_UNDONE, actor_id)
         booking.checked_out_at = None
     notify_members([record], BookingEventType.CHECK_OUT_UNDONE)

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, insert
+from sqlalchemy import ARRAY, ColumnElement, Uuid, bindparam, func, insert, select
 
 from sallang.bookings.models import Booking, BookingEvent, BookingEventType
 from sallang.bookings.notifications import notify_members, notify_staff_of_cancellation
@@ -39,7 +39,15 @@ def add_booking_lock(statement: Any) -> Any:
 LOCK_BOOKINGS = add_booking_lock(SELECT_BOOKINGS_WITH_DOG)
 LOCK_BOOKING = add_booking_lock(SELECT_WITH_MEMBERSHIP.where(Booking.id == bindparam("id")))
 LOCK_GROUP = add_booking_lock(SELECT_WITH_MEMBERSHIP.where(Booking.group_id == bindparam("id")))
-INSERT_EVENTS = insert(BookingEvent)
+INSERT_EVENTS = insert(BookingEvent).from_select(
+    ["booking_id", "type", "actor_id", "reason"],
+    select(
+        func.unnest(bindparam("booking_ids", type_=ARRAY(Uuid))),
+        bindparam("event_type", type_=BookingEvent.type.type),
+        bindparam("event_actor_id", type_=Uuid),
+        bindparam("event_reason", type_=BookingEvent.reason.type),
+    ),
+)
 
 
 def lock_bookings(*conditions: ColumnElement[bool]) -> list[BookingWithDog]:
@@ -96,13 +104,33 @@ def change_status(booking: Booking, event_type: BookingEventType) -> None:
     booking.updated_at = get_current_time()
 
 
-def apply_transition(
-    booking: Booking, event_type: BookingEventType, actor_id: UUID | None, reason: str = ""
+def insert_events(
+    records: list[BookingWithDog],
+    event_type: BookingEventType,
+    actor_id: UUID | None,
+    reason: str = "",
 ) -> None:
-    change_status(booking, event_type)
-    db.session.add(
-        BookingEvent(booking_id=booking.id, type=event_type, actor_id=actor_id, reason=reason)
+    booking_ids = [booking.id for booking, _ in records]
+    db.session.connection().execute(
+        INSERT_EVENTS,
+        {
+            "booking_ids": booking_ids,
+            "event_type": event_type,
+            "event_actor_id": actor_id,
+            "event_reason": reason,
+        },
     )
+
+
+def apply_transition(
+    records: list[BookingWithDog],
+    event_type: BookingEventType,
+    actor_id: UUID | None,
+    reason: str = "",
+) -> None:
+    for booking, _ in records:
+        change_status(booking, event_type)
+    insert_events(records, event_type, actor_id, reason)
 
 
 def adjust_estimate(booking: Booking, adjustment: EstimateAdjustment) -> None:
@@ -124,9 +152,7 @@ def return_voucher(booking: Booking) -> None:
 
 def record_confirmation(records: list[BookingWithDog], actor_id: UUID) -> None:
     """Take bookings whose status is already `CONFIRMED`."""
-    event = {"type": BookingEventType.CONFIRMED, "actor_id": actor_id}
-    events = [{**event, "booking_id": booking.id} for booking, _ in records]
-    db.session.connection().execute(INSERT_EVENTS, events)
+    insert_events(records, BookingEventType.CONFIRMED, actor_id)
     for booking, _ in records:
         if booking.voucher_id:
             use_voucher(booking.voucher_id)
@@ -148,14 +174,14 @@ def confirm_with_adjustment(
 
 
 def reject_bookings(records: list[BookingWithDog], actor_id: UUID, reason: str) -> None:
+    apply_transition(records, BookingEventType.REJECTED, actor_id, reason)
     for booking, _ in records:
-        apply_transition(booking, BookingEventType.REJECTED, actor_id, reason)
         return_voucher(booking)
     notify_members(records, BookingEventType.REJECTED)
 
 
 def expire_request(record: BookingWithDog) -> None:
-    apply_transition(record.booking, BookingEventType.EXPIRED, None)
+    apply_transition([record], BookingEventType.EXPIRED, None)
     return_voucher(record.booking)
     notify_members([record], BookingEventType.EXPIRED)
 
@@ -173,8 +199,8 @@ def cancel_as_owner(records: list[BookingWithDog], owner_id: UUID) -> list[Booki
             f"the cancellation deadline ({deadline}) has passed",
             {"cancelDeadlineAt": deadline},
         )
+    apply_transition(cancellable_records, BookingEventType.CANCELLED, owner_id)
     for booking, _ in cancellable_records:
-        apply_transition(booking, BookingEventType.CANCELLED, owner_id)
         return_voucher(booking)
     notify_staff_of_cancellation(cancellable_records)
     return cancellable_records
@@ -188,8 +214,8 @@ def cancel_as_staff(
         raise InvalidInputError(
             "reason_required", "reason must not be blank when staff cancel", field="reason"
         )
+    apply_transition(records, BookingEventType.CANCELLED, staff_id, request.reason)
     for booking, _ in records:
-        apply_transition(booking, BookingEventType.CANCELLED, staff_id, request.reason)
         if request.return_voucher:
             return_voucher(booking)
         elif booking.voucher_id:
@@ -213,20 +239,20 @@ def cancel_bookings(
 
 
 def check_in_booking(record: BookingWithDog, actor_id: UUID) -> None:
-    apply_transition(record.booking, BookingEventType.CHECKED_IN, actor_id)
+    apply_transition([record], BookingEventType.CHECKED_IN, actor_id)
     record.booking.checked_in_at = get_current_time()
     notify_members([record], BookingEventType.CHECKED_IN)
 
 
 def undo_check_in(record: BookingWithDog, actor_id: UUID) -> None:
-    apply_transition(record.booking, BookingEventType.CHECK_IN_UNDONE, actor_id)
+    apply_transition([record], BookingEventType.CHECK_IN_UNDONE, actor_id)
     record.booking.checked_in_at = None
     notify_members([record], BookingEventType.CHECK_IN_UNDONE)
 
 
 def check_out_booking(record: BookingWithDog, actor_id: UUID) -> None:
     booking = record.booking
-    apply_transition(booking, BookingEventType.CHECKED_OUT, actor_id)
+    apply_transition([record], BookingEventType.CHECKED_OUT, actor_id)
     booking.checked_out_at = get_current_time()
     if booking.service in STAY_SERVICES and booking.user_id:
         # The ledger accepts each booking once, so a repeated check-out grants nothing.
