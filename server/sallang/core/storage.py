@@ -73,15 +73,13 @@ def rename_durably(source_path: Path, target_path: Path) -> None:
 
 def flush_before_commit(directory: Path) -> None:
     """Flush small files concurrently with the transaction's statements. The commit waits."""
-    executor = get_adapters().flush_executor
-    flushes = [executor.submit(flush_file, path) for path in directory.iterdir()]
+    flush = get_adapters().flush_executor.submit(flush_directory, directory)
 
-    def wait_for_flushes() -> None:
+    def wait_for_flush() -> None:
         with translate_disk_error(directory):
-            for flush in flushes:
-                flush.result()
+            flush.result()
 
-    run_before_commit(wait_for_flushes)
+    run_before_commit(wait_for_flush)
 
 
 def delete_file_directory(storage_key: str) -> None:
