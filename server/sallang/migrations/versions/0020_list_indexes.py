@@ -6,18 +6,19 @@ from alembic import op
 revision = "0020"
 down_revision = "0019"
 
-IMAGE_COLUMN_TYPES = {"thumbhash": sa.Text(), "width": sa.Integer(), "height": sa.Integer()}
+IMAGE_COLUMN_NAMES = ("thumbhash", "width", "height")
 
 
 def copy_image_columns_to_media() -> None:
     op.drop_index("ix_media_dog_id_created_at", "media")
-    for name, column_type in IMAGE_COLUMN_TYPES.items():
-        op.add_column("media", sa.Column(name, column_type))
+    op.add_column("media", sa.Column("thumbhash", sa.Text()))
+    op.add_column("media", sa.Column("width", sa.Integer()))
+    op.add_column("media", sa.Column("height", sa.Integer()))
     op.execute(
         "UPDATE media SET thumbhash = file.thumbhash, width = file.width, height = file.height "
         "FROM stored_files AS file WHERE file.key = media.storage_key"
     )
-    for name in IMAGE_COLUMN_TYPES:
+    for name in IMAGE_COLUMN_NAMES:
         op.alter_column("media", name, nullable=False)
     op.create_index(
         "ix_media_dog_id_created_at",
@@ -30,7 +31,7 @@ def copy_image_columns_to_media() -> None:
             "booking_id",
             "uploader_id",
             "duration_sec",
-            *IMAGE_COLUMN_TYPES,
+            *IMAGE_COLUMN_NAMES,
         ],
     )
 
