@@ -15,7 +15,7 @@ blueprint.register_blueprint(web_page.blueprint)
 @user_endpoint(stores_response=False)
 def delete_account() -> None:
     """Refused with `dog_checked_in` or `last_admin`."""
-    service.delete_user(get_user(get_current_user().id))
+    service.delete_user(get_current_user().id)
 
 
 @blueprint.delete("/staff/customers/<uuid:customer_id>")

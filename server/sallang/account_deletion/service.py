@@ -9,7 +9,7 @@ from sallang.auth.models import SignInCode
 from sallang.bookings.ownership import release_user_bookings
 from sallang.chat.models import ChatMessage, ChatThread
 from sallang.chat.threads import delete_staff_replies
-from sallang.core.database import db, fetch_rows, is_one_of
+from sallang.core.database import fetch_rows, is_one_of
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.core.idempotency import erase_stored_responses
 from sallang.core.sockets import disconnect_user_sockets
@@ -36,20 +36,25 @@ SELECT_OWNED_DOG_IDS = select(DogMember.dog_id).where(
 )
 # The staff and the members of the user's dogs, whose stored responses can hold private data.
 SELECT_VIEWER_IDS: CompoundSelect[UUID] = union(
-    select(User.id).where(is_one_of(User.role, STAFF_ROLES)),
+    select(User.id).where(is_one_of(User.role, STAFF_ROLES)).correlate(None),
     select(DogMember.user_id).where(DogMember.dog_id.in_(SELECT_OWNED_DOG_IDS.correlate(None))),
 )
-SELECT_DOG_AND_VIEWER_IDS = select(
-    func.array(SELECT_OWNED_DOG_IDS.scalar_subquery()),
-    func.array(SELECT_VIEWER_IDS.scalar_subquery()),
+SELECT_ACCOUNT = select(
+    User.role,
+    func.array(SELECT_OWNED_DOG_IDS.scalar_subquery()).label("dog_ids"),
+    func.array(SELECT_VIEWER_IDS.scalar_subquery()).label("viewer_ids"),
+).where(User.id == bindparam("user_id"))
+SELECT_AUTH_ID = select(User.auth_id).where(User.id == bindparam("user_id")).correlate(None)
+DELETE_SIGN_IN_CODE = delete(SignInCode).where(
+    SignInCode.identifier == SELECT_AUTH_ID.scalar_subquery()
 )
 # RETURNING is evaluated before the foreign keys cascade.
 DELETE_USER = (
     delete(User)
     .where(User.id == bindparam("user_id"))
     .returning(SELECT_OWNED_DOG_IDS.exists(), func.array(SELECT_USER_FILE_KEYS.scalar_subquery()))
+    .add_cte(DELETE_SIGN_IN_CODE.cte())
 )
-DELETE_SIGN_IN_CODE = delete(SignInCode).where(SignInCode.identifier == bindparam("auth_id"))
 
 
 def delete_user_rows(user_id: UUID) -> None:
@@ -64,22 +69,23 @@ def delete_user_rows(user_id: UUID) -> None:
     enqueue_file_cleanup(file_keys)
 
 
-def delete_user(user: User) -> None:
-    release_user_bookings(user.id)
-    [(dog_ids, viewer_ids)] = fetch_rows(SELECT_DOG_AND_VIEWER_IDS, {"user_id": user.id})
-    erase_stored_responses(viewer_ids, [user.id, *dog_ids])
-    for dog_id in sorted(dog_ids):
+def delete_user(user_id: UUID) -> None:
+    release_user_bookings(user_id)
+    rows = fetch_rows(SELECT_ACCOUNT, {"user_id": user_id})
+    if not rows:
+        raise NotFoundError("user", user_id)
+    [account] = rows
+    erase_stored_responses(account.viewer_ids, [user_id, *account.dog_ids])
+    for dog_id in sorted(account.dog_ids):
         delete_dog_rows(dog_id)
-    if user.role == UserRole.ADMIN:
-        require_another_admin(user.id)
-    delete_staff_replies(user.id)
-    delete_user_rows(user.id)
-    if user.auth_id:
-        db.session.connection().execute(DELETE_SIGN_IN_CODE, {"auth_id": user.auth_id})
-    run_after_commit(partial(disconnect_user_sockets, user.id))
+    if account.role == UserRole.ADMIN:
+        require_another_admin(user_id)
+    delete_staff_replies(user_id)
+    delete_user_rows(user_id)
+    run_after_commit(partial(disconnect_user_sockets, user_id))
 
 
 def delete_customer_without_login(customer: User) -> None:
     if customer.auth_id is not None:
         raise ConflictError("customer_has_login", f"only user {customer.id} can delete the account")
-    delete_user(customer)
+    delete_user(customer.id)

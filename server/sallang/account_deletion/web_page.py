@@ -64,7 +64,7 @@ def confirm_deletion() -> Response:
             consume_code(verification.identifier, verification.code)
             user = find_user_by_identifier(verification.identifier)
             if user is not None:
-                delete_user(user)
+                delete_user(user.id)
     except ApiError as error:
         return render_page("code", error)
     return render_page("deleted" if user else "no_account")

@@ -6,11 +6,11 @@ from sqlalchemy import func, select, text
 from dev.booking_factories import insert_booking
 from dev.factories import insert_dog, insert_user
 from sallang.account_deletion import service
+from sallang.auth.models import SignInCode
 from sallang.bookings.models import Booking
 from sallang.core.database import db
 from sallang.dogs.models import Dog, DogMember
 from sallang.meadow import service as meadow_service
-from sallang.users.service import get_user
 from tests.support.family import accept_invite
 from tests.support.images import list_stored_files, upload_image
 from tests.support.media import list_gallery, upload_media
@@ -88,6 +88,17 @@ def test_delete_account_revokes_the_session(owner):
     owner.delete("/me")
 
     assert owner.get("/me").status_code == 401
+
+
+def test_delete_account_deletes_only_its_own_sign_in_code(create_user, client, commit):
+    user = create_user(auth_id="jiwoo@example.com")
+    for identifier in ("jiwoo@example.com", "minjun@example.com"):
+        client.post("/auth/request-code", json={"identifier": identifier})
+
+    user.delete("/me")
+
+    identifiers = commit(lambda: db.session.scalars(select(SignInCode.identifier)).all())
+    assert identifiers == ["minjun@example.com"]
 
 
 def test_delete_account_cancels_an_open_booking(owner, dog, commit):
@@ -230,7 +241,7 @@ def test_delete_account_does_not_scan_a_table_that_one_teacher_wrote(
     def count_sequential_scans_of_deletion():
         db.session.execute(text("ANALYZE daily_care_logs"))
         initial_count = db.session.scalar(scan_count)
-        service.delete_user(get_user(stranger.id))
+        service.delete_user(stranger.id)
         return db.session.scalar(scan_count) - initial_count
 
     assert commit(count_sequential_scans_of_deletion) == 0
