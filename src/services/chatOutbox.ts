@@ -10,6 +10,7 @@ import {
   type StoredImage,
 } from '@/network/generated';
 
+import { BackoffTimer } from './backoffTimer';
 import { emitEvent } from './socket';
 import { StoredItem, type StorageFormat } from './storedItem';
 
@@ -49,6 +50,7 @@ const STORAGE_FORMAT: StorageFormat = {
   }),
 };
 
+const MAX_READ_RETRY_DELAY_MS = 30_000;
 const EMPTY_DRAFT: ChatDraft = { text: '', images: [], bookingId: undefined };
 const EMPTY_STATE: OutboxState = { draftByThread: {}, pendingMessages: [] };
 
@@ -161,6 +163,7 @@ function createStoredOutbox(userId: string): StoredItem<OutboxState> {
 /** Restores the user's outbox and stores each change, until the returned function is called. */
 export function startChatOutbox(userId: string): () => void {
   const storedOutbox = createStoredOutbox(userId);
+  const retryTimer = new BackoffTimer(MAX_READ_RETRY_DELAY_MS);
   let isActive = true;
   let unsubscribe: (() => void) | undefined;
 
@@ -179,10 +182,15 @@ export function startChatOutbox(userId: string): () => void {
       ],
     }));
   }
-  restoreState().catch(() => undefined);
+
+  function restoreWithRetry(): void {
+    restoreState().catch(() => isActive && retryTimer.schedule(restoreWithRetry));
+  }
+  restoreWithRetry();
 
   return () => {
     isActive = false;
+    retryTimer.cancel();
     unsubscribe?.();
     chatOutboxStore.setState(EMPTY_STATE);
     sendQueue = Promise.resolve();

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
 import { setSession } from '@/stores/sessionStore';
@@ -156,6 +157,15 @@ test("another user's session sends none of the stored uploads", async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(uploads).toHaveLength(1);
+});
+
+test('the copies are deleted when the queue cannot be stored', async () => {
+  const error = new Error('ENOSPC');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+
+  await expect(enqueueFiles('unstored')).rejects.toThrow('ENOSPC');
+
+  expect(adapters.uploadFileStore.remove).toHaveBeenCalledWith('unstored.jpeg');
 });
 
 test('nothing is queued when a file cannot be copied', async () => {

@@ -102,7 +102,8 @@ export class UploadQueue {
       if (uploadQueueStore.getState().uploads.length === 0) this.setState({ sentCount: 0 });
       await this.updateUploads((uploads) => [...uploads, ...newUploads]);
     } catch (error) {
-      await this.remove(newUploads);
+      // A queue that cannot be stored does not refer to the copies, so they are deleted either way.
+      await this.remove(newUploads).catch(() => this.deleteFiles(newUploads));
       throw error;
     }
     void this.resume();
@@ -113,9 +114,7 @@ export class UploadQueue {
     const ids = new Set<string | undefined>(removedUploads.map(({ id }) => id));
     if (ids.has(uploadQueueStore.getState().active?.id)) this.controller?.abort();
     await this.updateUploads((uploads) => uploads.filter(({ id }) => !ids.has(id)));
-    if (this.isStopped) return;
-    for (const upload of removedUploads)
-      await this.adapters.uploadFileStore.remove(getFileName(upload));
+    if (!this.isStopped) await this.deleteFiles(removedUploads);
   }
 
   /** Sends failed uploads again, each for the dogs that `selectDogs` returns. */
@@ -166,6 +165,10 @@ export class UploadQueue {
     await this.load();
     await this.remove(uploadQueueStore.getState().uploads);
     await this.storedUploads.remove();
+  }
+
+  private async deleteFiles(uploads: Pick<QueuedUpload, 'id' | 'mimeType'>[]): Promise<void> {
+    for (const upload of uploads) await this.adapters.uploadFileStore.remove(getFileName(upload));
   }
 
   private setState(state: Partial<UploadQueueState>): void {

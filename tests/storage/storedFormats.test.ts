@@ -111,6 +111,19 @@ describe('version 1', () => {
     await waitFor(() => expect(chatOutboxStore.getState()).toEqual(version1.chatOutbox.data));
   });
 
+  test('the chat outbox is loaded and stored again after its first read fails', async () => {
+    jest.useFakeTimers();
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('database is locked'));
+    stopService = startChatOutbox('user-1');
+
+    updateDraft('new-thread', () => ({ text: 'Hello' }));
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    const { data } = JSON.parse((await AsyncStorage.getItem('chatOutbox:user-1')) ?? '');
+    expect(data.draftByThread['new-thread'].text).toBe('Hello');
+    expect(data.pendingMessages).toHaveLength(version1.chatOutbox.data.pendingMessages.length);
+  });
+
   test('the preferences are loaded', async () => {
     await usePreferencesStore.persist.rehydrate();
 
